@@ -1,0 +1,70 @@
+const { readdirSync } = require('node:fs');
+const expo = require('eslint-config-expo/flat');
+
+const LAYERS = ['app', 'features', 'hooks', 'shared', 'core'];
+const TESTS = ['**/*.test.{ts,tsx}', '**/testing/**', 'e2e/**', 'phone-tests/**'];
+
+const layerZones = LAYERS.map((layer, index) => ({
+  target: `./src/${layer}`,
+  from: [...LAYERS.slice(0, index).map((above) => `./src/${above}`), './server', './tools'],
+}));
+const featureZones = readdirSync(`${__dirname}/src/features`).map((feature) => ({
+  target: `./src/features/${feature}`,
+  from: './src/features',
+  except: [`./${feature}`],
+}));
+
+// These pass in Node, Chromium and tsc, then crash on a phone.
+const MISSING_FROM_HERMES = [
+  { property: 'toSorted' },
+  { object: 'Object', property: 'groupBy' },
+  { object: 'Map', property: 'groupBy' },
+  { object: 'Uint8Array', property: 'fromBase64' },
+  { object: 'Intl', property: 'PluralRules' },
+  { object: 'Intl', property: 'RelativeTimeFormat' },
+].map((api) => ({ ...api, message: 'Hermes does not have it.' }));
+
+module.exports = [
+  { ignores: ['dist/', '.expo/', 'android/', 'ios/', 'test-results/'] },
+  ...expo,
+  { settings: { 'import/resolver': { typescript: true } } },
+  {
+    files: ['*.js', 'tools/**/*.mjs', 'phone-tests/**/*.js'],
+    languageOptions: { globals: { __dirname: 'readonly', jest: 'readonly' } },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: TESTS,
+    rules: {
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/no-non-null-assertion': 'error',
+      '@typescript-eslint/explicit-module-boundary-types': 'error',
+    },
+  },
+  {
+    files: ['src/**'],
+    ignores: TESTS,
+    rules: {
+      'import/no-restricted-paths': ['error', { zones: [...layerZones, ...featureZones] }],
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'no-restricted-properties': ['error', ...MISSING_FROM_HERMES],
+    },
+  },
+  {
+    files: ['src/core/**'],
+    ignores: TESTS,
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { patterns: ['react*', '@react*', 'expo*', '@expo*', 'redux*', '@reduxjs/*', 'node:*'] },
+      ],
+      'no-restricted-globals': ['error', 'fetch', 'setTimeout', 'setInterval', 'localStorage'],
+      'no-restricted-properties': [
+        'error',
+        ...MISSING_FROM_HERMES,
+        { object: 'Date', property: 'now', message: 'Pass the clock in.' },
+        { object: 'Math', property: 'random', message: 'Pass randomness in.' },
+      ],
+    },
+  },
+];

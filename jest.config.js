@@ -1,0 +1,32 @@
+const UNCOMPILED_PACKAGES = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  'standard-navigation',
+  '@rnmapbox',
+  '@reduxjs',
+  'immer',
+  'react-redux',
+  'lucide-react-native',
+  'd3-',
+  'kdbush',
+  'suncalc',
+];
+
+const project = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['<rootDir>/{src,phone-tests}/**/*.test.tsx'],
+  setupFiles: ['<rootDir>/phone-tests/support/setup.js'],
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+  modulePathIgnorePatterns: ['<rootDir>/dist'],
+  transformIgnorePatterns: [
+    `/node_modules/(?!(${UNCOMPILED_PACKAGES.join('|')}))`,
+    '/node_modules/react-native-reanimated/plugin/',
+    '/node_modules/@react-native/babel-preset/',
+  ],
+});
+
+// The first render of the router compiles the whole app.
+module.exports = { projects: [project('ios'), project('android')], testTimeout: 120_000 };

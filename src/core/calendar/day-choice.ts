@@ -1,0 +1,39 @@
+import { addDays, type UkDate, weekdayOf } from './uk-clock';
+
+export const FORECAST_DAYS = 7;
+
+export type DayChoice = { day: 'today' | 'tomorrow' | 'weekend' } | { day: 'date'; date: UkDate };
+
+/** One date, or Saturday and Sunday. */
+export type ChosenDates = readonly [UkDate] | readonly [UkDate, UkDate];
+
+export const weekFrom = (today: UkDate): UkDate[] =>
+  Array.from({ length: FORECAST_DAYS }, (_, days) => addDays(today, days));
+
+/** The next weekend, or this one: on a Sunday it began yesterday. */
+export function weekendFrom(today: UkDate): readonly [UkDate, UkDate] {
+  const sunday = addDays(today, (7 - weekdayOf(today)) % 7);
+  return [addDays(sunday, -1), sunday];
+}
+
+/** Restates a saved date as it stands today. One that has passed, or is out of reach, is Today. */
+export function currentChoice(choice: DayChoice, today: UkDate): DayChoice {
+  if (choice.day !== 'date') return choice;
+  const daysAhead = weekFrom(today).indexOf(choice.date);
+  if (daysAhead <= 0) return { day: 'today' };
+  return daysAhead === 1 ? { day: 'tomorrow' } : choice;
+}
+
+export function datesOf(choice: DayChoice, today: UkDate): ChosenDates {
+  const current = currentChoice(choice, today);
+  switch (current.day) {
+    case 'today':
+      return [today];
+    case 'tomorrow':
+      return [addDays(today, 1)];
+    case 'weekend':
+      return weekendFrom(today);
+    case 'date':
+      return [current.date];
+  }
+}

@@ -1,0 +1,34 @@
+import type { Hill } from '@/core/hills/hill';
+import type { ModelHours } from '@/core/score/model-hours';
+
+export type QuotaWindow = 'minute' | 'hour' | 'day';
+
+/** Why a whole request gave nothing. */
+export type FetchFailure =
+  /** No answer at all: no network, a reset, or a timeout. */
+  | { kind: 'unreachable' }
+  /** A 200 that is somebody else's web page, as a Wi-Fi sign-in gives. */
+  | { kind: 'intercepted' }
+  /** A 429. */
+  | { kind: 'limit'; window: QuotaWindow | 'concurrent' }
+  /** A 400. One bad location fails its whole batch this way. */
+  | { kind: 'rejected'; reason: string }
+  /** Any other error status, or a refused API key. */
+  | { kind: 'service'; status: number }
+  /** A 200 that is cut off, oversized, or not an answer to what was asked. */
+  | { kind: 'malformed'; reason: string };
+
+/** Each location in an answer is judged by itself. */
+export type LocationResult = { hours: ModelHours } | { problem: string };
+
+/** `locations` is in the order of the hills asked for, and as long. */
+export type BatchResult = { locations: LocationResult[] } | { failure: FetchFailure };
+
+export interface ForecastSource {
+  /** The most hills that one request may ask for. */
+  batchSize: number;
+  /** What each hill is charged against the quota. */
+  callsPerHill: number;
+  /** One request. It always settles, within the source's own timeout, and never rejects. */
+  load(hills: readonly Hill[]): Promise<BatchResult>;
+}

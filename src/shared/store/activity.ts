@@ -1,0 +1,20 @@
+import { createAction } from '@reduxjs/toolkit';
+
+/** Things that the user did which change no state. The usage log is derived from actions alone. */
+
+export type LinkKind = 'route_guide' | 'map_route' | 'mountain_forecast' | 'directions' | 'credit';
+export type LinkOutcome = 'opened' | 'offline' | 'failed';
+export type SyncOutcome = 'ok' | 'not_found' | 'expired' | 'limited' | 'unreachable';
+
+export const searchMade = createAction<{ resultCount: number }>('activity/searchMade');
+
+export const linkFollowed = createAction<{ kind: LinkKind; outcome: LinkOutcome }>(
+  'activity/linkFollowed',
+);
+
+/** Explore has its first scored row on screen. */
+export const rankingShown = createAction('activity/rankingShown');
+
+export const syncFinished = createAction<{ call: 'create' | 'redeem'; outcome: SyncOutcome }>(
+  'activity/syncFinished',
+);

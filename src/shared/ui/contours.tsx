@@ -1,0 +1,48 @@
+import { curveCatmullRomClosed, line } from 'd3-shape';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+import { useTheme } from './use-theme';
+
+const WIDTH = 420;
+const HEIGHT = 260;
+const TOP = { x: 330, y: 26 };
+const POINTS_PER_RING = 18;
+const INDEX_CONTOUR_EVERY = 5;
+
+/** Rings round an imaginary top, pushed in and out to make spurs and corries. */
+const RINGS = Array.from({ length: 11 }, (_, ring) =>
+  line().curve(curveCatmullRomClosed)(
+    Array.from({ length: POINTS_PER_RING }, (_, point): [number, number] => {
+      const angle = (point / POINTS_PER_RING) * 2 * Math.PI;
+      const relief =
+        1 + 0.2 * Math.sin(3 * angle + ring / 7) + 0.09 * Math.cos(5 * angle - ring / 4);
+      const radius = (9 + ring * 11) * relief;
+      return [TOP.x + 1.5 * radius * Math.cos(angle), TOP.y + radius * Math.sin(angle)];
+    }),
+  ),
+);
+
+/** Faint contour lines behind the top right corner of its parent. */
+export function Contours(): ReactElement {
+  const { contour } = useTheme();
+  return (
+    <View aria-hidden style={styles.backdrop}>
+      <Svg width={WIDTH} height={HEIGHT} fill="none" stroke={contour} opacity={0.22}>
+        {RINGS.map((path, ring) => (
+          <Path key={ring} d={path ?? ''} strokeWidth={ring % INDEX_CONTOUR_EVERY ? 0.7 : 1.5} />
+        ))}
+      </Svg>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: {
+    position: 'absolute',
+    inset: 0,
+    alignItems: 'flex-end',
+    overflow: 'hidden',
+    pointerEvents: 'none',
+  },
+});

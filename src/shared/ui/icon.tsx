@@ -1,0 +1,67 @@
+// Each icon is imported by its own path, since Metro would bundle the whole set from the index.
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import Car from 'lucide-react-native/icons/car';
+import Check from 'lucide-react-native/icons/check';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import CloudSun from 'lucide-react-native/icons/cloud-sun';
+import Compass from 'lucide-react-native/icons/compass';
+import Copy from 'lucide-react-native/icons/copy';
+import GripHorizontal from 'lucide-react-native/icons/grip-horizontal';
+import Info from 'lucide-react-native/icons/info';
+import List from 'lucide-react-native/icons/list';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import Map from 'lucide-react-native/icons/map';
+import Minus from 'lucide-react-native/icons/minus';
+import Mountain from 'lucide-react-native/icons/mountain';
+import Plus from 'lucide-react-native/icons/plus';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import Route from 'lucide-react-native/icons/route';
+import Search from 'lucide-react-native/icons/search';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import Star from 'lucide-react-native/icons/star';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement } from 'react';
+import type { Tone } from './text';
+import { useTheme } from './use-theme';
+
+const ICONS = {
+  back: ArrowLeft,
+  car: Car,
+  check: Check,
+  close: X,
+  compass: Compass,
+  copy: Copy,
+  down: ChevronDown,
+  drag: GripHorizontal,
+  forecast: CloudSun,
+  hazard: TriangleAlert,
+  info: Info,
+  list: List,
+  locate: LocateFixed,
+  map: Map,
+  minus: Minus,
+  mountain: Mountain,
+  next: ChevronRight,
+  plus: Plus,
+  refresh: RefreshCw,
+  route: Route,
+  search: Search,
+  settings: SlidersHorizontal,
+  star: Star,
+};
+export type IconName = keyof typeof ICONS;
+
+interface Props {
+  name: IconName;
+  tone?: Tone;
+  size?: number;
+  filled?: boolean;
+}
+
+export function Icon({ name, tone = 'ink', size = 20, filled = false }: Props): ReactElement {
+  const Glyph = ICONS[name];
+  const color = useTheme()[tone];
+  return <Glyph size={size} color={color} fill={filled ? color : 'none'} />;
+}

@@ -1,0 +1,71 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from './icon';
+import { Text } from './text';
+import { space } from './theme';
+import { Touchable } from './touchable';
+import { useTheme } from './use-theme';
+
+const KINDS = {
+  info: { icon: 'info', tone: 'action', wash: 'actionWash' },
+  terrain: { icon: 'mountain', tone: 'contour', wash: 'contourWash' },
+  danger: { icon: 'hazard', tone: 'danger', wash: 'dangerWash' },
+} as const;
+
+interface Props {
+  kind?: keyof typeof KINDS;
+  title?: string;
+  text: string;
+  action?: { label: string; onPress: () => void };
+  /** Screen readers speak it when it appears. */
+  announce?: boolean;
+}
+
+export function Notice({ kind = 'info', title, text, action, announce }: Props): ReactElement {
+  const { icon, tone, wash } = KINDS[kind];
+  const backgroundColor = useTheme()[wash];
+  return (
+    <View role={announce ? 'alert' : undefined} style={[styles.notice, { backgroundColor }]}>
+      <View style={styles.message}>
+        <View style={styles.icon}>
+          <Icon name={icon} tone={tone} size={18} />
+        </View>
+        <View style={styles.words}>
+          {title !== undefined && (
+            <Text variant="control" tone={tone}>
+              {title}
+            </Text>
+          )}
+          <Text variant="small">{text}</Text>
+        </View>
+      </View>
+      {action && (
+        <Touchable onPress={action.onPress}>
+          <Text variant="control" tone="action">
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: space.md,
+    paddingHorizontal: space.lg,
+  },
+  message: {
+    flexDirection: 'row',
+    flexGrow: 1,
+    flexBasis: 170,
+    gap: space.sm,
+    paddingVertical: space.sm + space.xxs,
+  },
+  icon: { paddingTop: 1 },
+  words: { flex: 1, gap: space.xxs },
+});

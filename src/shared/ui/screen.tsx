@@ -1,0 +1,76 @@
+import { router } from 'expo-router';
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from './button';
+import { Contours } from './contours';
+import { Text } from './text';
+import { space } from './theme';
+import { useTheme } from './use-theme';
+
+interface ScreenProps {
+  title: string;
+  /** For screens pushed on top of the tabs. */
+  back?: boolean;
+  /** Controls at the end of the title's line. */
+  actions?: ReactNode;
+  children: ReactNode;
+}
+
+// A page opened from a link has nothing behind it.
+const goBack = (): void => (router.canGoBack() ? router.back() : router.replace('/'));
+
+/** A title over content. The root layout has already kept clear of the status bar. */
+export function Screen({ title, back = false, actions, children }: ScreenProps): ReactElement {
+  const theme = useTheme();
+  return (
+    <View style={[styles.screen, { backgroundColor: theme.paper }]}>
+      <View style={[styles.header, back && styles.headerWithBack, { borderColor: theme.ink }]}>
+        <Contours />
+        {back && <IconButton icon="back" label="Back" onPress={goBack} />}
+        <Text
+          role="heading"
+          variant={back ? 'lead' : 'title'}
+          maxScale={1.3}
+          numberOfLines={3}
+          style={styles.title}
+        >
+          {title}
+        </Text>
+        {actions}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+/** Padded content that scrolls clear of the home bar and the keyboard. */
+export function ScrollingBody({ children }: { children: ReactNode }): ReactElement {
+  const paddingBottom = useSafeAreaInsets().bottom + space.xl;
+  return (
+    <ScrollView
+      automaticallyAdjustKeyboardInsets
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.body, { paddingBottom }]}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    minHeight: 56,
+    paddingVertical: space.xs,
+    paddingLeft: space.lg,
+    paddingRight: space.sm,
+    borderBottomWidth: 1,
+  },
+  headerWithBack: { paddingLeft: space.xs },
+  title: { flex: 1 },
+  body: { padding: space.lg, gap: space.xl },
+});

@@ -1,0 +1,25 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from './text';
+import { space } from './theme';
+import { useTheme } from './use-theme';
+
+/** A ruled heading, as in a map's legend, over spaced content. */
+export function Section({ title, children }: { title: string; children: ReactNode }): ReactElement {
+  const borderColor = useTheme().keyline;
+  return (
+    <View style={styles.section}>
+      <View style={[styles.heading, { borderColor }]}>
+        <Text role="heading" aria-level={2} variant="legend" tone="muted">
+          {title}
+        </Text>
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: space.sm },
+  heading: { paddingBottom: space.xs, borderBottomWidth: 1 },
+});

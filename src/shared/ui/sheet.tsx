@@ -1,0 +1,77 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Text } from './text';
+import { MAX_CONTENT_WIDTH, space } from './theme';
+import { Touchable } from './touchable';
+import { useTheme } from './use-theme';
+
+interface Props {
+  title: string;
+  onClose: () => void;
+  closeLabel?: string;
+  /** The sheet takes its full height, and its content does its own scrolling. */
+  full?: boolean;
+  children: ReactNode;
+}
+
+/** A modal panel at the foot of the screen, open for as long as it is rendered. */
+export function Sheet({
+  title,
+  onClose,
+  closeLabel = 'Close',
+  full,
+  children,
+}: Props): ReactElement {
+  const theme = useTheme();
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={onClose}>
+      <View style={[styles.overlay, { backgroundColor: theme.scrim, paddingTop: insets.top }]}>
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={!full && styles.fill}>
+          <View style={styles.margin} />
+        </Pressable>
+        <View
+          style={[
+            styles.sheet,
+            full && styles.fill,
+            { backgroundColor: theme.paper, paddingBottom: insets.bottom },
+          ]}
+        >
+          <View style={[styles.header, { borderColor: theme.ink }]}>
+            <Text role="heading" variant="lead" maxScale={1.3} style={styles.title}>
+              {title}
+            </Text>
+            <Touchable onPress={onClose}>
+              <Text variant="strong" tone="action" maxScale={1.3}>
+                {closeLabel}
+              </Text>
+            </Touchable>
+          </View>
+          {full ? (
+            children
+          ) : (
+            <ScrollView contentContainerStyle={styles.body}>{children}</ScrollView>
+          )}
+        </View>
+      </View>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: { flex: 1 },
+  fill: { flexGrow: 1 },
+  margin: { height: 56 },
+  sheet: { flexShrink: 1, width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.xs,
+    borderBottomWidth: 1,
+  },
+  title: { flex: 1 },
+  body: { padding: space.lg, gap: space.sm },
+});

@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { Text as NativeText, type TextProps, type TextStyle } from 'react-native';
+import { useSystemFontScale } from '@/shared/platform/font-scale';
+import { TYPE, type TypeVariant } from './theme';
+import { useTheme } from './use-theme';
+
+export type Tone = 'ink' | 'muted' | 'action' | 'contour' | 'danger' | 'onFill';
+
+const MAX_FONT_SCALE = 2;
+
+/** We scale text ourselves, so that lists can work out a row's height exactly. */
+export const useFontScale = (): number => Math.min(useSystemFontScale(), MAX_FONT_SCALE);
+
+export function scaledType(variant: TypeVariant, scale: number): TextStyle {
+  const type = TYPE[variant];
+  return { ...type, fontSize: type.fontSize * scale, lineHeight: type.lineHeight * scale };
+}
+
+interface Props extends TextProps {
+  variant?: TypeVariant;
+  tone?: Tone;
+  /** For text that is already large, or lives in a space that cannot grow. */
+  maxScale?: number;
+}
+
+export function Text({
+  variant = 'body',
+  tone = 'ink',
+  maxScale = MAX_FONT_SCALE,
+  style,
+  ...props
+}: Props): ReactElement {
+  const type = scaledType(variant, Math.min(useFontScale(), maxScale));
+  const color = useTheme()[tone];
+  return <NativeText allowFontScaling={false} style={[type, { color }, style]} {...props} />;
+}
