@@ -1,0 +1,17 @@
+import { expect, test } from 'vitest';
+import { merged, numbered, reordered } from './favourites';
+
+const list = (...hillIds) =>
+  hillIds.map((hillId, sortIndex) => ({ hillId, addedAt: '2027-01-06T09:00:00Z', sortIndex }));
+
+test('a hill starred twice is kept once, in its first place', () => {
+  expect(numbered(list('1', '2', '1'))).toEqual(list('1', '2'));
+});
+
+test('reordering keeps hills that the screen does not show', () => {
+  expect(reordered(list('1', 'unknown', '2'), ['2', '1'])).toEqual(list('2', '1', 'unknown'));
+});
+
+test("a code's favourites come first, in their saved order", () => {
+  expect(merged(list('1', '2'), list('3', '2').reverse())).toEqual(list('3', '2', '1'));
+});
