@@ -1,0 +1,10 @@
+import type { ChosenDates } from '@/core/calendar/day-choice';
+import type { HillId } from '@/core/hills/hill';
+
+/** How a screen wants hills: open on Detail, in view as rows or pins, or as the filter's result. */
+export type Tier = 'open' | 'visible' | 'filtered';
+
+/** Everything that the user is looking at, which decides what is fetched next. */
+export interface Demand extends Record<Tier | 'favourites', readonly HillId[]> {
+  dates: ChosenDates;
+}

@@ -1,0 +1,31 @@
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useId } from 'react';
+import type { Tier } from '@/core/forecast/demand';
+import type { HillForecast } from '@/core/forecast/hill-forecast';
+import type { HillId } from '@/core/hills/hill';
+import { hillsReleased, hillsWanted, refreshAsked } from '@/shared/store/forecasts-slice';
+import { useAppDispatch, useAppSelector } from './use-store';
+
+/** Asks for these hills' forecasts for as long as the calling screen is focused. */
+export function useWantForecasts(tier: Tier, hillIds: readonly HillId[]): void {
+  const dispatch = useAppDispatch();
+  const by = useId();
+  // Compared as text, so that a caller need not memoise its array.
+  const joinedIds = hillIds.join();
+  useFocusEffect(
+    useCallback(() => {
+      if (joinedIds === '') return undefined;
+      dispatch(hillsWanted({ by, tier, hillIds: joinedIds.split(',') }));
+      return () => void dispatch(hillsReleased(by));
+    }, [dispatch, by, tier, joinedIds]),
+  );
+}
+
+export const useHillForecast = (hillId: HillId): HillForecast | undefined =>
+  useAppSelector(({ forecasts }) => forecasts.byHillId[hillId]);
+
+/** Tries again at once after a problem. A forecast that is within its hour is left as it is. */
+export function useRefreshForecasts(): () => void {
+  const dispatch = useAppDispatch();
+  return useCallback(() => void dispatch(refreshAsked()), [dispatch]);
+}

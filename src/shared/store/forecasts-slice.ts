@@ -1,0 +1,75 @@
+import { createAction, createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
+import type { Tier } from '@/core/forecast/demand';
+import type { HillForecast } from '@/core/forecast/hill-forecast';
+import type { BatchOutcome, ForecastProblem } from '@/core/forecast/problem';
+import type { HillId } from '@/core/hills/hill';
+
+interface Want {
+  tier: Tier;
+  hillIds: HillId[];
+}
+
+export interface ForecastsState {
+  byHillId: Record<HillId, HillForecast>;
+  cacheLoaded: boolean;
+  problem: ForecastProblem | null;
+  /** Hills for which the service's last answer was of no use. */
+  unavailable: HillId[];
+  /** What each focused screen is asking for. */
+  wants: Record<string, Want>;
+  refreshCount: number;
+}
+
+const initialState: ForecastsState = {
+  byHillId: {},
+  cacheLoaded: false,
+  problem: null,
+  unavailable: [],
+  wants: {},
+  refreshCount: 0,
+};
+
+export const forecastsSlice = createSlice({
+  name: 'forecasts',
+  initialState,
+  reducers: {
+    forecastsReceived(state, { payload }: PayloadAction<readonly HillForecast[]>) {
+      // Copied outside Immer and frozen, which spares it a walk through every hill for each batch.
+      const byHillId = { ...original(state)?.byHillId };
+      for (const forecast of payload) byHillId[forecast.hillId] = forecast;
+      state.byHillId = Object.freeze(byHillId);
+    },
+    cacheLoaded(state) {
+      state.cacheLoaded = true;
+    },
+    problemChanged(state, { payload }: PayloadAction<ForecastProblem | null>) {
+      state.problem = payload;
+    },
+    unavailableChanged(state, { payload }: PayloadAction<HillId[]>) {
+      state.unavailable = payload;
+    },
+    hillsWanted(state, { payload: { by, ...want } }: PayloadAction<Want & { by: string }>) {
+      state.wants[by] = Object.freeze(want);
+    },
+    hillsReleased(state, { payload: by }: PayloadAction<string>) {
+      delete state.wants[by];
+    },
+    refreshAsked(state) {
+      state.refreshCount += 1;
+    },
+  },
+});
+
+export const {
+  forecastsReceived,
+  cacheLoaded,
+  problemChanged,
+  unavailableChanged,
+  hillsWanted,
+  hillsReleased,
+  refreshAsked,
+} = forecastsSlice.actions;
+
+export const batchFinished = createAction<{ outcome: BatchOutcome; hillCount: number }>(
+  'forecasts/batchFinished',
+);
