@@ -1,0 +1,92 @@
+import { z } from 'zod';
+import type { BatchResult, LocationResult } from '../forecast-source';
+import { hourlySchema, readHours } from './hours';
+import type { Summit } from './request';
+import { type SeriesName, VARIABLES } from './variables';
+
+/** About four times a full batch. Parsing much more would freeze the screen. */
+const MAX_BODY_CHARS = 4_000_000;
+
+/** The answer names a model's grid cell, which in the coarsest model can be 0.375° away. */
+const MAX_CELL_OFFSET_DEG = 0.5;
+
+/** No day can be scored without these, so an answer that lacks one must not replace an older one. */
+const ESSENTIAL: readonly SeriesName[] = ['tempC', 'wind10mKmh', 'gust10mKmh'];
+
+const locationSchema = hourlySchema.extend({
+  latitude: z.number().nullable(),
+  longitude: z.number().nullable(),
+  elevation: z.number(),
+  /** The location's place in the request. The service leaves out a 0. */
+  location_id: z.number().default(0),
+});
+
+function parseLocations(text: string): { locations: unknown[] } | { problem: string } {
+  if (text.length > MAX_BODY_CHARS) return { problem: 'the answer is too large' };
+  try {
+    // The service can print a coordinate as a bare nan, which is not JSON.
+    const body: unknown = JSON.parse(text.replace(/itude":\s*-?nan/g, 'itude":null'));
+    // One location comes as an object, and several as an array.
+    return { locations: Array.isArray(body) ? body : [body] };
+  } catch {
+    return { problem: 'the answer is cut off, or is not JSON' };
+  }
+}
+
+function shapeProblem({ issues: [issue] }: z.ZodError): LocationResult {
+  return { problem: `${issue?.path.join('.') || 'the location'} is missing or of the wrong type` };
+}
+
+/** Neighbours share a grid cell, so its coordinates can rule a hill out but never identify it. */
+function isAnswerFor(
+  location: z.output<typeof locationSchema>,
+  summit: Summit,
+  index: number,
+): boolean {
+  const isNear = (cellDeg: number | null, summitDeg: number) =>
+    cellDeg === null || Math.abs(cellDeg - summitDeg) <= MAX_CELL_OFFSET_DEG;
+  return (
+    location.location_id === index &&
+    Math.abs(location.elevation - summit.heightM) < 1 &&
+    isNear(location.latitude, summit.lat) &&
+    isNear(location.longitude, summit.lon)
+  );
+}
+
+function readLocation(json: unknown, summit: Summit, index: number): LocationResult {
+  const { data: location, error } = locationSchema.safeParse(json);
+  if (error) return shapeProblem(error);
+  if (!isAnswerFor(location, summit, index)) return { problem: 'the answer is for another place' };
+
+  const result = readHours(location);
+  if ('problem' in result) return result;
+  const empty = ESSENTIAL.find((series) => result.hours[series].every((value) => value === null));
+  return empty ? { problem: `${VARIABLES[empty].name} has no usable values` } : result;
+}
+
+const malformed = (reason: string): BatchResult => ({ failure: { kind: 'malformed', reason } });
+
+/** Reads the body of a 200 that answers a request for `summits`. */
+export function readForecastResponse(text: string, summits: readonly Summit[]): BatchResult {
+  if (/^\s*</.test(text)) return { failure: { kind: 'intercepted' } };
+  const body = parseLocations(text);
+  if ('problem' in body) return malformed(body.problem);
+
+  const { locations } = body;
+  if (locations.length !== summits.length) {
+    return malformed(`asked for ${summits.length} locations and got ${locations.length}`);
+  }
+  return {
+    locations: summits.map((summit, index) => readLocation(locations[index], summit, index)),
+  };
+}
+
+/** Reads a one-location response from a file, where there is no request to check it against. */
+export function readSavedResponse(text: string): LocationResult {
+  const body = parseLocations(text);
+  if ('problem' in body) return body;
+  const { locations } = body;
+  if (locations.length !== 1) return { problem: `it holds ${locations.length} locations, not one` };
+  const { data, error } = hourlySchema.safeParse(locations[0]);
+  return error ? shapeProblem(error) : readHours(data);
+}

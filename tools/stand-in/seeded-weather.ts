@@ -1,0 +1,150 @@
+/**
+ * Invented UK hill weather: a pure function of seed, place and time. Lows cross from the west, under
+ * settled and unsettled spells, with local noise on top. docs/open-meteo.md says what it was fitted to.
+ */
+
+import { uniformFloat64 } from 'pure-rand/distribution/uniformFloat64';
+import { mersenne } from 'pure-rand/generator/mersenne';
+import { createNoise3D } from 'simplex-noise';
+import { DAY_MS, HOUR_MS } from '@/core/calendar/uk-clock';
+import type { Place, Weather, WeatherHour } from './weather';
+
+const KM_PER_DEGREE = { north: 111, east: 62 };
+const YEAR_MS = 365.25 * DAY_MS;
+const COLDEST_DAY_MS = 28 * DAY_MS;
+const WARMEST_HOUR = 14;
+const LAPSE_C_PER_M = 0.0065;
+/** A 2 km model smooths a hill down to about this share of its height. */
+const MODEL_GROUND_SHARE = 0.7;
+/** The Met Office gives no cloud base under 2.5 oktas. */
+const LEAST_COVER_WITH_BASE_PCT = 31;
+/** Lying snow answers to the air of the days before. */
+const SNOW_LAG_MS = 1.5 * DAY_MS;
+
+/** How far a pattern reaches, how long it lasts, and how fast it moves east. */
+const PATTERNS = {
+  spell: { km: 2200, hours: 170, driftKmh: 0 },
+  low: { km: 900, hours: 70, driftKmh: 24 },
+  front: { km: 420, hours: 45, driftKmh: 20 },
+  airMass: { km: 1800, hours: 150, driftKmh: 6 },
+  shelter: { km: 15, hours: 30, driftKmh: 0 },
+  showers: { km: 32, hours: 9, driftKmh: 0 },
+};
+
+/** Smooth noise between -1 and 1, with a standard deviation of about 0.43. */
+type Field = (place: Place, timeMs: number) => number;
+
+/** What drives one hour's weather. */
+interface Drivers {
+  /** 1 at the coldest time of year, and -1 at the warmest. */
+  winter: number;
+  /** 1 in early afternoon, and -1 before dawn. */
+  afternoon: number;
+  /** Each of these is 0 on an average day, and seldom beyond 1 either way. */
+  storminess: number;
+  dampness: number;
+  warmth: number;
+  recentWarmth: number;
+  exposure: number;
+}
+
+const clamp = (value: number, min: number, max: number): number =>
+  Math.min(max, Math.max(min, value));
+
+/** 0 at `from`, rising to 1 at `to`. */
+const ramp = (value: number, from: number, to: number): number =>
+  clamp((value - from) / (to - from), 0, 1);
+
+function summitTempC({ lat, heightM }: Place, winter: number, warmth: number): number {
+  const seaLevelC = 10.2 - 5.2 * winter - 0.3 * (lat - 55) + 6 * warmth;
+  return seaLevelC - LAPSE_C_PER_M * heightM;
+}
+
+function weatherCode(tempC: number, precipMm: number, coverPct: number, visibilityM: number) {
+  if (precipMm >= 3.5 && tempC > 7) return 95;
+  if (precipMm >= 0.1) {
+    const [light, moderate, heavy] = tempC < 0 ? ([71, 73, 75] as const) : ([61, 63, 65] as const);
+    if (precipMm < 2.5) return light;
+    return precipMm < 7.6 ? moderate : heavy;
+  }
+  if (visibilityM < 1000) return 45;
+  return Math.min(3, Math.floor((coverPct + 10) / 30));
+}
+
+function weatherHour(place: Place, drivers: Drivers): WeatherHour {
+  const { winter, afternoon, storminess, dampness, warmth, recentWarmth, exposure } = drivers;
+  const { lat, heightM } = place;
+
+  const freeWindKmh =
+    (28 + 5 * winter + 0.8 * (lat - 55)) * Math.exp(1.25 * storminess - 0.3 * storminess ** 2);
+  const wind10mKmh = freeWindKmh * (0.56 + heightM / 9000) * (1 + 0.62 * exposure);
+  const wind925hPaKmh = freeWindKmh * (1 + 0.2 * exposure);
+
+  const cloudCoverPct = 100 * ramp(dampness, -0.55, -0.05);
+  const lowCloudCoverPct = 100 * ramp(dampness, -0.4, 0.2);
+  const precipMm = 7 * Math.max(0, dampness - 0.06) ** 2 * (1 + 0.5 * storminess);
+  const baseAboveSeaM = 880 * Math.exp(-1.5 * dampness) + 90 * afternoon;
+  const baseAboveGroundM = Math.max(0, baseAboveSeaM - MODEL_GROUND_SHARE * heightM);
+
+  const sunC = afternoon * (2 - winter) * (1 - cloudCoverPct / 140);
+  const tempC = summitTempC(place, winter, warmth) + sunC;
+  const hazeM = 32_000 * Math.exp(-1.1 * dampness);
+  const visibilityM =
+    (hazeM / (1 + precipMm * (tempC < 0 ? 8 : 1.5))) * (0.01 + ramp(baseAboveGroundM, 0, 160));
+
+  return {
+    tempC,
+    wind10mKmh,
+    gust10mKmh: 1.35 * wind10mKmh + 0.3 * freeWindKmh,
+    wind925hPaKmh,
+    wind850hPaKmh: 1.2 * freeWindKmh,
+    visibilityM,
+    cloudCoverPct,
+    lowCloudCoverPct,
+    cloudBaseM: lowCloudCoverPct > LEAST_COVER_WITH_BASE_PCT ? baseAboveGroundM : 0,
+    // Cloud forms about 25 m higher for each point of humidity under 100.
+    humidityPct: Math.max(35, 100 - baseAboveGroundM / 25),
+    precipMm,
+    snowDepthM: 0.06 * Math.max(0, -0.5 - summitTempC(place, winter, 0.6 * recentWarmth)),
+    freezingLevelM: Math.max(0, heightM + tempC / LAPSE_C_PER_M),
+    weatherCode: weatherCode(tempC, precipMm, cloudCoverPct, visibilityM),
+  };
+}
+
+export function seededWeather(seed: number): Weather {
+  const generator = mersenne(seed);
+  const field = ({ km, hours, driftKmh }: typeof PATTERNS.spell): Field => {
+    const noise = createNoise3D(() => uniformFloat64(generator));
+    return ({ lat, lon }, timeMs) => {
+      const hour = timeMs / HOUR_MS;
+      const eastKm = lon * KM_PER_DEGREE.east - driftKmh * hour;
+      return noise(eastKm / km, (lat * KM_PER_DEGREE.north) / km, hour / hours);
+    };
+  };
+  const spell = field(PATTERNS.spell);
+  const low = field(PATTERNS.low);
+  const front = field(PATTERNS.front);
+  const airMass = field(PATTERNS.airMass);
+  const shelter = field(PATTERNS.shelter);
+  const showers = field(PATTERNS.showers);
+
+  return (place) => {
+    // High ground, the west and the north are wetter.
+    const climate = (place.heightM - 800) / 5000 - 0.03 * (place.lon + 4) + 0.01 * (place.lat - 56);
+    return (timeMs) => {
+      const winter = Math.cos((2 * Math.PI * (timeMs - COLDEST_DAY_MS)) / YEAR_MS);
+      const storminess = 0.65 * spell(place, timeMs) + 0.7 * low(place, timeMs);
+      const rainBands = 0.55 * front(place, timeMs) + 0.22 * showers(place, timeMs);
+      return weatherHour(place, {
+        winter,
+        afternoon: Math.cos((2 * Math.PI * (timeMs - WARMEST_HOUR * HOUR_MS)) / DAY_MS),
+        storminess,
+        dampness: 0.6 * storminess + rainBands + climate + 0.04 * winter,
+        // Atlantic storms are mild in winter and cool in summer.
+        warmth: airMass(place, timeMs) + 0.3 * winter * storminess,
+        recentWarmth: airMass(place, timeMs - SNOW_LAG_MS),
+        exposure: shelter(place, timeMs),
+      });
+    };
+  };
+}
