@@ -1,0 +1,38 @@
+import carParksJson from './car-parks.generated.json';
+import type { AreaRecord, CarParksFile, CatalogueFile } from './catalogue-format';
+import catalogueJson from './catalogue.generated.json';
+import type { Hill, HillId } from './hill';
+
+// The tool that writes these has checked every row, so start-up does not pay to check them again.
+const catalogue = catalogueJson as unknown as CatalogueFile;
+const { carParks }: CarParksFile = carParksJson;
+
+/** The release of the Database of British and Irish Hills that the hills come from. */
+export const CATALOGUE_VERSION: string = catalogue.version;
+
+export const AREA_RECORDS: readonly AreaRecord[] = catalogue.areas;
+
+/** Highest first. */
+export const HILLS: readonly Hill[] = catalogue.hills.map((record) => {
+  const id = record[0];
+  const terrain = catalogue.terrain[id];
+  return {
+    id,
+    heightM: record[1],
+    lat: record[2],
+    lon: record[3],
+    area: catalogue.areas[record[4]]?.name ?? '',
+    classifications: catalogue.classifications[record[5]] ?? [],
+    name: record[6],
+    otherNames: record[7] ?? [],
+    technical: terrain?.technical ?? false,
+    terrainWarning: terrain?.warning,
+    routeGuideUrl: catalogue.routeGuides[id],
+    parking: carParks[id],
+  };
+});
+
+const HILLS_BY_ID = new Map<HillId, Hill>();
+HILLS.forEach((hill) => HILLS_BY_ID.set(hill.id, hill));
+
+export const hillById = (id: HillId): Hill | undefined => HILLS_BY_ID.get(id);

@@ -1,0 +1,78 @@
+import { CsvError, type Info, parse } from 'csv-parse/sync';
+import { z } from 'zod';
+
+/** A fault in an input file, worded for the person who must mend it. */
+export class InputError extends Error {}
+
+export interface Source {
+  file: string;
+  text: string;
+}
+
+export interface Row {
+  /** Checks the cells that the schema names. */
+  read<Schema extends z.ZodObject>(schema: Schema): z.output<Schema>;
+  fault(column: string, problem: string): InputError;
+}
+
+/** A cell that holds a plain decimal. `Number` alone would read a blank one as 0. */
+export const decimal = (min: number, max: number): z.ZodType<number, string> =>
+  z
+    .string()
+    .regex(/^[-+]?\d*\.?\d+$/, 'must be a number such as 914.4')
+    .transform(Number)
+    .refine((value) => value >= min && value <= max, `must be from ${min} to ${max}`);
+
+export const hillNumber = z.string().regex(/^[1-9]\d*$/, 'must be a DoBIH hill number');
+export const filled = z.string().min(1, 'must not be blank');
+// From Scilly to Shetland, and from St Kilda to Lowestoft.
+export const ukLatitude = decimal(49, 61);
+export const ukLongitude = decimal(-9, 2);
+
+function parseRecords({ file, text }: Source): { record: string[]; info: Info }[] {
+  try {
+    const records: unknown = parse(text, {
+      info: true,
+      bom: true,
+      trim: true,
+      record_delimiter: ['\r\n', '\n', '\r'],
+      skip_empty_lines: true,
+      skip_records_with_empty_values: true,
+    });
+    // The library's types overlook `info` unless columns are named.
+    return records as { record: string[]; info: Info }[];
+  } catch (error) {
+    throw error instanceof CsvError ? new InputError(`${file}: ${error.message}`) : error;
+  }
+}
+
+/** The rows under a CSV file's headings, which must include `columns`. */
+export function readRows(source: Source, columns: readonly string[]): Row[] {
+  const [header, ...records] = parseRecords(source);
+  const headings = header?.record.map((heading) => heading.toLowerCase()) ?? [];
+  const indexOf = (column: string): number => headings.indexOf(column.toLowerCase());
+
+  const missing = columns.filter((column) => indexOf(column) < 0);
+  if (missing.length > 0) {
+    throw new InputError(
+      `${source.file}, row 1: no column is headed ${missing.join(', ')}. ` +
+        'The first row must hold the headings, with commas between them.',
+    );
+  }
+
+  return records.map(({ record, info }) => {
+    const cell = (column: string): string | undefined => record[indexOf(column)]?.trim();
+    const fault: Row['fault'] = (column, problem) =>
+      new InputError(
+        `${source.file}, row ${info.lines}, column ${column}: "${cell(column)}" ${problem}.`,
+      );
+    const read: Row['read'] = (schema) => {
+      const cells = Object.keys(schema.shape).map((column) => [column, cell(column)]);
+      const result = schema.safeParse(Object.fromEntries(cells));
+      if (result.success) return result.data;
+      const [issue] = result.error.issues;
+      throw fault(String(issue?.path[0]), String(issue?.message));
+    };
+    return { read, fault };
+  });
+}
