@@ -27,8 +27,8 @@ const PATTERNS = {
   low: { km: 900, hours: 70, driftKmh: 24 },
   front: { km: 420, hours: 45, driftKmh: 20 },
   airMass: { km: 1800, hours: 150, driftKmh: 6 },
-  shelter: { km: 15, hours: 30, driftKmh: 0 },
-  showers: { km: 32, hours: 9, driftKmh: 0 },
+  shelter: { km: 15, hours: 16, driftKmh: 0 },
+  showers: { km: 22, hours: 8, driftKmh: 0 },
 };
 
 /** Smooth noise between -1 and 1, with a standard deviation of about 0.43. */
@@ -46,6 +46,7 @@ interface Drivers {
   warmth: number;
   recentWarmth: number;
   exposure: number;
+  showers: number;
 }
 
 const clamp = (value: number, min: number, max: number): number =>
@@ -56,12 +57,12 @@ const ramp = (value: number, from: number, to: number): number =>
   clamp((value - from) / (to - from), 0, 1);
 
 function summitTempC({ lat, heightM }: Place, winter: number, warmth: number): number {
-  const seaLevelC = 10.2 - 5.2 * winter - 0.3 * (lat - 55) + 6 * warmth;
+  const seaLevelC = 10.4 - 5.7 * winter - 0.3 * (lat - 55) + 6 * warmth;
   return seaLevelC - LAPSE_C_PER_M * heightM;
 }
 
 function weatherCode(tempC: number, precipMm: number, coverPct: number, visibilityM: number) {
-  if (precipMm >= 3.5 && tempC > 7) return 95;
+  if (precipMm >= 3 && tempC > 7) return 95;
   if (precipMm >= 0.1) {
     const [light, moderate, heavy] = tempC < 0 ? ([71, 73, 75] as const) : ([61, 63, 65] as const);
     if (precipMm < 2.5) return light;
@@ -72,25 +73,26 @@ function weatherCode(tempC: number, precipMm: number, coverPct: number, visibili
 }
 
 function weatherHour(place: Place, drivers: Drivers): WeatherHour {
-  const { winter, afternoon, storminess, dampness, warmth, recentWarmth, exposure } = drivers;
+  const { winter, afternoon, storminess, dampness, warmth, recentWarmth, exposure, showers } =
+    drivers;
   const { lat, heightM } = place;
 
   const freeWindKmh =
-    (28 + 5 * winter + 0.8 * (lat - 55)) * Math.exp(1.25 * storminess - 0.3 * storminess ** 2);
-  const wind10mKmh = freeWindKmh * (0.56 + heightM / 9000) * (1 + 0.62 * exposure);
+    (31 + 6 * winter + 0.8 * (lat - 55)) * Math.exp(1.05 * storminess - 0.35 * storminess ** 2);
+  const wind10mKmh = freeWindKmh * (0.56 + heightM / 9000) * (1 + 0.52 * exposure);
   const wind925hPaKmh = freeWindKmh * (1 + 0.2 * exposure);
 
   const cloudCoverPct = 100 * ramp(dampness, -0.55, -0.05);
   const lowCloudCoverPct = 100 * ramp(dampness, -0.4, 0.2);
-  const precipMm = 7 * Math.max(0, dampness - 0.06) ** 2 * (1 + 0.5 * storminess);
-  const baseAboveSeaM = 880 * Math.exp(-1.5 * dampness) + 90 * afternoon;
+  const precipMm = 3.2 * Math.max(0, dampness - 0.04) ** 2 * Math.exp(1.3 * showers);
+  const baseAboveSeaM = 1020 * Math.exp(-1.25 * dampness) + 90 * afternoon;
   const baseAboveGroundM = Math.max(0, baseAboveSeaM - MODEL_GROUND_SHARE * heightM);
 
   const sunC = afternoon * (2 - winter) * (1 - cloudCoverPct / 140);
   const tempC = summitTempC(place, winter, warmth) + sunC;
   const hazeM = 32_000 * Math.exp(-1.1 * dampness);
   const visibilityM =
-    (hazeM / (1 + precipMm * (tempC < 0 ? 8 : 1.5))) * (0.01 + ramp(baseAboveGroundM, 0, 160));
+    80 + (hazeM * ramp(baseAboveGroundM, 0, 160)) / (1 + precipMm * (tempC < 0 ? 8 : 1.5));
 
   return {
     tempC,
@@ -105,7 +107,7 @@ function weatherHour(place: Place, drivers: Drivers): WeatherHour {
     // Cloud forms about 25 m higher for each point of humidity under 100.
     humidityPct: Math.max(35, 100 - baseAboveGroundM / 25),
     precipMm,
-    snowDepthM: 0.06 * Math.max(0, -0.5 - summitTempC(place, winter, 0.6 * recentWarmth)),
+    snowDepthM: 0.09 * Math.max(0, -0.5 - summitTempC(place, winter, 0.6 * recentWarmth)),
     freezingLevelM: Math.max(0, heightM + tempC / LAPSE_C_PER_M),
     weatherCode: weatherCode(tempC, precipMm, cloudCoverPct, visibilityM),
   };
@@ -126,7 +128,7 @@ export function seededWeather(seed: number): Weather {
   const front = field(PATTERNS.front);
   const airMass = field(PATTERNS.airMass);
   const shelter = field(PATTERNS.shelter);
-  const showers = field(PATTERNS.showers);
+  const showerCells = field(PATTERNS.showers);
 
   return (place) => {
     // High ground, the west and the north are wetter.
@@ -134,7 +136,8 @@ export function seededWeather(seed: number): Weather {
     return (timeMs) => {
       const winter = Math.cos((2 * Math.PI * (timeMs - COLDEST_DAY_MS)) / YEAR_MS);
       const storminess = 0.65 * spell(place, timeMs) + 0.7 * low(place, timeMs);
-      const rainBands = 0.55 * front(place, timeMs) + 0.22 * showers(place, timeMs);
+      const showers = showerCells(place, timeMs);
+      const rainBands = 0.55 * front(place, timeMs) + 0.2 * showers;
       return weatherHour(place, {
         winter,
         afternoon: Math.cos((2 * Math.PI * (timeMs - WARMEST_HOUR * HOUR_MS)) / DAY_MS),
@@ -144,6 +147,7 @@ export function seededWeather(seed: number): Weather {
         warmth: airMass(place, timeMs) + 0.3 * winter * storminess,
         recentWarmth: airMass(place, timeMs - SNOW_LAG_MS),
         exposure: shelter(place, timeMs),
+        showers,
       });
     };
   };

@@ -105,7 +105,7 @@ export function createStandIn({ weather, nowMs, limits = FREE_LIMITS, delay }: O
 
     const { status, contentType, body } = answer;
     const response = new Response(body, { status, headers: { 'content-type': contentType } });
-    // Not even an abort ends this wait, as with Expo's fetch on a phone.
+    // Not even an abort ends this wait, as with Expo's fetch on Android.
     if (fault === 'stalled-body') response.text = () => new Promise(() => undefined);
     return response;
   };

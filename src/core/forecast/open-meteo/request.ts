@@ -10,7 +10,7 @@ export interface Endpoint {
   apiKey?: string;
 }
 
-/** Fifty hills make a URL of about 2 kB, where the service takes 8 kB, and a body under 1 MB. */
+/** Fifty hills make a URL of about 1.5 kB, where the service takes 8 kB, and a body under 1 MB. */
 export const BATCH_SIZE = 50;
 
 /** Ten variables count as one call, for anything up to 14 days. */
@@ -30,9 +30,9 @@ export function forecastUrl({ url, apiKey }: Endpoint, summits: readonly Summit[
     past_days: PAST_DAYS,
     forecast_days: FORECAST_DAYS,
     hourly: SERIES_NAMES.map((series) => VARIABLES[series].name),
-    ...(apiKey ? { apikey: apiKey } : {}),
+    ...(apiKey ? { apikey: encodeURIComponent(apiKey) } : {}),
   };
-  const request = new URL(url);
-  for (const [name, value] of Object.entries(query)) request.searchParams.set(name, String(value));
-  return request.href;
+  // Not URLSearchParams, which would escape the commas: the service documents plain ones.
+  const pairs = Object.entries(query).map(([name, value]) => `${name}=${String(value)}`);
+  return `${url}${url.includes('?') ? '&' : '?'}${pairs.join('&')}`;
 }

@@ -29,7 +29,7 @@ export function createOpenMeteoSource({ fetch, clock, ...endpoint }: Options): F
   function downloadInTime(url: string): Promise<Answer | undefined> {
     return new Promise((resolve) => {
       const request = new AbortController();
-      // The timer settles this itself: on a phone, an abort leaves a pending text() pending.
+      // The timer settles this itself: on Android, Expo's text() never settles after an abort.
       const cancelTimer = clock.after(TIMEOUT_MS, () => {
         resolve(undefined);
         request.abort();
