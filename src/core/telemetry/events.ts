@@ -1,0 +1,123 @@
+/**
+ * Everything that can be recorded. A field takes one of the values listed and nothing else, so no
+ * event has room for a place, a hill, a date or anything typed.
+ */
+
+const RESULT_COUNTS = ['0', '1', '2-9', '10+'] as const;
+const WAITS = ['under 1 s', '1-3 s', '3-10 s', 'over 10 s'] as const;
+
+export const EVENTS = {
+  app_launched: { purpose: 'The app was started.', fields: {} },
+  app_switched: {
+    purpose: 'The app was left or returned to, which tells one visit from the next.',
+    fields: { inForeground: [true, false] },
+  },
+  screen_viewed: {
+    purpose: 'Which screens get used.',
+    fields: {
+      screen: [
+        'explore',
+        'favourites',
+        'search',
+        'settings',
+        'hill',
+        'usage_data',
+        'safety',
+        'credits',
+        'create_code',
+        'enter_code',
+        'other',
+      ],
+    },
+  },
+  day_chosen: {
+    purpose: 'Which day buttons get used. Never the date.',
+    fields: { day: ['today', 'tomorrow', 'weekend', 'date'] },
+  },
+  filter_changed: {
+    purpose: 'Which filters get used. Never what they were set to.',
+    fields: { filter: ['classification', 'area', 'min_score', 'hide_technical', 'cleared'] },
+  },
+  view_changed: {
+    purpose: 'Whether the list or the map was chosen.',
+    fields: { mode: ['list', 'map'] },
+  },
+  search_made: {
+    purpose: 'Roughly how many hills a search found. Never what was typed.',
+    fields: { results: RESULT_COUNTS },
+  },
+  hill_opened: {
+    purpose: 'Where in the app a hill was opened from. Never which hill.',
+    fields: { from: ['list', 'map', 'favourites', 'search', 'link'] },
+  },
+  favourite_changed: {
+    purpose: 'How favourites get used. Never which hill.',
+    fields: { change: ['added', 'removed', 'reordered'] },
+  },
+  link_opened: {
+    purpose: 'Which kinds of link get used, and whether they open. Never the address.',
+    fields: {
+      kind: ['route_guide', 'map_route', 'mountain_forecast', 'directions', 'credit'],
+      outcome: ['opened', 'offline', 'failed'],
+    },
+  },
+  near_me_answered: {
+    purpose: 'Whether Near me found a position. Never the position, or any distance.',
+    fields: { outcome: ['found', 'refused', 'unavailable'] },
+  },
+  forecast_batch: {
+    purpose: 'Whether forecasts are loading, noted each time that changes.',
+    fields: {
+      outcome: ['ok', 'unreachable', 'intercepted', 'limit', 'rejected', 'service', 'malformed'],
+    },
+  },
+  first_ranking: {
+    purpose: 'Roughly how long the first scores took to appear.',
+    fields: { wait: WAITS },
+  },
+  sync_finished: {
+    purpose: 'Whether making or entering a sync code worked. Never the code.',
+    fields: {
+      call: ['create', 'redeem'],
+      outcome: ['ok', 'not_found', 'expired', 'limited', 'unreachable'],
+    },
+  },
+} as const satisfies Record<string, EventSpec>;
+
+export interface EventSpec {
+  purpose: string;
+  fields: Record<string, readonly (string | boolean)[]>;
+}
+
+export type EventName = keyof typeof EVENTS;
+
+type OneOfEach<Fields> = {
+  -readonly [Field in keyof Fields]: Fields[Field] extends readonly (infer Value)[] ? Value : never;
+};
+
+export type UsageEvent<Name extends EventName = EventName> = {
+  [Each in Name]: { name: Each } & OneOfEach<(typeof EVENTS)[Each]['fields']>;
+}[Name];
+
+const SPECS = new Map<unknown, EventSpec>(Object.entries(EVENTS));
+
+/** The types' rule again at run time: a known name, its own fields and no others, and listed values. */
+export function isUsageEvent(candidate: unknown): candidate is UsageEvent {
+  const { name, ...values } = { ...(candidate as Record<string, string | boolean>) };
+  const fields = SPECS.get(name)?.fields;
+  return (
+    fields !== undefined &&
+    Object.keys(values).length === Object.keys(fields).length &&
+    Object.entries(fields).every(([field, listed]) => listed.some((it) => it === values[field]))
+  );
+}
+
+export function resultsBucket(count: number): (typeof RESULT_COUNTS)[number] {
+  if (count < 2) return count === 0 ? '0' : '1';
+  return count < 10 ? '2-9' : '10+';
+}
+
+export function waitBucket(waitMs: number): (typeof WAITS)[number] {
+  if (waitMs < 3000) return waitMs < 1000 ? 'under 1 s' : '1-3 s';
+  return waitMs < 10_000 ? '3-10 s' : 'over 10 s';
+}

@@ -1,0 +1,86 @@
+/** How each slice is stored. A released format never changes: docs/storage.md says how to add one. */
+
+import { z } from 'zod';
+import { type Entitlement, entitlementSchema } from '@/core/entitlement/entitlement';
+import { favouriteSchema, merged, numbered } from '@/core/favourites';
+import { CLASSIFICATIONS } from '@/core/hills/hill';
+import { listOfValid } from '@/core/storage/parsing';
+import { WIND_UNITS } from '@/core/units';
+import type { FavouritesState } from '../favourites-slice';
+import { type Settings, settingsSlice } from '../settings-slice';
+import { VIEW_MODES, viewSlice, type ViewState } from '../view-slice';
+
+export interface SliceFormat<State> {
+  version: number;
+  schema: z.ZodType<State>;
+  /** Stands in for a stored value from which nothing can be read. */
+  ifDamaged: State;
+  /** Joins a value that was read late to what the user has done in the meantime. */
+  join(stored: State, own: State): State;
+}
+
+function changedFrom<State extends object>(initial: State, own: State): Partial<State> {
+  const changed: Partial<State> = {};
+  for (const field in initial) if (own[field] !== initial[field]) changed[field] = own[field];
+  return changed;
+}
+
+const VIEW = viewSlice.getInitialState();
+
+export const VIEW_FORMAT: SliceFormat<ViewState> = {
+  version: 1,
+  schema: z.object({
+    dayChoice: z
+      .union([
+        z.object({ day: z.enum(['today', 'tomorrow', 'weekend']) }),
+        z.object({ day: z.literal('date'), date: z.iso.date() }),
+      ])
+      .catch(VIEW.dayChoice),
+    classifications: listOfValid(z.enum(CLASSIFICATIONS)).catch(VIEW.classifications),
+    area: z.string().nullable().catch(VIEW.area),
+    minScore: z.int().min(0).max(100).catch(VIEW.minScore),
+    hideTechnical: z.boolean().catch(VIEW.hideTechnical),
+    mode: z.enum(VIEW_MODES).catch(VIEW.mode),
+  }),
+  ifDamaged: VIEW,
+  join: (stored, own) => ({ ...stored, ...changedFrom(VIEW, own) }),
+};
+
+/** The list is stored in order, so only the hill matters. Ids that this catalogue lacks are kept. */
+const storedFavourite = z.object({
+  hillId: favouriteSchema.shape.hillId,
+  addedAt: favouriteSchema.shape.addedAt.catch(new Date(0).toISOString()),
+});
+
+export const FAVOURITES_FORMAT: SliceFormat<FavouritesState> = {
+  version: 1,
+  schema: z.object({ items: listOfValid(storedFavourite).transform(numbered) }),
+  ifDamaged: { items: [] },
+  join: (stored, own) => ({ items: merged(own.items, stored.items) }),
+};
+
+const SETTINGS = settingsSlice.getInitialState();
+
+/** A choice that cannot be read counts as opted out. */
+const settingsSchema = z.object({
+  windUnit: z.enum(WIND_UNITS).catch(SETTINGS.windUnit),
+  safetyAcknowledged: z.boolean().catch(false),
+  usageData: z.boolean().catch(false),
+  crashReports: z.boolean().catch(false),
+  installId: z.uuidv4().nullable().catch(null),
+});
+
+export const SETTINGS_FORMAT: SliceFormat<Settings> = {
+  version: 1,
+  schema: settingsSchema,
+  ifDamaged: settingsSchema.parse({}),
+  join: (stored, own) => ({ ...stored, ...changedFrom(SETTINGS, own) }),
+};
+
+export const ENTITLEMENT_FORMAT: SliceFormat<Entitlement> = {
+  version: 1,
+  schema: entitlementSchema,
+  // Initial state is never saved, so the key exists only where the status was granted.
+  ifDamaged: { status: 'free_forever', source: 'install' },
+  join: (stored, own) => (stored.status === 'free_forever' ? stored : own),
+};

@@ -1,0 +1,104 @@
+import {
+  configureStore,
+  createListenerMiddleware,
+  type EnhancedStore,
+  type ThunkDispatch,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
+import { persistStore } from 'redux-persist';
+import { SECOND_MS } from '@/core/calendar/uk-clock';
+import type { Entitlement } from '@/core/entitlement/entitlement';
+import type { Clock, KeyValueStorage } from '@/core/ports';
+import { systemClock } from '@/shared/platform/clock';
+import { onChangeInOtherTab } from '@/shared/platform/other-tabs';
+import { entitlementSlice } from './entitlement-slice';
+import { favouritesSlice, type FavouritesState } from './favourites-slice';
+import { forecastsSlice } from './forecasts-slice';
+import { nearMeSlice, type NearMeState } from './near-me-slice';
+import {
+  ENTITLEMENT_FORMAT,
+  FAVOURITES_FORMAT,
+  SETTINGS_FORMAT,
+  VIEW_FORMAT,
+} from './persistence/formats';
+import { type Persisted, persistSlice } from './persistence/persist-slice';
+import { type Settings, settingsSlice } from './settings-slice';
+import { type SavedSlice, storageSlice, waitEnded } from './storage-slice';
+import { viewSlice, type ViewState } from './view-slice';
+
+export interface RootState {
+  view: Persisted<ViewState>;
+  favourites: Persisted<FavouritesState>;
+  settings: Persisted<Settings>;
+  entitlement: Persisted<Entitlement>;
+  /** Never saved: it holds the user's position. */
+  nearMe: NearMeState;
+  /** Cached in rows of its own. */
+  forecasts: ReturnType<typeof forecastsSlice.reducer>;
+  storage: ReturnType<typeof storageSlice.reducer>;
+}
+export type AppDispatch = ThunkDispatch<RootState, undefined, UnknownAction>;
+export type AppStore = EnhancedStore<RootState> & { dispatch: AppDispatch };
+
+const SAVED_SLICES: readonly SavedSlice[] = ['view', 'favourites', 'settings', 'entitlement'];
+const LONGEST_WAIT_MS = 3 * SECOND_MS;
+
+export function createAppStore(storage: KeyValueStorage, clock: Clock = systemClock): AppStore {
+  const context = { storage, clock, dispatch: (action: UnknownAction) => store.dispatch(action) };
+  const view = persistSlice(viewSlice, VIEW_FORMAT, context);
+  const favourites = persistSlice(favouritesSlice, FAVOURITES_FORMAT, context);
+  const settings = persistSlice(settingsSlice, SETTINGS_FORMAT, context);
+  const entitlement = persistSlice(entitlementSlice, ENTITLEMENT_FORMAT, context);
+
+  const listeners = createListenerMiddleware<RootState>();
+  const store: AppStore = configureStore({
+    reducer: {
+      view: view.reducer,
+      favourites: favourites.reducer,
+      settings: settings.reducer,
+      entitlement: entitlement.reducer,
+      nearMe: nearMeSlice.reducer,
+      forecasts: forecastsSlice.reducer,
+      storage: storageSlice.reducer,
+    },
+    // These two development checks would walk every hill's forecast on each action.
+    middleware: (defaults) =>
+      defaults({ immutableCheck: false, serializableCheck: false }).prepend(listeners.middleware),
+    devTools: false,
+  });
+
+  const persistor = persistStore(store);
+  // Left alone, redux-persist saves on a timer, and Android stops timers in the background.
+  listeners.startListening({
+    predicate: (_action, now, before) => SAVED_SLICES.some((name) => now[name] !== before[name]),
+    effect: () => persistor.flush(),
+  });
+  // Each tab keeps its own day and filters.
+  onChangeInOtherTab(() => [favourites, settings, entitlement].forEach(({ reload }) => reload()));
+  clock.after(LONGEST_WAIT_MS, () => store.dispatch(waitEnded()));
+  return store;
+}
+
+export const selectIsRead = (state: RootState, slice: SavedSlice): boolean =>
+  state[slice]._persist.rehydrated;
+
+const selectAllRead = (state: RootState): boolean =>
+  SAVED_SLICES.every((slice) => selectIsRead(state, slice));
+
+/** True once the app should open. A slow or failing read holds it up for three seconds at most. */
+export const selectStorageLoaded = (state: RootState): boolean =>
+  state.storage.waitIsOver || selectAllRead(state);
+
+export function selectStorageProblem(state: RootState): string | null {
+  const { waitIsOver, health } = state.storage;
+  if (waitIsOver && !selectAllRead(state)) {
+    return "Couldn't read some of your saved data. It is untouched and the app is still trying, but changes may not be saved.";
+  }
+  if (Object.values(health).includes('unsaved')) {
+    return "Couldn't save your latest changes. Free some storage space and keep the app open.";
+  }
+  if (health.favourites === 'damaged') {
+    return "Your saved favourites are damaged and couldn't be opened. Star a hill to start a new list.";
+  }
+  return null;
+}
