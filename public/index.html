@@ -1,0 +1,28 @@
+<!doctype html>
+<html lang="en-GB">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
+    <meta name="color-scheme" content="light dark" />
+    <title>%WEB_TITLE%</title>
+    <link rel="icon" href="/icon.svg" type="image/svg+xml" />
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        overflow: hidden;
+      }
+      #root {
+        display: flex;
+      }
+    </style>
+    <script id="app-config" type="application/json"></script>
+  </head>
+  <body>
+    <noscript>Hill Weather needs JavaScript.</noscript>
+    <div id="root"></div>
+  </body>
+</html>

@@ -1,0 +1,95 @@
+import type { z } from 'zod';
+import { SECOND_MS } from '../calendar/uk-clock';
+import type { Clock, Fetch } from '../ports';
+import { bareCode } from './code';
+import {
+  CREATE_PATH,
+  type IssuedCode,
+  issuedCodeSchema,
+  REDEEM_PATH,
+  type Refusal,
+  refusalSchema,
+  RETRY_KEY_HEADER,
+  type Transfer,
+  transferSchema,
+} from './contract';
+
+const TIMEOUT_MS = 15 * SECOND_MS;
+
+export type SyncFailure = Refusal | 'unreachable';
+export type SyncResult<Value> = { outcome: 'ok'; value: Value } | { outcome: SyncFailure };
+
+/** Neither call rejects. */
+export interface SyncClient {
+  create(transfer: Transfer): Promise<SyncResult<IssuedCode>>;
+  redeem(typedCode: string): Promise<SyncResult<Transfer>>;
+}
+
+interface Dependencies {
+  fetch: Fetch;
+  clock: Clock;
+  /** With none, the server counts as unreachable. */
+  serverUrl: string | undefined;
+  newRetryKey: () => string;
+}
+
+const UNREACHABLE = { outcome: 'unreachable' } as const;
+
+/** Goes by the body, so that a 404 or 200 from a Wi-Fi sign-in page is not taken for our answer. */
+async function readAnswer<Value>(
+  response: Response,
+  schema: z.ZodType<Value>,
+): Promise<SyncResult<Value>> {
+  const body: unknown = await response.json();
+  if (response.ok) return { outcome: 'ok', value: schema.parse(body) };
+  return { outcome: refusalSchema.parse(body).error };
+}
+
+export function createSyncClient({
+  fetch,
+  clock,
+  serverUrl,
+  newRetryKey,
+}: Dependencies): SyncClient {
+  /** Codes that the server may have redeemed without our hearing, and the key that claims each. */
+  const retryKeys = new Map<string, string>();
+
+  async function post<Value>(
+    path: string,
+    body: unknown,
+    schema: z.ZodType<Value>,
+    headers?: Record<string, string>,
+  ): Promise<SyncResult<Value>> {
+    if (serverUrl === undefined) return UNREACHABLE;
+    const request = new AbortController();
+    return new Promise((resolve) => {
+      // Resolved here, since aborting does not end the wait for a stalled body on a phone.
+      const cancelTimeout = clock.after(TIMEOUT_MS, () => {
+        request.abort();
+        resolve(UNREACHABLE);
+      });
+      fetch(serverUrl.replace(/\/$/, '') + path, {
+        method: 'POST',
+        headers: { 'Content-Type': 'application/json', ...headers },
+        body: JSON.stringify(body),
+        signal: request.signal,
+      })
+        .then((response) => readAnswer(response, schema))
+        .then(resolve, () => resolve(UNREACHABLE))
+        .finally(cancelTimeout);
+    });
+  }
+
+  return {
+    create: (transfer) => post(CREATE_PATH, transfer, issuedCodeSchema),
+
+    async redeem(typedCode) {
+      const code = bareCode(typedCode);
+      const key = retryKeys.get(code) ?? newRetryKey();
+      retryKeys.set(code, key);
+      const result = await post(REDEEM_PATH, { code }, transferSchema, { [RETRY_KEY_HEADER]: key });
+      if (result.outcome === 'ok') retryKeys.delete(code);
+      return result;
+    },
+  };
+}

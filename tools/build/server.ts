@@ -1,0 +1,25 @@
+import { cpSync } from 'node:fs';
+import { join } from 'node:path';
+import { buildSync } from 'esbuild';
+
+// The CommonJS packages in the bundle expect a `require`.
+const BANNER = `#!/usr/bin/env node
+const require = (await import('node:module')).createRequire(import.meta.url);`;
+
+/** Bundles the server into `dist`, and returns the path of the program. */
+export function bundleServer(dist: string): string {
+  const outfile = join(dist, 'server.mjs');
+  buildSync({
+    entryPoints: ['server/main.ts'],
+    outfile,
+    bundle: true,
+    platform: 'node',
+    format: 'esm',
+    target: 'node20',
+    banner: { js: BANNER },
+    // PGlite loads its WebAssembly from its own folder.
+    external: ['@electric-sql/pglite'],
+  });
+  cpSync('server/migrations', join(dist, 'migrations'), { recursive: true });
+  return outfile;
+}
