@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { STATUS_NAMES } from '@/core/entitlement/entitlement';
+import { CODE_LIFETIME_DAYS, type IssuedCode } from '@/core/sync/contract';
+import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
+import { createCode } from '@/shared/sync/sync-thunks';
+import { Button } from '@/shared/ui/button';
+import { Notice } from '@/shared/ui/notice';
+import { Screen, ScrollingBody } from '@/shared/ui/screen';
+import { Text } from '@/shared/ui/text';
+import { IssuedCodeCard } from './issued-code-card';
+import { useSyncCall } from './use-sync-call';
+import { favouritesCount } from './wording';
+
+export function CreateCodeScreen(): ReactElement {
+  const dispatch = useAppDispatch();
+  const status = useAppSelector((state) => state.entitlement.status);
+  const favourites = useAppSelector((state) => state.favourites.items);
+  const { isWaiting, value: issued, failureMessage, run } = useSyncCall<IssuedCode>();
+
+  return (
+    <Screen title="Create sync code" back>
+      <ScrollingBody>
+        <Text>
+          A code carries your {STATUS_NAMES[status]} status and {favouritesCount(favourites)} to
+          another phone. This phone keeps them too.
+        </Text>
+        {issued ? (
+          <>
+            <IssuedCodeCard {...issued} />
+            <Text>
+              On the other phone, open Settings and choose Enter sync code. Keep a copy of the code
+              if you will use it later, as it is not shown again.
+            </Text>
+          </>
+        ) : (
+          <Button
+            kind="primary"
+            label={isWaiting ? 'Creating…' : 'Create code'}
+            disabled={isWaiting}
+            onPress={() => run(() => dispatch(createCode()))}
+          />
+        )}
+        {failureMessage !== undefined && <Notice announce kind="danger" text={failureMessage} />}
+        <Text variant="small" tone="muted">
+          Only your status and favourites are sent. The server erases them after the code is used,
+          or after {CODE_LIFETIME_DAYS} days.
+        </Text>
+      </ScrollingBody>
+    </Screen>
+  );
+}
