@@ -3,16 +3,17 @@ import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { serveStatic } from '@hono/node-server/serve-static';
 import { type Context, Hono, type MiddlewareHandler } from 'hono';
+import { except } from 'hono/combine';
 import { etag } from 'hono/etag';
 import type { AppConfig } from '@/core/config';
 import { CONFIG_SLOT, PAGE_REVISION_SLOT } from './page-slots';
 
 // Expo puts a hash of its content in the name of every file in these folders.
-const HASHED_FILES = /^\/(_expo\/static|assets)\//;
+const isHashedFile = (c: Context): boolean => /^\/(_expo\/static|assets)\//.test(c.req.path);
 
 const cacheHeaders: MiddlewareHandler = async (c, next) => {
   await next();
-  const isLasting = c.res.ok && HASHED_FILES.test(c.req.path);
+  const isLasting = c.res.ok && isHashedFile(c);
   c.header('Cache-Control', isLasting ? 'public, max-age=31536000, immutable' : 'no-cache');
 };
 
@@ -35,11 +36,11 @@ export function createWebApp(folder: string, config: AppConfig): Hono {
 
   return (
     new Hono()
-      .get('*', cacheHeaders)
-      .on('GET', ['/', '/index.html'], etag(), sendPage)
-      .get('/sw.js', etag(), sendWorker)
+      .get('*', cacheHeaders, except(isHashedFile, etag()))
+      .on('GET', ['/', '/index.html'], sendPage)
+      .get('/sw.js', sendWorker)
       .get('*', serveStatic({ root: folder, precompressed: true }))
       // Any other path is a screen's, unless it names a file.
-      .get('*', etag(), (c) => (c.req.path.includes('.') ? c.notFound() : sendPage(c)))
+      .get('*', (c) => (c.req.path.includes('.') ? c.notFound() : sendPage(c)))
   );
 }

@@ -1,0 +1,55 @@
+/** Runs the built server as a user would, in a process of its own. */
+
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { type AddressInfo, createServer } from 'node:net';
+
+/** The first of two ports in a row that are free on loopback. */
+export async function freePortPair(): Promise<number> {
+  const first = createServer().listen(0, '127.0.0.1');
+  await once(first, 'listening');
+  const { port } = first.address() as AddressInfo;
+  const second = createServer().listen(port + 1, '127.0.0.1');
+  const isFree = await once(second, 'listening').then(Boolean, () => false);
+  await Promise.all([first, second].map((server) => new Promise((done) => server.close(done))));
+  return isFree ? port : freePortPair();
+}
+
+export interface Program {
+  url: string;
+  demoUrl: string;
+  /** Everything printed so far. */
+  output(): string;
+  signal(signal: NodeJS.Signals): void;
+  stop(signal?: NodeJS.Signals): Promise<void>;
+}
+
+/** Resolves once the server is ready, and rejects with what it printed if it ends instead. */
+export async function startProgram(path: string, env: Record<string, string>): Promise<Program> {
+  const port = Number(env.PORT ?? (await freePortPair()));
+  // None of the developer's own settings, such as DATABASE_URL, reaches it.
+  const child = spawn(process.execPath, [path], {
+    env: { NODE_ENV: 'test', ...env, PORT: String(port) },
+  });
+  const closed = once(child, 'close');
+  let output = '';
+  await new Promise<void>((resolve, reject) => {
+    const record = (text: Buffer): void => {
+      output += text;
+      if (output.includes('Sync codes are kept')) resolve();
+    };
+    child.stdout.on('data', record);
+    child.stderr.on('data', record);
+    closed.then(([exitCode]) => reject(Object.assign(new Error(output), { exitCode })));
+  });
+  return {
+    url: `http://127.0.0.1:${port}`,
+    demoUrl: `http://127.0.0.1:${port + 1}`,
+    output: () => output,
+    signal: (signal) => void child.kill(signal),
+    async stop(signal) {
+      child.kill(signal);
+      await closed;
+    },
+  };
+}
