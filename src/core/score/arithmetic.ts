@@ -1,0 +1,19 @@
+/**
+ * Removes binary floating point's error, so that a value which is exactly on a threshold on paper
+ * is on it here: a hundred 0.1s must make 10, not 9.99999999999998.
+ */
+export const exact = (value: number): number => Math.round(value * 1e9) / 1e9;
+
+export const roundHalfUp = (value: number): number => Math.round(exact(value));
+
+const SLACK = 1e-9;
+
+// Adding zero turns −0 into 0.
+export const upToTenth = (value: number): number => Math.ceil(value * 10 - SLACK) / 10 + 0;
+export const downToTenth = (value: number): number => Math.floor(value * 10 + SLACK) / 10;
+
+export const clamp = (value: number, lowest: number, highest: number): number =>
+  value < lowest ? lowest : value > highest ? highest : value;
+
+export const sum = (values: readonly number[]): number =>
+  exact(values.reduce((total, value) => total + value, 0));

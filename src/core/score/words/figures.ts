@@ -1,0 +1,61 @@
+/** The figures that sentences quote. Each is over the known hours of the window. */
+
+import { formatMetres } from '@/core/units';
+import { sum } from '../arithmetic';
+import type { DayScore, Gap } from '../day-score';
+import { feelsLikePoints } from '../factors';
+import { feelsLikeC } from '../feels-like';
+import type { HourReading } from '../readings';
+import { fallsAsSnow, windowOf } from '../summit';
+
+type Quantity = 'windKmh' | 'gustKmh' | 'tempC' | 'precipMm';
+
+export const known = (day: DayScore, quantity: Quantity): number[] =>
+  windowOf(day.hours).flatMap((hour) => hour[quantity] ?? []);
+
+export const highest = (day: DayScore, quantity: Quantity): number =>
+  Math.max(...known(day, quantity));
+
+export const hoursWhere = (day: DayScore, test: (hour: HourReading) => boolean): number[] =>
+  windowOf(day.hours)
+    .filter(test)
+    .map(({ hour }) => hour);
+
+export const lacks = (day: DayScore, ...gaps: Gap[]): boolean =>
+  gaps.some((gap) => day.gaps.includes(gap));
+
+const feelsLike = (day: DayScore): number[] =>
+  windowOf(day.hours).flatMap(({ tempC, windKmh }) =>
+    tempC === null ? [] : feelsLikeC(tempC, windKmh ?? 0),
+  );
+
+export const coldestFeelC = (day: DayScore): number => Math.min(...feelsLike(day));
+
+/** The warmest hour if the heat costs more points than the cold, and otherwise the coldest. */
+export function harshestFeelC(day: DayScore): number {
+  const coldest = coldestFeelC(day);
+  const warmest = Math.max(...feelsLike(day));
+  return feelsLikePoints(warmest) < feelsLikePoints(coldest) ? warmest : coldest;
+}
+
+export const isInCloud = ({ cloud }: HourReading): boolean => cloud !== null && cloud !== 'none';
+
+export const cloudChance = (day: DayScore): 'likely' | 'possible' =>
+  windowOf(day.hours).some(({ cloud }) => cloud === 'likely') ? 'likely' : 'possible';
+
+export function fallen(day: DayScore): { rainMm: number; snowMm: number } {
+  const window = windowOf(day.hours);
+  const totalMm = (hours: HourReading[]): number => sum(hours.map(({ precipMm }) => precipMm ?? 0));
+  return {
+    rainMm: totalMm(window.filter(({ tempC }) => !fallsAsSnow(tempC))),
+    snowMm: totalMm(window.filter(({ tempC }) => fallsAsSnow(tempC))),
+  };
+}
+
+/** A tenth of a millimetre matters only when there is little. */
+export const formatMm = (mm: number): string =>
+  `${mm < 10 ? Number(mm.toFixed(1)) : Math.round(mm)} mm`;
+
+/** Rounded down, so that it is never overstated. */
+export const formatVisibility = (metres: number): string =>
+  metres < 1000 ? formatMetres(Math.max(metres, 10)) : `${Math.floor(metres / 1000)} km`;
