@@ -1,5 +1,7 @@
-import type { Hill, HillId } from '@/core/hills/hill';
+import type { Hill, HillId, Position } from '@/core/hills/hill';
 import type { Band } from '@/core/score/bands';
+import type { Camera, Size } from './camera';
+import type { Discs } from './pins';
 
 export interface MapPin {
   hill: Hill;
@@ -12,4 +14,19 @@ export interface HillMapProps {
   selectedId: HillId | null;
   onSelect(id: HillId | null): void;
   onVisibleHills(ids: HillId[]): void;
+}
+
+/** A surface (Mapbox, MapLibre or SVG) only draws and moves. MapFrame decides everything else. */
+export interface SurfaceProps {
+  size: Size;
+  /** Where the map last came to rest, or is on its way to. */
+  camera: Camera;
+  /** Set when the app, not a finger, moves the map. */
+  goal: Camera | null;
+  /** The hills that may be named. */
+  hills: readonly Hill[];
+  /** Lowest first. */
+  discs: readonly Discs[];
+  onSettle(camera: Camera): void;
+  onTap(position: Position): void;
 }

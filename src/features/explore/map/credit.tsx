@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Text } from '@/shared/ui/text';
+import { space } from '@/shared/ui/theme';
+import { useTheme } from '@/shared/ui/use-theme';
+
+/** For the bundled coastline. Mapbox draws a credit of its own. */
+export function Credit(): ReactElement {
+  const backgroundColor = useTheme().paper;
+  return (
+    <Text variant="tag" tone="muted" maxScale={1.2} style={[styles.credit, { backgroundColor }]}>
+      Coast: Natural Earth · Not for navigation
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  credit: {
+    position: 'absolute',
+    right: 0,
+    bottom: 0,
+    paddingHorizontal: space.xs,
+    pointerEvents: 'none',
+  },
+});
