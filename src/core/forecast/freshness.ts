@@ -5,7 +5,7 @@ import { addDays, HOUR_MS, MINUTE_MS, type UkDate, ukHourMs } from '@/core/calen
 export const MAX_AGE_MS = { watched: HOUR_MS, rest: 10 * HOUR_MS, stale: 12 * HOUR_MS } as const;
 
 /** Screens read the clock once a minute, so a new forecast can be a little ahead of them. */
-const CLOCK_SLACK_MS = 2 * MINUTE_MS;
+export const CLOCK_SLACK_MS = 2 * MINUTE_MS;
 
 /** A forecast from the future was fetched under another clock, and may be of any age. */
 export const ageMs = (fetchedAtMs: number, nowMs: number): number =>
