@@ -5,7 +5,6 @@
     <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
     <meta name="color-scheme" content="light dark" />
     <title>%WEB_TITLE%</title>
-    <link rel="icon" href="/icon.svg" type="image/svg+xml" />
     <style>
       html,
       body,

@@ -1,16 +1,8 @@
 import { config } from '@/shared/platform/config';
-import { type AppStore, selectStorageLoaded } from '@/shared/store/store';
+import type { AppStore } from '@/shared/store/store';
 import { localEntitlementStore } from './entitlement-store';
 
-/** Grants free-forever status while the offer is open, once any stored status has been read. */
+/** Grants free-forever status while the offer is open. An earlier grant, once read, takes its place. */
 export function startEntitlement(store: AppStore): void {
-  if (!config.grantFreeForever) return;
-  const entitlement = localEntitlementStore(store);
-  const grantIfDue = (): void => {
-    if (selectStorageLoaded(store.getState()) && entitlement.get().status === 'free') {
-      entitlement.grant('install');
-    }
-  };
-  store.subscribe(grantIfDue);
-  grantIfDue();
+  if (config.grantFreeForever) localEntitlementStore(store).grant('install');
 }
