@@ -33,11 +33,12 @@ export const forecastsSlice = createSlice({
   name: 'forecasts',
   initialState,
   reducers: {
-    forecastsReceived(state, { payload }: PayloadAction<readonly HillForecast[]>) {
+    forecastsReceived(draft, { payload }: PayloadAction<readonly HillForecast[]>) {
       // Copied outside Immer and frozen, which spares it a walk through every hill for each batch.
-      const byHillId = { ...original(state)?.byHillId };
+      const state = original(draft) as ForecastsState;
+      const byHillId = { ...state.byHillId };
       for (const forecast of payload) byHillId[forecast.hillId] = forecast;
-      state.byHillId = Object.freeze(byHillId);
+      return { ...state, byHillId: Object.freeze(byHillId) };
     },
     cacheLoaded(state) {
       state.cacheLoaded = true;
