@@ -7,6 +7,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CloudSun from 'lucide-react-native/icons/cloud-sun';
 import Compass from 'lucide-react-native/icons/compass';
 import Copy from 'lucide-react-native/icons/copy';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import GripHorizontal from 'lucide-react-native/icons/grip-horizontal';
 import Info from 'lucide-react-native/icons/info';
 import List from 'lucide-react-native/icons/list';
@@ -42,6 +43,7 @@ const ICONS = {
   locate: LocateFixed,
   map: Map,
   minus: Minus,
+  more: Ellipsis,
   mountain: Mountain,
   next: ChevronRight,
   plus: Plus,

@@ -1,7 +1,7 @@
-import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { goBack } from '@/shared/navigation';
 import { IconButton } from './button';
 import { Contours } from './contours';
 import { Text } from './text';
@@ -16,9 +16,6 @@ interface ScreenProps {
   actions?: ReactNode;
   children: ReactNode;
 }
-
-// A page opened from a link has nothing behind it.
-const goBack = (): void => (router.canGoBack() ? router.back() : router.replace('/'));
 
 /** A title over content. The root layout has already kept clear of the status bar. */
 export function Screen({ title, back = false, actions, children }: ScreenProps): ReactElement {

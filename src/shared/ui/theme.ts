@@ -26,6 +26,7 @@ export interface Theme {
   scrim: string;
   band: Record<Band | 'none', Swatch>;
   map: { sea: string; land: string; coast: string };
+  chart: { day: string; night: string };
 }
 
 // Great is teal, not green, so that it differs from Poor for red-green colour-blind eyes.
@@ -53,6 +54,7 @@ export const LIGHT: Theme = {
   scrim: 'rgba(20, 22, 20, 0.5)',
   band: { ...BANDS, none: { fill: '#DDDDD6', text: '#434946' } },
   map: { sea: '#D6E7F0', land: '#FBFAF4', coast: '#5E96BF' },
+  chart: { day: '#FFFFFF', night: '#E3E5E4' },
 };
 
 export const DARK: Theme = {
@@ -72,6 +74,7 @@ export const DARK: Theme = {
   scrim: 'rgba(0, 0, 0, 0.65)',
   band: { ...BANDS, none: { fill: '#444844', text: '#D5D8D0' } },
   map: { sea: '#101C25', land: '#262925', coast: '#4C7593' },
+  chart: { day: '#2B2F2B', night: '#0B0C0B' },
 };
 
 export const space = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;

@@ -1,0 +1,32 @@
+import { Stack } from 'expo-router';
+import type { ReactElement } from 'react';
+import { Provider } from 'react-redux';
+import { LinkHost } from '@/features/browser/link-host';
+import { FirstLaunchScreen } from '@/features/safety/first-launch-screen';
+import { AppFrame } from '@/features/shell/app-frame';
+import { useAppSelector } from '@/hooks/use-store';
+import { useScreenTracking } from '@/hooks/use-telemetry';
+import { startApp } from '@/shared/runtime';
+
+export { CrashScreen as ErrorBoundary } from '@/features/usage-data/crash-screen';
+
+// Outside React, so that "Try again" after a crash starts no second set of services.
+const store = startApp();
+
+function Screens(): ReactElement {
+  useScreenTracking();
+  const acknowledged = useAppSelector((state) => state.settings.safetyAcknowledged);
+  return acknowledged ? <Stack screenOptions={{ headerShown: false }} /> : <FirstLaunchScreen />;
+}
+
+export default function RootLayout(): ReactElement {
+  return (
+    <Provider store={store}>
+      <AppFrame>
+        <LinkHost>
+          <Screens />
+        </LinkHost>
+      </AppFrame>
+    </Provider>
+  );
+}

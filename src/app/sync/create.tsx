@@ -1,0 +1,1 @@
+export { CreateCodeScreen as default } from '@/features/sync/create-code-screen';

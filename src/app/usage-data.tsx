@@ -1,0 +1,1 @@
+export { UsageDataScreen as default } from '@/features/usage-data/usage-data-screen';

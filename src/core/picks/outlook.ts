@@ -1,0 +1,51 @@
+import type { ChosenDates } from '@/core/calendar/day-choice';
+import { shortWeekdayName } from '@/core/calendar/date-names';
+import { dayOn, type HillForecast, scoreOn } from '@/core/forecast/hill-forecast';
+import { hazardLabel } from '@/core/score/hazard-words';
+import { HAZARD_KINDS } from '@/core/score/hazards';
+import { weekendScore } from '@/core/score/ranking';
+import { summarise } from '@/core/score/summary';
+import type { WindUnit } from '@/core/units';
+
+export const NO_SCORE = '—';
+
+export function scoreFor(forecast: HillForecast | undefined, dates: ChosenDates): number | null {
+  if (!forecast) return null;
+  const first = scoreOn(forecast, dates[0]);
+  return dates.length === 1 ? first : weekendScore(first, scoreOn(forecast, dates[1]));
+}
+
+/** What a row or a map card says about the chosen day, or both days of a weekend. */
+export interface Outlook {
+  score: number | null;
+  partial: boolean;
+  /** Each day's most serious hazard, the worse first. */
+  hazardLabels: string[];
+  /** One for each day. */
+  summaries: string[];
+}
+
+/** Undefined when the forecast reaches none of the dates. */
+export function outlookFor(
+  forecast: HillForecast,
+  dates: ChosenDates,
+  windUnit: WindUnit,
+): Outlook | undefined {
+  const days = dates.map((date) => ({ name: shortWeekdayName(date), day: dayOn(forecast, date) }));
+  if (days.every(({ day }) => !day)) return undefined;
+  const isWeekend = dates.length > 1;
+  return {
+    score: scoreFor(forecast, dates),
+    partial: days.some(({ day }) => day?.partial),
+    hazardLabels: days
+      .flatMap(
+        ({ name, day }) => day?.hazards.slice(0, 1).map((hazard) => ({ name, hazard })) ?? [],
+      )
+      .sort((a, b) => HAZARD_KINDS.indexOf(a.hazard.kind) - HAZARD_KINDS.indexOf(b.hazard.kind))
+      .map(({ name, hazard }) => (isWeekend ? `${name}: ` : '') + hazardLabel(hazard)),
+    summaries: days.map(({ name, day }) => {
+      const summary = day ? summarise(day, windUnit) : 'No forecast yet.';
+      return isWeekend ? `${name} ${day?.score ?? NO_SCORE} · ${summary}` : summary;
+    }),
+  };
+}

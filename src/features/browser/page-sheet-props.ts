@@ -1,0 +1,6 @@
+export interface PageSheetProps {
+  title: string;
+  url: string;
+  onClose: () => void;
+  onFail: () => void;
+}

@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon, type IconName } from '@/shared/ui/icon';
+import { Text } from '@/shared/ui/text';
+import { space } from '@/shared/ui/theme';
+import { Touchable } from '@/shared/ui/touchable';
+import { useTheme } from '@/shared/ui/use-theme';
+
+interface Props {
+  label: string;
+  on: boolean;
+  onPress: () => void;
+  icon?: IconName;
+  /** It opens a list to choose from, and is not itself a toggle. */
+  opensSheet?: boolean;
+}
+
+export function Chip({ label, on, onPress, icon, opensSheet = false }: Props): ReactElement {
+  const { action, keyline, panel } = useTheme();
+  const tone = on ? 'onFill' : 'ink';
+  const colours = { backgroundColor: on ? action : panel, borderColor: on ? action : keyline };
+  return (
+    <Touchable
+      role={opensSheet ? 'button' : 'checkbox'}
+      aria-checked={opensSheet ? undefined : on}
+      onPress={onPress}
+    >
+      <View style={[styles.chip, colours]}>
+        {icon && <Icon name={icon} tone={tone} size={16} />}
+        <Text variant="control" tone={tone} maxScale={1.5}>
+          {label}
+        </Text>
+        {opensSheet && <Icon name="down" tone={tone} size={16} />}
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingHorizontal: space.sm + space.xxs,
+    paddingVertical: space.xs + 1,
+    borderWidth: 1,
+  },
+});

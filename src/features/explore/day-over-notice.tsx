@@ -1,0 +1,18 @@
+import type { ReactElement } from 'react';
+import { ukHourMs } from '@/core/calendar/uk-clock';
+import { WINDOW } from '@/core/score/rules';
+import { useDaySelector } from '@/hooks/use-chosen-day';
+import { useNowMs } from '@/hooks/use-clock';
+import { Notice } from '@/shared/ui/notice';
+
+export function DayOverNotice(): ReactElement | null {
+  const nowMs = useNowMs();
+  const { today, choice, onChoose } = useDaySelector();
+  if (choice.day !== 'today' || nowMs < ukHourMs(today, WINDOW.lastHour)) return null;
+  return (
+    <Notice
+      text="Today's walking hours are over."
+      action={{ label: 'See tomorrow', onPress: () => onChoose({ day: 'tomorrow' }) }}
+    />
+  );
+}

@@ -1,0 +1,51 @@
+import { type ReactElement, useEffect } from 'react';
+import { useDaySelector } from '@/hooks/use-chosen-day';
+import { useForecastFooter } from '@/hooks/use-forecast-footer';
+import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
+import { rankingShown } from '@/shared/store/activity';
+import { DaySelector } from '@/shared/ui/day-selector';
+import { ForecastFooter } from '@/shared/ui/forecast-footer';
+import { Screen } from '@/shared/ui/screen';
+import { DayOverNotice } from './day-over-notice';
+import { FilterBar } from './filter-bar';
+import { ModeToggle } from './mode-toggle';
+import { NoPicks } from './no-picks';
+import { PickList } from './pick-list';
+import { PickMap } from './pick-map';
+import { usePicks } from './use-picks';
+
+export function ExploreScreen(): ReactElement {
+  return (
+    <Screen title="Explore" actions={<ModeToggle />}>
+      <DaySelector {...useDaySelector()} />
+      <FilterBar />
+      <DayOverNotice />
+      <Results />
+    </Screen>
+  );
+}
+
+/** Apart from the controls, so that arriving forecasts redraw none of them. */
+function Results(): ReactElement {
+  const dispatch = useAppDispatch();
+  const mode = useAppSelector((state) => state.view.mode);
+  const picks = usePicks();
+  const footer = useForecastFooter(picks.candidates, picks.dates);
+
+  const hasRanking = footer.updated !== undefined;
+  useEffect(() => {
+    if (hasRanking) dispatch(rankingShown());
+  }, [hasRanking, dispatch]);
+
+  const PickView = mode === 'list' ? PickList : PickMap;
+  return (
+    <>
+      {picks.hills.length > 0 ? (
+        <PickView picks={picks} />
+      ) : (
+        <NoPicks scoresTooLow={picks.candidates.length > 0} stillChecking={!!footer.progress} />
+      )}
+      <ForecastFooter {...footer} />
+    </>
+  );
+}

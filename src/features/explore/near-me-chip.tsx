@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
+import { locate, openLocationSettings } from '@/shared/platform/location';
+import {
+  nearMeAnswered,
+  nearMeAsked,
+  nearMeCleared,
+  type NearMeState,
+} from '@/shared/store/near-me-slice';
+import { Chip } from './chip';
+
+const LABELS: Record<NearMeState['status'], string> = {
+  off: 'Near me',
+  locating: 'Finding you…',
+  found: 'Near me',
+  refused: 'Location off – enable in Settings',
+  unavailable: "Couldn't find you – try again",
+};
+
+export function NearMeChip(): ReactElement {
+  const dispatch = useAppDispatch();
+  const status = useAppSelector((state) => state.nearMe.status);
+  const on = status === 'found' || status === 'locating';
+
+  async function ask(): Promise<void> {
+    dispatch(nearMeAsked());
+    const outcome = await locate();
+    dispatch(nearMeAnswered(outcome));
+    // The user tapped the chip's own advice, and the phone will not ask them again.
+    if (status === 'refused' && outcome.status === 'refused') openLocationSettings();
+  }
+
+  return (
+    <Chip
+      icon="locate"
+      label={LABELS[status]}
+      on={on}
+      onPress={on ? () => dispatch(nearMeCleared()) : ask}
+    />
+  );
+}

@@ -1,0 +1,59 @@
+import { type ReactElement, useCallback, useEffect, useRef, useState } from 'react';
+import { FlatList, RefreshControl, StyleSheet, View, type ViewToken } from 'react-native';
+import type { Hill, HillId } from '@/core/hills/hill';
+import { useRefreshForecasts, useWantForecasts } from '@/hooks/use-forecasts';
+import { Button } from '@/shared/ui/button';
+import { useHillRowLayout } from '@/shared/ui/hill-row';
+import { space } from '@/shared/ui/theme';
+import { PickRow } from './pick-row';
+import type { Picks } from './use-picks';
+import { useSteadyOrder } from './use-steady-order';
+
+const idOf = (hill: Hill): HillId => hill.id;
+
+export function PickList({ picks }: { picks: Picks }): ReactElement {
+  const { question, nearTo } = picks;
+  const { hills, outdated, listeners } = useSteadyOrder(picks.hills, question);
+  const { height } = useHillRowLayout();
+  const refresh = useRefreshForecasts();
+
+  const [visibleIds, setVisibleIds] = useState<HillId[]>([]);
+  useWantForecasts('visible', visibleIds);
+  const noteVisible = useCallback(
+    ({ viewableItems }: { viewableItems: ViewToken<Hill>[] }) =>
+      setVisibleIds(viewableItems.map(({ key }) => key)),
+    [],
+  );
+
+  const list = useRef<FlatList<Hill>>(null);
+  const scrollToTop = (): void => list.current?.scrollToOffset({ offset: 0, animated: false });
+  useEffect(scrollToTop, [question]);
+
+  return (
+    <View style={styles.area}>
+      <FlatList
+        ref={list}
+        testID="picks"
+        data={hills}
+        keyExtractor={idOf}
+        renderItem={({ item }) => <PickRow hill={item} nearTo={nearTo} />}
+        getItemLayout={(_, index) => ({ length: height, offset: height * index, index })}
+        initialNumToRender={7}
+        windowSize={3}
+        onViewableItemsChanged={noteVisible}
+        refreshControl={<RefreshControl refreshing={false} onRefresh={refresh} />}
+        {...listeners}
+      />
+      {outdated && (
+        <View style={styles.floating}>
+          <Button kind="primary" label="Show new ranking" onPress={scrollToTop} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  area: { flex: 1 },
+  floating: { position: 'absolute', top: space.sm, alignSelf: 'center' },
+});

@@ -1,0 +1,55 @@
+import { type ReactElement, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { hasHazardOn } from '@/core/forecast/hill-forecast';
+import type { HillId } from '@/core/hills/hill';
+import { scoreFor } from '@/core/picks/outlook';
+import { bandOf } from '@/core/score/bands';
+import { useWantForecasts } from '@/hooks/use-forecasts';
+import { useAppSelector } from '@/hooks/use-store';
+import { useTheme } from '@/shared/ui/use-theme';
+import { HillMap } from './map/hill-map';
+import type { MapPin } from './map/types';
+import { PickRow } from './pick-row';
+import type { Picks } from './use-picks';
+
+export function PickMap({ picks: { hills, dates, nearTo } }: { picks: Picks }): ReactElement {
+  const { ink: borderColor, paper: backgroundColor } = useTheme();
+  const forecasts = useAppSelector((state) => state.forecasts.byHillId);
+  const pins = useMemo(
+    () =>
+      hills.map((hill): MapPin => {
+        const forecast = forecasts[hill.id];
+        const score = scoreFor(forecast, dates);
+        const hazard = !!forecast && dates.some((date) => hasHazardOn(forecast, date));
+        return { hill, band: score === null ? 'none' : bandOf(score), hazard };
+      }),
+    [hills, forecasts, dates],
+  );
+
+  const [selectedId, setSelectedId] = useState<HillId | null>(null);
+  const selected = hills.find(({ id }) => id === selectedId);
+  const [visibleIds, setVisibleIds] = useState<HillId[]>([]);
+  useWantForecasts('visible', visibleIds);
+  useWantForecasts('open', selected ? [selected.id] : []);
+
+  return (
+    <View style={styles.area}>
+      <HillMap
+        pins={pins}
+        selectedId={selected?.id ?? null}
+        onSelect={setSelectedId}
+        onVisibleHills={setVisibleIds}
+      />
+      {selected && (
+        <View testID="map-card" style={[styles.card, { borderColor, backgroundColor }]}>
+          <PickRow hill={selected} nearTo={nearTo} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  area: { flex: 1 },
+  card: { position: 'absolute', left: 0, right: 0, bottom: 0, borderTopWidth: 1 },
+});

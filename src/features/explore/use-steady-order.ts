@@ -1,0 +1,62 @@
+import { useEffect, useRef, useState } from 'react';
+import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
+import type { Hill } from '@/core/hills/hill';
+
+/** Long enough for a lifted finger to come down again on the row that it was going for. */
+const AFTER_TOUCH_MS = 1500;
+const AT_TOP_PX = 4;
+
+interface SteadyOrder {
+  hills: readonly Hill[];
+  /** The list is scrolled down an order that newer forecasts have changed. */
+  outdated: boolean;
+  listeners: {
+    onScroll: (event: NativeSyntheticEvent<NativeScrollEvent>) => void;
+    onPointerDown: () => void;
+    onTouchStart: () => void;
+    onPointerUp: () => void;
+    onTouchEnd: () => void;
+    onTouchCancel: () => void;
+  };
+}
+
+const sameOrder = (a: readonly Hill[], b: readonly Hill[]): boolean =>
+  a.length === b.length && a.every((hill, index) => hill === b[index]);
+
+/**
+ * Holds the order still while the list is touched or scrolled down, so that rows do not jump as
+ * forecasts arrive. Their scores still change in place.
+ */
+export function useSteadyOrder(latest: readonly Hill[], question: string): SteadyOrder {
+  const [touched, setTouched] = useState(false);
+  const [scrolled, setScrolled] = useState(false);
+  const [shown, setShown] = useState({ hills: latest, question });
+  const release = useRef<ReturnType<typeof setTimeout>>(undefined);
+  useEffect(() => () => clearTimeout(release.current), []);
+
+  const held = (touched || scrolled) && shown.question === question;
+  if (!held && (shown.hills !== latest || shown.question !== question)) {
+    setShown({ hills: latest, question });
+  }
+
+  const press = (): void => {
+    clearTimeout(release.current);
+    setTouched(true);
+  };
+  const lift = (): void => {
+    clearTimeout(release.current);
+    release.current = setTimeout(setTouched, AFTER_TOUCH_MS, false);
+  };
+  return {
+    hills: held ? shown.hills : latest,
+    outdated: held && scrolled && !sameOrder(shown.hills, latest),
+    listeners: {
+      onScroll: ({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > AT_TOP_PX),
+      onPointerDown: press,
+      onTouchStart: press,
+      onPointerUp: lift,
+      onTouchEnd: lift,
+      onTouchCancel: lift,
+    },
+  };
+}

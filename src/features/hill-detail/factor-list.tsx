@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { bandOf } from '@/core/score/bands';
+import type { DayScore } from '@/core/score/day-score';
+import { explainDay } from '@/core/score/explain';
+import type { WindUnit } from '@/core/units';
+import { Text } from '@/shared/ui/text';
+import { space } from '@/shared/ui/theme';
+import { useTheme } from '@/shared/ui/use-theme';
+
+/** Each factor's sub-score, weight and measured value, so that a walker can check the sum. */
+export function FactorList({ day, windUnit }: { day: DayScore; windUnit: WindUnit }): ReactElement {
+  const theme = useTheme();
+  const { factors, notes } = explainDay(day, windUnit);
+  return (
+    <View style={styles.list}>
+      {notes.map((note) => (
+        <Text key={note} variant="control" tone="danger">
+          {note}
+        </Text>
+      ))}
+      {factors.map(({ factor, name, score, weightPct, measured }) => (
+        <View key={factor} accessible testID={`factor-${factor}`} style={styles.factor}>
+          <View style={styles.line}>
+            <View style={styles.words}>
+              <Text variant="strong">
+                {name}
+                <Text variant="small" tone="muted">{`  ${weightPct}%`}</Text>
+              </Text>
+              <Text variant="small">{measured}</Text>
+            </View>
+            <Text variant="lead">{score}</Text>
+          </View>
+          <View style={{ backgroundColor: theme.hairline }}>
+            <View
+              style={[
+                styles.bar,
+                { width: `${score}%`, backgroundColor: theme.band[bandOf(score)].fill },
+              ]}
+            />
+          </View>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { gap: space.md },
+  factor: { gap: space.xs },
+  line: { flexDirection: 'row', alignItems: 'flex-end', gap: space.md },
+  words: { flex: 1 },
+  bar: { height: 5 },
+});

@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Circle } from 'react-native-svg';
+import { NO_SCORE } from '@/core/picks/outlook';
+import { BAND_NAMES, bandOf } from '@/core/score/bands';
+import { spokenScore } from '@/shared/ui/score-pill';
+import { Text } from '@/shared/ui/text';
+import { useTheme } from '@/shared/ui/use-theme';
+
+const SIZE = 104;
+const STROKE = 9;
+const CENTRE = SIZE / 2;
+const RADIUS = CENTRE - STROKE / 2;
+const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
+
+export function ScoreRing({ score }: { score: number | null }): ReactElement {
+  const theme = useTheme();
+  const circle = { cx: CENTRE, cy: CENTRE, r: RADIUS, strokeWidth: STROKE, fill: 'none' };
+  return (
+    <View accessible role="img" aria-label={spokenScore(score)} style={styles.ring}>
+      <Svg width={SIZE} height={SIZE} style={styles.arc}>
+        <Circle {...circle} stroke={theme.hairline} />
+        {score !== null && (
+          <Circle
+            {...circle}
+            stroke={theme.band[bandOf(score)].fill}
+            strokeDasharray={`${(CIRCUMFERENCE * score) / 100} ${CIRCUMFERENCE}`}
+            transform={`rotate(-90 ${CENTRE} ${CENTRE})`}
+          />
+        )}
+      </Svg>
+      <Text testID="detail-score" variant="figure" maxScale={1}>
+        {score ?? NO_SCORE}
+      </Text>
+      {score !== null && (
+        <Text testID="detail-band" variant="control" maxScale={1} style={styles.band}>
+          {BAND_NAMES[bandOf(score)]}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  ring: { width: SIZE, height: SIZE, alignItems: 'center', justifyContent: 'center' },
+  arc: { position: 'absolute' },
+  band: { marginTop: -4 },
+});

@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Outlook } from '@/core/picks/outlook';
+import { HazardBadge } from '@/shared/ui/badges';
+import { Text, useFontScale } from '@/shared/ui/text';
+import { space } from '@/shared/ui/theme';
+import { ScoreRing } from './score-ring';
+
+interface Props {
+  heading: string;
+  outlook: Outlook;
+  caveats: string[];
+}
+
+/** The score, never without its hazard and the sentence that says what it means. */
+export function Verdict({ heading, outlook, caveats }: Props): ReactElement {
+  const flexBasis = 150 * useFontScale();
+  return (
+    <View style={styles.verdict}>
+      <ScoreRing score={outlook.score} />
+      <View style={[styles.words, { flexBasis }]}>
+        <Text role="heading" aria-level={2} variant="legend" tone="muted">
+          {heading}
+        </Text>
+        {outlook.hazardLabels.map((label) => (
+          <HazardBadge key={label} label={label} />
+        ))}
+        {outlook.summaries.map((summary) => (
+          <Text key={summary} variant={outlook.summaries.length > 1 ? 'body' : 'lead'}>
+            {summary}
+          </Text>
+        ))}
+        {caveats.length > 0 && (
+          <Text variant="control" tone="danger">
+            {caveats.join(' · ')}
+          </Text>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  verdict: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.lg },
+  words: { flexGrow: 1, flexShrink: 1, alignItems: 'flex-start', gap: space.xs },
+});

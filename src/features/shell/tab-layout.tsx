@@ -1,0 +1,54 @@
+import { Tabs } from 'expo-router/js-tabs';
+import type { ReactElement } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon } from '@/shared/ui/icon';
+import { Text } from '@/shared/ui/text';
+import { useTheme } from '@/shared/ui/use-theme';
+
+const TABS = [
+  { route: 'index', title: 'Explore', icon: 'mountain' },
+  { route: 'favourites', title: 'Favourites', icon: 'star' },
+  { route: 'search', title: 'Search', icon: 'search' },
+  { route: 'settings', title: 'Settings', icon: 'settings' },
+] as const;
+
+const BAR_HEIGHT = 56;
+
+export function TabLayout(): ReactElement {
+  const theme = useTheme();
+  const height = BAR_HEIGHT + useSafeAreaInsets().bottom;
+  return (
+    <Tabs
+      screenOptions={{
+        headerShown: false,
+        tabBarLabelPosition: 'below-icon',
+        tabBarActiveBackgroundColor: theme.actionWash,
+        tabBarStyle: {
+          height,
+          backgroundColor: theme.paper,
+          borderColor: theme.ink,
+          borderTopWidth: 1,
+          elevation: 0,
+        },
+      }}
+    >
+      {TABS.map(({ route, title, icon }) => (
+        <Tabs.Screen
+          key={route}
+          name={route}
+          options={{
+            title,
+            tabBarIcon: ({ focused }) => (
+              <Icon name={icon} size={22} tone={focused ? 'action' : 'muted'} />
+            ),
+            tabBarLabel: ({ focused }) => (
+              <Text variant="tag" tone={focused ? 'action' : 'muted'} maxScale={1.1}>
+                {title}
+              </Text>
+            ),
+          }}
+        />
+      ))}
+    </Tabs>
+  );
+}

@@ -1,0 +1,35 @@
+import * as Location from 'expo-location';
+import { Linking, Platform } from 'react-native';
+import { MINUTE_MS, SECOND_MS } from '@/core/calendar/uk-clock';
+import type { NearMeOutcome } from '@/shared/store/near-me-slice';
+
+const FIX_TIMEOUT_MS = 8 * SECOND_MS;
+/** A walker covers a few hundred metres in this time, which changes no ranking by distance. */
+const RECENT_FIX_MS = 5 * MINUTE_MS;
+
+async function findPosition(): Promise<NearMeOutcome> {
+  const { coords } =
+    (await Location.getLastKnownPositionAsync({ maxAge: RECENT_FIX_MS })) ??
+    // Android's lesser accuracies leave GPS off, and the hills have no Wi-Fi or masts to go by.
+    (await Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High }));
+  return { status: 'found', position: { lat: coords.latitude, lon: coords.longitude } };
+}
+
+const giveUp = (): Promise<NearMeOutcome> =>
+  new Promise((resolve) => setTimeout(resolve, FIX_TIMEOUT_MS, { status: 'unavailable' }));
+
+/** Asks for permission, then for one position. It always settles, and never rejects. */
+export async function locate(): Promise<NearMeOutcome> {
+  try {
+    const { granted } = await Location.requestForegroundPermissionsAsync();
+    if (!granted || !(await Location.hasServicesEnabledAsync())) return { status: 'refused' };
+    return await Promise.race([findPosition(), giveUp()]);
+  } catch {
+    return { status: 'unavailable' };
+  }
+}
+
+/** A web page cannot open its browser's settings. */
+export function openLocationSettings(): void {
+  if (Platform.OS !== 'web') void Linking.openSettings();
+}

@@ -1,0 +1,86 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from './icon';
+import { Notice } from './notice';
+import { Text } from './text';
+import { space } from './theme';
+import { Touchable } from './touchable';
+import { useTheme } from './use-theme';
+
+export interface ForecastFooterProps {
+  /** "Updated 07:10", once there is a forecast. */
+  updated?: string;
+  stale: boolean;
+  /** While some of the hills have no forecast yet. */
+  progress?: { label: string; share: number };
+  problem?: string;
+  onRefresh: () => void;
+  onOpenCredit: () => void;
+}
+
+const MAX_SCALE = 1.3;
+
+/**
+ * How far to trust the scores above, and the credit that Open-Meteo's licence asks for. It lies at
+ * the foot of the screen so that a message coming or going moves no row.
+ */
+export function ForecastFooter(props: ForecastFooterProps): ReactElement {
+  const { updated, stale, progress, problem, onRefresh, onOpenCredit } = props;
+  const theme = useTheme();
+  return (
+    <View style={[styles.footer, { borderColor: theme.hairline }]}>
+      {problem !== undefined && <Notice announce kind={stale ? 'danger' : 'info'} text={problem} />}
+      {progress && (
+        <View style={[styles.progress, { backgroundColor: theme.actionWash }]}>
+          <Text variant="tag" maxScale={MAX_SCALE} style={styles.progressLabel}>
+            {progress.label}
+          </Text>
+          <View
+            style={[
+              styles.bar,
+              { width: `${progress.share * 100}%`, backgroundColor: theme.action },
+            ]}
+          />
+        </View>
+      )}
+      <View style={styles.line}>
+        <Touchable
+          accessibilityHint="Checks for a newer forecast"
+          onPress={onRefresh}
+          style={styles.updated}
+        >
+          <Icon name={stale ? 'hazard' : 'refresh'} tone={stale ? 'danger' : 'action'} size={14} />
+          <Text
+            variant="tag"
+            tone={stale ? 'danger' : 'muted'}
+            maxScale={MAX_SCALE}
+            style={styles.shrink}
+          >
+            {updated ?? 'No forecast yet'}
+          </Text>
+        </Touchable>
+        <Touchable role="link" onPress={onOpenCredit} style={styles.shrink}>
+          <Text variant="tag" tone="action" maxScale={MAX_SCALE} style={styles.credit}>
+            Weather data by Open-Meteo.com
+          </Text>
+        </Touchable>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { borderTopWidth: 1 },
+  progress: { paddingTop: space.xs, gap: space.xxs },
+  progressLabel: { paddingHorizontal: space.lg },
+  bar: { height: 2 },
+  line: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    gap: space.md,
+    paddingHorizontal: space.lg,
+  },
+  updated: { flexDirection: 'row', alignItems: 'center', gap: space.xs, flexShrink: 1 },
+  shrink: { flexShrink: 1 },
+  credit: { textAlign: 'right' },
+});
