@@ -16,7 +16,7 @@ interface Options {
   delay?: () => Promise<void>;
 }
 
-export interface LoggedRequest {
+interface LoggedRequest {
   url: string;
   atMs: number;
   places: readonly Place[];

@@ -6,10 +6,13 @@ import { SERIES_NAMES, type Variable, VARIABLES } from './variables';
 
 const HOUR_S = HOUR_MS / SECOND_MS;
 
+/** The service's longest answer is 109 days. */
+const MAX_HOURS = 109 * 24;
+
+/** The envelope only: zod would take many times longer over a batch's 180,000 values. */
 export const hourlySchema = z.object({
-  hourly_units: z.record(z.string(), z.string()),
-  // Not z.array, which would visit each of a batch's 180,000 values.
-  hourly: z.record(z.string(), z.custom<unknown[]>(Array.isArray, 'expected an array')),
+  hourly_units: z.looseObject({}),
+  hourly: z.looseObject({}),
 });
 
 /** The first time, if the times are whole hours in unix seconds, one after another. */
@@ -19,13 +22,15 @@ function startOfRegularHours(times: readonly unknown[]): number | undefined {
   return times.every((time, hour) => time === startS + hour * HOUR_S) ? startS : undefined;
 }
 
-/** Makes impossible values unknown. It works in place, since a copy would double the cost. */
-function keepPossible(values: unknown[], { min, max }: Variable): Series {
-  for (let hour = values.length - 1; hour >= 0; hour--) {
-    const value = values[hour];
-    if (typeof value !== 'number' || value < min || value > max) values[hour] = null;
+function possibleOrNull(values: unknown[], { min, max }: Variable): Series {
+  // Nearly every array is sound, and with no JIT the built-ins prove it in half a loop's time.
+  const numbers = values as number[];
+  if (values.every(Number.isFinite) && Math.min(...numbers) >= min && Math.max(...numbers) <= max) {
+    return numbers;
   }
-  return values as Series;
+  return values.map((value) =>
+    typeof value === 'number' && value >= min && value <= max ? value : null,
+  );
 }
 
 /** One location's arrays, checked and under our own names. A variable left out is unknown. */
@@ -33,7 +38,8 @@ export function readHours({
   hourly,
   hourly_units: units,
 }: z.output<typeof hourlySchema>): LocationResult {
-  const times = hourly.time ?? [];
+  const times = Array.isArray(hourly.time) ? hourly.time : [];
+  if (times.length > MAX_HOURS) return { problem: 'there are too many hours' };
   const startS = startOfRegularHours(times);
   if (startS === undefined) return { problem: 'the times are not consecutive unix hours' };
 
@@ -42,6 +48,8 @@ export function readHours({
     const variable = VARIABLES[series];
     const { name, unit } = variable;
     const values = hourly[name];
+    if (values !== undefined && !Array.isArray(values))
+      return { problem: `${name} is not an array` };
     // There is no telling which hours a short array has lost.
     if (values && values.length !== times.length) {
       return { problem: `${name} has ${values.length} values for ${times.length} hours` };
@@ -50,7 +58,7 @@ export function readHours({
     if (units[name] !== unit && values?.some((value) => value !== null)) {
       return { problem: `${name} is in ${units[name] ?? 'no unit'}, not ${unit}` };
     }
-    hours[series] = keepPossible(values ?? [], variable);
+    hours[series] = possibleOrNull(values ?? [], variable);
   }
   return { hours: hours as ModelHours };
 }

@@ -85,7 +85,7 @@ test.each([
   [{ hourly: { wind_speed_10m: [1, 2, 3, 4] } }, 'wind_speed_10m has 4 values for 3 hours'],
   [{ hourly: { wind_gusts_10m: undefined } }, 'wind_gusts_10m has no usable values'],
   [{ hourly: { wind_speed_10m: [-1, -1, -1] } }, 'wind_speed_10m has no usable values'],
-  [{ hourly: { wind_speed_10m: 20 } }, 'hourly.wind_speed_10m is missing or of the wrong type'],
+  [{ hourly: { wind_speed_10m: 20 } }, 'wind_speed_10m is not an array'],
   [{ hourly_units: undefined }, 'hourly_units is missing or of the wrong type'],
   [{ elevation: 1221 }, 'the answer is for another place'],
   [{ latitude: 54.45 }, 'the answer is for another place'],
@@ -105,6 +105,12 @@ test.each([
   expect(readOne({ hourly: { time } })).toEqual({
     problem: 'the times are not consecutive unix hours',
   });
+});
+
+test('a great many hours are refused, and do not overflow the stack', () => {
+  const time = Array.from({ length: 200_000 }, (_, hour) => START_S + hour * 3600);
+  const hourly = { time, temperature_2m: time.map(() => 1) };
+  expect(readOne({ hourly })).toEqual({ problem: 'there are too many hours' });
 });
 
 describe('in a batch', () => {

@@ -1,11 +1,13 @@
 import { createServer } from 'node:http';
 import { describe, expect, onTestFinished, test } from 'vitest';
+import { weekFrom } from '@/core/calendar/day-choice';
 import { HILLS } from '@/core/hills/catalogue';
 import { createFakeClock } from '@/core/testing/fake-clock';
 import { FAULTS } from '../../../../tools/stand-in/faults';
 import { modelHours } from '../../../../tools/stand-in/model';
 import { createStandIn } from '../../../../tools/stand-in/stand-in';
-import { seededWeather } from '../../../../tools/stand-in/weather';
+import { fixedWeather, seededWeather } from '../../../../tools/stand-in/weather';
+import { buildForecast, scoreOn } from '../hill-forecast';
 import { createOpenMeteoSource } from './source';
 
 const ENDPOINT = 'https://api.open-meteo.com/v1/forecast';
@@ -90,6 +92,38 @@ describe('a good answer', () => {
     const { standIn, load } = setUp();
     standIn.failPlace(FIFTY[17], 'nan');
     expect(await load(FIFTY)).toEqual({ locations: trueHours(FIFTY) });
+  });
+});
+
+describe('from the wire to the scores', () => {
+  async function weekOfScores(today, changes, edit = (location) => location) {
+    const clock = createFakeClock(Date.parse(`${today}T12:00Z`));
+    const standIn = createStandIn({ weather: fixedWeather(changes), nowMs: clock.nowMs });
+    const fetch = async (url) => Response.json(edit(JSON.parse(standIn.answer(url).body)));
+    const { locations } = await createOpenMeteoSource({ fetch, clock, url: ENDPOINT }).load([
+      HILLS[0],
+    ]);
+    const forecast = buildForecast(HILLS[0], locations[0].hours, clock.nowMs());
+    return weekFrom(today).map((date) => scoreOn(forecast, date));
+  }
+
+  test('a gust at 09:00 BST, fetched before the clocks went forward, caps its day', async () => {
+    const gustMs = Date.parse('2027-03-28T08:00Z');
+    const changes = (_, timeMs) => (timeMs === gustMs ? { gust10mKmh: 85 } : {});
+    expect(await weekOfScores('2027-03-26', changes)).toEqual([100, 100, 30, 100, 100, 100, 100]);
+  });
+
+  test('wind that is null from day 3 gives no score, never calm', async () => {
+    const changes = (_, timeMs) => (timeMs >= Date.parse('2027-01-08') ? { wind10mKmh: null } : {});
+    expect(await weekOfScores('2027-01-06', changes)).toEqual([100, 100, ...Array(5).fill(null)]);
+  });
+
+  test('arrays that end at noon on day 7 cost only that day', async () => {
+    const endAtNoon = (location) => {
+      for (const values of Object.values(location.hourly)) values.splice(-11);
+      return location;
+    };
+    expect(await weekOfScores('2027-01-06', {}, endAtNoon)).toEqual([...Array(6).fill(100), null]);
   });
 });
 
