@@ -42,7 +42,8 @@ function parseRecords({ file, text }: Source): { record: string[]; info: Info }[
     // The library's types overlook `info` unless columns are named.
     return records as { record: string[]; info: Info }[];
   } catch (error) {
-    throw error instanceof CsvError ? new InputError(`${file}: ${error.message}`) : error;
+    if (!(error instanceof CsvError)) throw error;
+    throw new InputError(`${file} is not one comma-separated table. ${error.message}`);
   }
 }
 
@@ -59,6 +60,8 @@ export function readRows(source: Source, columns: readonly string[]): Row[] {
         'The first row must hold the headings, with commas between them.',
     );
   }
+
+  if (records.length === 0) throw new InputError(`${source.file} has no rows under its headings.`);
 
   return records.map(({ record, info }) => {
     const cell = (column: string): string | undefined => record[indexOf(column)]?.trim();

@@ -6,8 +6,10 @@ export interface SearchMatch {
   matchedName: string;
 }
 
-/** More than any whole word finds: only a query of a few letters is cut short. */
-export const MAX_MATCHES = 500;
+/** More than any word of four letters finds, so only the first keystrokes are cut short. */
+export const MAX_MATCHES = 300;
+
+type Rank = 'whole' | 'start' | 'word' | 'part';
 
 /** Lower case and no accents, with apostrophes dropped and other punctuation as one space. */
 const fold = (text: string): string =>
@@ -26,7 +28,7 @@ const fold = (text: string): string =>
  */
 interface Sheet {
   text: string;
-  /** The line that each character is on, counting a line break with the line that it starts. */
+  /** The line that each character is on. */
   lineAt: Uint32Array;
 }
 
@@ -40,59 +42,66 @@ function sheetOf(text: string): Sheet {
   return { text, lineAt };
 }
 
-function indexNames(hills: readonly Hill[]): {
-  lines: SearchMatch[];
-  spaced: Sheet;
-  unspaced: Sheet;
-} {
-  const lines: SearchMatch[] = [];
-  const names: string[] = [];
-  for (const hill of hills) {
-    for (const matchedName of [hill.name, ...hill.otherNames]) {
-      // Each half of "Snowdon - Yr Wyddfa" is a name in its own right.
-      const halves = matchedName.includes(' - ') ? matchedName.split(' - ') : [];
-      for (const name of [matchedName, ...halves]) {
-        lines.push({ hill, matchedName });
-        names.push(name);
-      }
-    }
-  }
-  const text = fold(`\n${names.join('\n')}\n`).replace(/ \n ?|\n /g, '\n');
-  return { lines, spaced: sheetOf(text), unspaced: sheetOf(text.replace(/ /g, '')) };
-}
+/** A capital marks the start of a name, so one scan meets only starts and the other none. */
+const capitalise = (text: string): string => text.replace(/^./gm, (first) => first.toUpperCase());
+
+/** Each half of "Snowdon - Yr Wyddfa" is a name in its own right. */
+const withHalves = (name: string): string[] =>
+  name.includes(' - ') ? [...name.split(' - '), name] : [name];
 
 /**
  * Whole names come first, then names that start with the query, then words that do, then the rest.
  * Equal matches keep the order of `hills`.
  */
 export function createHillSearch(hills: readonly Hill[]): (query: string) => SearchMatch[] {
-  const { lines, spaced, unspaced } = indexNames(hills);
+  const lines: SearchMatch[] = [];
+  const names: string[] = [];
+  for (const hill of hills) {
+    for (const matchedName of [hill.name, ...hill.otherNames]) {
+      for (const name of withHalves(matchedName)) {
+        lines.push({ hill, matchedName });
+        names.push(name);
+      }
+    }
+  }
+  const text = fold(`\n${names.join('\n')}\n`).replace(/ \n ?|\n /g, '\n');
+  const foldedNames = text.slice(1).split('\n');
+  const capitalised = capitalise(text);
+  const spaced = sheetOf(capitalised);
+  const unspaced = sheetOf(capitalised.replace(/ /g, ''));
 
   return (query) => {
     const words = fold(query.replace(/\n/g, ' ')).trim();
     if (words === '') return [];
     const letters = words.replace(/ /g, '');
-    const matches: SearchMatch[] = [];
     const found = new Set<Hill>();
+    const ranks: Record<Rank, SearchMatch[]> = { whole: [], start: [], word: [], part: [] };
 
-    function collect({ text, lineAt }: Sheet, pattern: string): void {
+    function take(line: number, rank: Rank): void {
+      const match = lines[line];
+      if (!match || found.has(match.hill) || found.size === MAX_MATCHES) return;
+      found.add(match.hill);
+      ranks[rank].push(match);
+    }
+
+    function scan(sheet: Sheet, pattern: string, visit: (line: number, at: number) => void): void {
       let at = -1;
-      while (matches.length < MAX_MATCHES && (at = text.indexOf(pattern, at + 1)) >= 0) {
-        const match = lines[lineAt[at] ?? -1];
-        if (!match || found.has(match.hill)) continue;
-        found.add(match.hill);
-        matches.push(match);
+      while (found.size < MAX_MATCHES && (at = sheet.text.indexOf(pattern, at + 1)) >= 0) {
+        visit(sheet.lineAt[at] ?? -1, at);
       }
     }
 
-    // "sca fell" finds Scafell, but one word must not run into the next: "ant" is not An Teallach.
-    const anySpacing = words === letters ? spaced : unspaced;
-    collect(anySpacing, `\n${letters}\n`);
-    collect(anySpacing, `\n${letters}`);
-    collect(spaced, ` ${words}`);
-    collect(spaced, words);
+    // "sca fell" finds Scafell, but one word does not run into the next: "ant" is not An Teallach.
+    const runTogether: [line: number, rank: Rank][] = [];
+    scan(unspaced, capitalise(letters), (line, at) => {
+      const rank = unspaced.text[at + letters.length] === '\n' ? 'whole' : 'start';
+      if (words !== letters || foldedNames[line]?.startsWith(words)) take(line, rank);
+      else runTogether.push([line, rank]);
+    });
+    scan(spaced, words, (line, at) => take(line, text[at - 1] === ' ' ? 'word' : 'part'));
     // What is in no name as it stands may be one typed without its spaces: "bennevis".
-    if (matches.length === 0) collect(unspaced, `\n${letters}`);
-    return matches;
+    if (found.size === 0) runTogether.forEach(([line, rank]) => take(line, rank));
+
+    return ranks.whole.concat(ranks.start, ranks.word, ranks.part);
   };
 }
