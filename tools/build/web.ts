@@ -20,13 +20,19 @@ const COMPRESSIBLE_FILE = /\.(m?js|css|ttf)$/;
 const MAP_WORKER = 'maplibre-gl-worker.mjs';
 // Brotli's best, 11, takes several seconds longer.
 const BROTLI = { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } };
-const EXPO_SETTINGS = {
+
+// Expo would bake our own settings, API keys among them, into an export that has to suit every
+// deployment, so it is given none.
+const EXPO_ENV: NodeJS.ProcessEnv = {
+  PATH: process.env.PATH,
+  HOME: process.env.HOME,
+  TMPDIR: process.env.TMPDIR,
   NODE_ENV: 'production',
   CI: '1',
   EXPO_OFFLINE: '1',
   EXPO_NO_TELEMETRY: '1',
   EXPO_NO_DOTENV: '1',
-} as const;
+};
 
 const filesIn = (path: string): string[] =>
   statSync(path).isDirectory()
@@ -43,10 +49,8 @@ export function webSourcesHash(): string {
 
 function runExpoExport(folder: string): void {
   const args = ['node_modules/expo/bin/cli', 'export', '--platform', 'web', '--output-dir', folder];
-  // Expo would bake the rest, API keys among it, into an export that has to suit every deployment.
-  const { PATH, HOME, TMPDIR } = process.env;
   execFileSync(process.execPath, args, {
-    env: { PATH, HOME, TMPDIR, ...EXPO_SETTINGS },
+    env: EXPO_ENV,
     // Progress goes to stderr, since `npm pack` prints its result on stdout.
     stdio: ['ignore', process.stderr, process.stderr],
   });

@@ -23,7 +23,7 @@ export function IssuedCodeCard({ code, expiresAt }: IssuedCode): ReactElement {
         <Text selectable testID="sync-code" variant="title" maxScale={1.1} style={styles.code}>
           {code}
         </Text>
-        <Text variant="small" tone="muted">
+        <Text variant="small" tone="muted" style={styles.expiry}>
           {expiryLabel(expiresAt)}
         </Text>
       </View>
@@ -43,11 +43,11 @@ export function IssuedCodeCard({ code, expiresAt }: IssuedCode): ReactElement {
 const styles = StyleSheet.create({
   card: { gap: space.md },
   box: {
-    alignItems: 'center',
     gap: space.sm,
     paddingHorizontal: space.sm,
     paddingVertical: space.xl,
     borderWidth: 1,
   },
-  code: { letterSpacing: 2 },
+  code: { letterSpacing: 2, textAlign: 'center' },
+  expiry: { textAlign: 'center' },
 });
