@@ -12,8 +12,8 @@ const BACK_OFF_MS = { first: 2 * SECOND_MS, longest: 5 * MINUTE_MS };
 const WINDOW_MS: Record<QuotaWindow, number> = { minute: MINUTE_MS, hour: HOUR_MS, day: DAY_MS };
 const AFTER_WINDOW_MS = { least: 2 * SECOND_MS, jitter: 10 * SECOND_MS };
 
-/** Longer than any back-off, so that each retry in an outage tries other hills. */
-const SET_ASIDE_MS = 15 * MINUTE_MS;
+/** The fault may have been the service's, so a hill is not shunned for long until it keeps failing. */
+const SET_ASIDE_MS = { first: 5 * SECOND_MS, growth: 4, longest: 15 * MINUTE_MS };
 
 /** Halving 50 hills down to the bad one takes seven 400s. Many more, and the hills are not at fault. */
 const MOST_REJECTIONS_IN_A_ROW = 8;
@@ -28,7 +28,9 @@ export interface FaultPolicy {
   pause(): Pause | undefined;
   batchSize(): number;
   isSetAside(hillId: HillId): boolean;
-  /** Hills that have been set aside, and have not been loaded since. */
+  /** When the next hill that is set aside may be tried again. */
+  nextReleaseMs(): number;
+  /** Hills that have been set aside more than once, and not loaded since. */
   unavailable(): HillId[];
   /** Those of `hills` that may share a request with the first. */
   safeTogether(hills: readonly Hill[]): Hill[];
@@ -53,15 +55,20 @@ const mayBeOneHill = (failure: FetchFailure): boolean =>
 export function createFaultPolicy(fullBatch: number, clock: Clock, random: Random): FaultPolicy {
   /** Hills that failed together, and so are kept apart from all others until they succeed. */
   const suspects = new Map<HillId, symbol>();
-  const setAsideUntilMs = new Map<HillId, number>();
+  const setAside = new Map<HillId, { times: number; untilMs: number }>();
   let pause: Pause | undefined;
   let failuresInARow = 0;
   let rejectionsInARow = 0;
   let batchSize = fullBatch;
 
-  const setAside = ({ id }: Hill): void =>
-    void setAsideUntilMs.set(id, clock.nowMs() + SET_ASIDE_MS);
-  const isKnownBad = ({ id }: Hill): boolean => setAsideUntilMs.has(id);
+  const isKnownBad = ({ id }: Hill): boolean => setAside.has(id);
+
+  function putAside({ id }: Hill): void {
+    const { first, growth, longest } = SET_ASIDE_MS;
+    const times = setAside.get(id)?.times ?? 0;
+    const untilMs = clock.nowMs() + Math.min(longest, first * growth ** times);
+    setAside.set(id, { times: times + 1, untilMs });
+  }
 
   /** A small request is cheap while the service is down, and can get through on a weak signal. */
   function shrinkBatch(): void {
@@ -86,7 +93,7 @@ export function createFaultPolicy(fullBatch: number, clock: Clock, random: Rando
   function halve(hills: readonly Hill[]): void {
     const [first, second] = [Symbol(), Symbol()];
     hills.forEach(({ id }, index) => suspects.set(id, index < hills.length / 2 ? first : second));
-    if (hills.length === 1) hills.forEach(setAside);
+    if (hills.length === 1) hills.forEach(putAside);
   }
 
   function endPause(): void {
@@ -96,8 +103,14 @@ export function createFaultPolicy(fullBatch: number, clock: Clock, random: Rando
   return {
     pause: () => pause,
     batchSize: () => batchSize,
-    isSetAside: (hillId) => (setAsideUntilMs.get(hillId) ?? 0) > clock.nowMs(),
-    unavailable: () => [...setAsideUntilMs.keys()],
+    isSetAside: (hillId) => (setAside.get(hillId)?.untilMs ?? 0) > clock.nowMs(),
+
+    nextReleaseMs: () =>
+      Math.min(
+        ...[...setAside.values()].map(({ untilMs }) => untilMs).filter((ms) => ms > clock.nowMs()),
+      ),
+
+    unavailable: () => [...setAside].filter(([, { times }]) => times > 1).map(([id]) => id),
 
     safeTogether(hills) {
       const [group] = hills.map(({ id }) => suspects.get(id));
@@ -106,19 +119,21 @@ export function createFaultPolicy(fullBatch: number, clock: Clock, random: Rando
 
     answered(hills, unusable) {
       const isNews = !unusable.every(isKnownBad);
-      for (const { id } of hills) {
-        suspects.delete(id);
-        setAsideUntilMs.delete(id);
+      for (const hill of hills) {
+        suspects.delete(hill.id);
+        if (unusable.includes(hill)) putAside(hill);
+        else setAside.delete(hill.id);
       }
-      unusable.forEach(setAside);
 
       if (unusable.length < hills.length) {
         pause = undefined;
         failuresInARow = rejectionsInARow = 0;
         batchSize = Math.min(fullBatch, batchSize * 2);
-      } else if (isNews && (hills.length > 1 || pause)) {
-        backOff('service');
+        return;
       }
+      // Nothing was of use. Any one of these signs may be down to the hills, but not two.
+      const signs = [isNews, hills.length > 1, pause !== undefined];
+      if (signs.filter(Boolean).length > 1) backOff('service');
     },
 
     failed(hills, failure) {
@@ -151,7 +166,7 @@ export function createFaultPolicy(fullBatch: number, clock: Clock, random: Rando
       endPause();
       failuresInARow = 0;
       batchSize = fullBatch;
-      for (const hillId of setAsideUntilMs.keys()) setAsideUntilMs.set(hillId, 0);
+      for (const hill of setAside.values()) hill.untilMs = 0;
     },
   };
 }

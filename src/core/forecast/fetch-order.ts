@@ -21,8 +21,8 @@ const SCOUTS = { most: 100, shareOfResult: 0.2 };
 export interface Queue {
   priority: Priority;
   length: number;
-  /** The first `count` of them. Ordering is the costly part, so it waits until there is quota. */
-  take(count: number): Hill[];
+  /** Ordering is the costly part, so it waits until there is quota. */
+  inOrder(): Hill[];
 }
 
 export interface Situation {
@@ -38,7 +38,7 @@ export type FetchOrder = (situation: Situation) => Iterable<Queue>;
 const asListed = (priority: Priority, hills: Hill[]): Queue => ({
   priority,
   length: hills.length,
-  take: (count) => hills.slice(0, count),
+  inOrder: () => hills,
 });
 
 export function createFetchOrder(hills: readonly Hill[]): FetchOrder {
@@ -77,18 +77,14 @@ export function createFetchOrder(hills: readonly Hill[]): FetchOrder {
       yield {
         priority,
         length: missing.length,
-        take: (count) =>
+        inOrder: () =>
           checked.length < scoutsWanted
-            ? guesser().scouts(missing, count)
-            : guesser().likeliest(missing, count, scoreOf),
+            ? due(guesser().spreadOut(result), Infinity)
+            : guesser().likeliestFirst(missing, scoreOf),
       };
 
       const old = due(checked, MAX_AGE_MS.rest);
-      yield {
-        priority: 'spare',
-        length: old.length,
-        take: (count) => rankByScore(old, scoreOf).slice(0, count),
-      };
+      yield { priority: 'spare', length: old.length, inOrder: () => rankByScore(old, scoreOf) };
     }
 
     const wholeWeekSinceMs = coveringSinceMs(weekFrom(ukDateAt(nowMs)));

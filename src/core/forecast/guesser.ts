@@ -7,8 +7,11 @@ const KM_PER_DEGREE = { north: 111, east: 64 };
 /** Weather changes as much in this many metres of climb as in a kilometre across country. */
 const CLIMB_M_PER_KM = 8;
 
+/** In the same weather, a higher top is windier, colder and more often in cloud. */
+const POINTS_LOST_PER_M = 0.02;
+
 /** Points added to a guess for each unit of doubt, the root of the km to the nearest known hill. */
-const BONUS_FOR_DOUBT = 1;
+const BONUS_FOR_DOUBT = 1.5;
 
 /**
  * Neighbours are found along Z-order curves, which keep near places near each other in a list, so
@@ -22,6 +25,9 @@ const CELLS_ACROSS = 1024;
 const SPREAD_BITS = Array.from({ length: CELLS_ACROSS }, (_, cell) =>
   parseInt(cell.toString(2), 8),
 );
+
+/** Its multiples fill the unit interval evenly, however few of them are taken. */
+const GOLDEN_RATIO = (1 + Math.sqrt(5)) / 2;
 
 interface Site {
   hill: Hill;
@@ -67,7 +73,8 @@ function sweep(curve: readonly Site[]): void {
       const dy = site.y - known.y;
       const dz = site.z - known.z;
       const km2 = dx * dx + dy * dy + dz * dz + 1;
-      site.weightedScores += (known.score ?? 0) / km2;
+      const guess = (known.score ?? 0) - POINTS_LOST_PER_M * CLIMB_M_PER_KM * dz;
+      site.weightedScores += guess / km2;
       site.weights += 1 / km2;
       if (km2 < site.nearestKm2) site.nearestKm2 = km2;
     }
@@ -78,47 +85,37 @@ const promiseOf = ({ weightedScores, weights, nearestKm2 }: Site): number =>
   weights === 0 ? 0 : weightedScores / weights + BONUS_FOR_DOUBT * nearestKm2 ** 0.25;
 
 export interface Guesser {
-  /** `count` of the candidates, spread over place and height. */
-  scouts(candidates: readonly Hill[], count: number): Hill[];
-  /** The `count` candidates that promise most, going by the hills that have a score. */
-  likeliest(candidates: readonly Hill[], count: number, scoreOf: ScoreOf): Hill[];
+  /** In an order whose every beginning is spread over place and height. */
+  spreadOut(hills: readonly Hill[]): Hill[];
+  /** The most promising first, going by the hills that have a score. */
+  likeliestFirst(hills: readonly Hill[], scoreOf: (hill: Hill) => number | null): Hill[];
 }
 
-type ScoreOf = (hill: Hill) => number | null;
+export function createGuesser(catalogue: readonly Hill[]): Guesser {
+  const sites = catalogue.map(siteOf);
+  const curves = CURVE_SHIFTS_KM.map((shiftKm) => alongCurve(sites, shiftKm));
+  const bothWays = curves.flatMap((curve) => [curve, [...curve].reverse()]);
 
-export function createGuesser(hills: readonly Hill[]): Guesser {
-  const sites = hills.map(siteOf);
-  const curves = CURVE_SHIFTS_KM.map((shiftKm) => alongCurve(sites, shiftKm)).flatMap((curve) => [
-    curve,
-    [...curve].reverse(),
-  ]);
-
-  function sitesOf(candidates: readonly Hill[]): Site[] {
-    const wanted = new Set(candidates);
-    return curves[0]?.filter(({ hill }) => wanted.has(hill)) ?? [];
+  function highestFirst(hills: readonly Hill[], keyOf: (site: Site, place: number) => number) {
+    const wanted = new Set(hills);
+    return (curves[0] ?? [])
+      .filter(({ hill }) => wanted.has(hill))
+      .map((site, place) => ({ hill: site.hill, key: keyOf(site, place) }))
+      .sort((a, b) => b.key - a.key)
+      .map(({ hill }) => hill);
   }
 
   return {
-    scouts(candidates, count) {
-      const along = sitesOf(candidates);
-      const stride = along.length / count;
-      return along
-        .filter((_, index) => Math.floor(index / stride) > Math.floor((index - 1) / stride))
-        .map(({ hill }) => hill);
-    },
+    spreadOut: (hills) => highestFirst(hills, (_, place) => (place * GOLDEN_RATIO) % 1),
 
-    likeliest(candidates, count, scoreOf) {
+    likeliestFirst(hills, scoreOf) {
       for (const site of sites) {
         site.score = scoreOf(site.hill);
         site.weightedScores = site.weights = 0;
         site.nearestKm2 = Infinity;
       }
-      curves.forEach(sweep);
-      return sitesOf(candidates)
-        .map((site) => ({ hill: site.hill, promise: promiseOf(site) }))
-        .sort((a, b) => b.promise - a.promise)
-        .slice(0, count)
-        .map(({ hill }) => hill);
+      bothWays.forEach(sweep);
+      return highestFirst(hills, promiseOf);
     },
   };
 }

@@ -1,11 +1,10 @@
 import { dayAndMonth, shortWeekdayName } from '@/core/calendar/date-names';
-import { daysBetween, HOUR_MS, MINUTE_MS, ukDateAt, ukTimeAt } from '@/core/calendar/uk-clock';
+import { daysBetween, MINUTE_MS, ukDateAt, ukTimeAt } from '@/core/calendar/uk-clock';
 import { formatWhole } from '@/core/units';
 import { ageMs, MAX_AGE_MS } from './freshness';
 import type { ForecastProblem } from './problem';
 
 const DAYS_IN_WEEK = 7;
-const MUCH_OLDER_MS = 2 * HOUR_MS;
 
 /** "07:10" today, "Tue 23:00" in the past week, and "29 Dec 23:00" where a weekday would mislead. */
 function pastTimeName(timeMs: number, nowMs: number): string {
@@ -21,11 +20,6 @@ export const updatedLabel = (fetchedAtMs: number, nowMs: number): string =>
 
 export const isStale = (fetchedAtMs: number, nowMs: number): boolean =>
   ageMs(fetchedAtMs, nowMs) > MAX_AGE_MS.stale;
-
-/** Whether a row must give its own time, because its list's label would flatter it. */
-export const isOlderThanLabel = (fetchedAtMs: number, labelMs: number, nowMs: number): boolean =>
-  labelMs - fetchedAtMs > MUCH_OLDER_MS ||
-  (isStale(fetchedAtMs, nowMs) && !isStale(labelMs, nowMs));
 
 export const progressLabel = (checked: number, total: number): string =>
   `Checked ${formatWhole(checked)} of ${formatWhole(total)} hills, likeliest first`;

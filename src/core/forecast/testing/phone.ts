@@ -1,0 +1,183 @@
+/** The real loader on a simulated phone, talking to the stand-in at one second a request. */
+
+import { uniformFloat64 } from 'pure-rand/distribution/uniformFloat64';
+import { mersenne } from 'pure-rand/generator/mersenne';
+import { type DayChoice, datesOf } from '@/core/calendar/day-choice';
+import { SECOND_MS, ukDateAt } from '@/core/calendar/uk-clock';
+import { HILLS } from '@/core/hills/catalogue';
+import type { Hill, HillId } from '@/core/hills/hill';
+import type { Clock, Fetch, KeyValueStorage, Random } from '@/core/ports';
+import { createFakeClock, type FakeClock } from '@/core/testing/fake-clock';
+import { createMemoryStorage } from '@/core/testing/memory-storage';
+import { createStandIn, type StandIn } from '../../../../tools/stand-in/stand-in';
+import { fixedWeather, type Weather } from '../../../../tools/stand-in/weather';
+import { type CancellableSource, cancellableSource } from '../cancellable-source';
+import type { Demand } from '../demand';
+import type { HillForecast } from '../hill-forecast';
+import { startLoader } from '../loader';
+import { createOpenMeteoSource } from '../open-meteo/source';
+import type { ForecastProblem } from '../problem';
+import type { Limits } from '../quota';
+
+export const WEDNESDAY_MS = Date.parse('2027-01-06T08:00Z');
+export const FREE_LIMITS = { minute: 600, hour: 5000, day: 10_000 };
+
+export const idsOf = (hills: readonly Hill[]): HillId[] => hills.map(({ id }) => id);
+
+export function seededRandom(seed: number): Random {
+  const generator = mersenne(seed);
+  return () => uniformFloat64(generator);
+}
+
+interface WorldOptions {
+  hills?: readonly Hill[];
+  weather?: Weather;
+  limits?: Limits | null;
+  startMs?: number;
+  seed?: number;
+}
+
+/** What outlives a launch of the app. */
+export interface World {
+  hills: readonly Hill[];
+  limits: Limits | null;
+  /** True time, which the service keeps. */
+  clock: FakeClock;
+  /** How far ahead the phone's own clock is. */
+  skewMs: number;
+  requestMs: number;
+  isOnline: boolean;
+  standIn: StandIn;
+  storage: ReturnType<typeof createMemoryStorage>;
+  random: Random;
+  /** The hills of each request that has reached the stand-in. */
+  asked(): Hill[][];
+}
+
+export function createWorld(options: WorldOptions = {}): World {
+  const { hills = HILLS, limits = FREE_LIMITS, weather = fixedWeather() } = options;
+  const clock = createFakeClock(options.startMs ?? WEDNESDAY_MS);
+  const delay = () => new Promise<void>((resolve) => clock.after(world.requestMs, resolve));
+  const standIn = createStandIn({ weather, nowMs: clock.nowMs, limits, delay });
+  const placeKey = ({ lat, lon }: { lat: number; lon: number }) => `${lat},${lon}`;
+  const byPlace = new Map(hills.map((hill) => [placeKey(hill), hill]));
+  const world: World = {
+    hills,
+    limits,
+    clock,
+    skewMs: 0,
+    requestMs: SECOND_MS,
+    isOnline: true,
+    standIn,
+    storage: createMemoryStorage(),
+    random: seededRandom(options.seed ?? 1),
+    asked: () =>
+      standIn.requests.map(({ places }) => places.map((place) => byPlace.get(placeKey(place))!)),
+  };
+  return world;
+}
+
+type Wants = Partial<Record<Exclude<keyof Demand, 'dates'>, readonly Hill[]>> & { day?: DayChoice };
+
+export interface App {
+  forecasts: Map<HillId, HillForecast>;
+  problem: ForecastProblem | null;
+  unavailable: HillId[];
+  cacheLoaded: boolean;
+  mostInFlight: number;
+  demand(): Demand;
+  /** Changes the parts of the demand that are named. */
+  want(wants: Wants): void;
+  setForeground(inForeground: boolean): void;
+  setOnline(online: boolean): void;
+  refresh(): void;
+  /** As when the system kills it: no timer of its own fires again, and no answer reaches it. */
+  quit(): void;
+}
+
+interface LaunchOptions extends Wants {
+  storage?: KeyValueStorage;
+  /** In place of the adapter and the stand-in. */
+  source?: CancellableSource;
+  onForecasts?(changed: readonly HillForecast[]): void;
+}
+
+export function launch(world: World, options: LaunchOptions = {}): App {
+  let wants: Wants = options;
+  let isRunning = true;
+  let isInForeground = true;
+  let inFlight = 0;
+
+  const clock: Clock = {
+    nowMs: () => world.clock.nowMs() + world.skewMs,
+    after: (delayMs, task) => world.clock.after(delayMs, () => isRunning && task()),
+  };
+
+  const network: Fetch = async (url, init) => {
+    if (!world.isOnline) throw new TypeError('Network request failed');
+    app.mostInFlight = Math.max(app.mostInFlight, ++inFlight);
+    try {
+      return await world.standIn.fetch(url, init);
+    } finally {
+      inFlight--;
+      if (!isRunning) await new Promise(() => undefined);
+    }
+  };
+
+  const app: App = {
+    forecasts: new Map(),
+    problem: null,
+    unavailable: [],
+    cacheLoaded: false,
+    mostInFlight: 0,
+    demand: () => ({
+      open: idsOf(wants.open ?? []),
+      visible: idsOf(wants.visible ?? []),
+      favourites: idsOf(wants.favourites ?? []),
+      filtered: idsOf(wants.filtered ?? []),
+      dates: datesOf(wants.day ?? { day: 'today' }, ukDateAt(clock.nowMs())),
+    }),
+    want(changes) {
+      wants = { ...wants, ...changes };
+      loader.demandChanged();
+    },
+    setForeground(inForeground) {
+      isInForeground = inForeground;
+      loader.foregroundChanged();
+    },
+    setOnline(online) {
+      world.isOnline = online;
+      loader.connectivityChanged();
+    },
+    refresh: () => loader.refreshAsked(),
+    quit() {
+      isRunning = false;
+    },
+  };
+
+  const url = 'https://api.open-meteo.com/v1/forecast';
+  const loader = startLoader({
+    hills: world.hills,
+    limits: world.limits,
+    random: world.random,
+    source:
+      options.source ??
+      cancellableSource(network, (fetch) => createOpenMeteoSource({ fetch, clock, url })),
+    storage: options.storage ?? world.storage,
+    clock,
+    demand: app.demand,
+    isOnline: () => world.isOnline,
+    isInForeground: () => isInForeground,
+    events: {
+      forecastsChanged(changed) {
+        for (const forecast of changed) app.forecasts.set(forecast.hillId, forecast);
+        options.onForecasts?.(changed);
+      },
+      cacheLoaded: () => (app.cacheLoaded = true),
+      problemChanged: (problem) => (app.problem = problem),
+      unavailableChanged: (hillIds) => (app.unavailable = hillIds),
+      batchFinished: () => undefined,
+    },
+  });
+  return app;
+}
