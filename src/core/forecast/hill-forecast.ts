@@ -3,7 +3,7 @@
 import { weekendFrom, weekFrom } from '@/core/calendar/day-choice';
 import { DAY_MS, type UkDate, ukDateAt } from '@/core/calendar/uk-clock';
 import type { Hill, HillId } from '@/core/hills/hill';
-import { type DayScore, scoreDay } from '@/core/score/day-score';
+import { type DayScore, judgeDay } from '@/core/score/day-score';
 import type { ModelHours } from '@/core/score/model-hours';
 import { summitDay } from '@/core/score/summit';
 import { packDay, packedHasHazard, packedScore, unpackDay } from './row/packed-day';
@@ -29,22 +29,36 @@ function forecastOf(hillId: HillId, row: string): HillForecast | undefined {
   return index && { hillId, row, ...index };
 }
 
-/** Undefined when the hours give no score and no hazard for any day of the week. */
+/** A whole batch shares its dates, and working them out is slow with no JIT. */
+let latest: { today: UkDate; dates: readonly [UkDate, ...UkDate[]] } | undefined;
+
+/** The week ahead; and on a Sunday, yesterday too, which the weekend still needs. */
+function datesToKeep(today: UkDate): readonly [UkDate, ...UkDate[]] {
+  if (latest?.today !== today) {
+    const [saturday] = weekendFrom(today);
+    const [, ...ahead] = weekFrom(today);
+    latest = { today, dates: saturday < today ? [saturday, today, ...ahead] : [today, ...ahead] };
+  }
+  return latest.dates;
+}
+
+/** Undefined when the hours give no score and no hazard for any day from today. */
 export function buildForecast(
   hill: Pick<Hill, 'id' | 'heightM' | 'technical'>,
   hours: ModelHours,
   fetchedAtMs: number,
 ): HillForecast | undefined {
-  const scoreDate = (date: UkDate): DayScore => scoreDay(summitDay(hill, hours, date));
   const today = ukDateAt(fetchedAtMs);
-  const days = weekFrom(today).map(scoreDate);
-  if (days.every(({ score, hazards }) => score === null && hazards.length === 0)) return undefined;
-
-  // On a Sunday, the weekend still needs yesterday.
-  const [saturday] = weekendFrom(today);
-  if (saturday < today) days.unshift(scoreDate(saturday));
-  const firstDate = saturday < today ? saturday : today;
-  return forecastOf(hill.id, writeRow(hill.id, fetchedAtMs, firstDate, days.map(packDay)));
+  const dates = datesToKeep(today);
+  let tellsSomething = false;
+  const packedDays = dates.map((date) => {
+    const day = summitDay(hill, hours, date);
+    const verdict = judgeDay(day);
+    tellsSomething ||= date >= today && (verdict.score !== null || verdict.hazards.length > 0);
+    return packDay(verdict, day.hours);
+  });
+  if (!tellsSomething) return undefined;
+  return forecastOf(hill.id, writeRow(hill.id, fetchedAtMs, dates[0], packedDays));
 }
 
 const startOf = (forecast: HillForecast, date: UkDate): number | undefined =>

@@ -20,7 +20,7 @@ export const GAPS = [
 ] as const;
 export type Gap = (typeof GAPS)[number];
 
-export interface DayScore {
+export interface Verdict {
   date: UkDate;
   /** From 0 to 100, after the gust cap. Null when the forecast is incomplete. */
   score: number | null;
@@ -31,30 +31,33 @@ export interface DayScore {
   /** Most serious first. */
   hazards: readonly Hazard[];
   readings: DayReadings;
+}
+
+export interface DayScore extends Verdict {
   /** 06:00 to 21:00. */
   hours: readonly HourReading[];
 }
 
-function findGaps(window: readonly SummitHour[]): Gap[] {
-  const found: Partial<Record<Gap, true>> = {};
-  for (const hour of window) {
-    if (hour.windKmh === null) found.wind = true;
-    else if (hour.windEstimated) found.upperWind = true;
-    if (hour.gustKmh === null) found.gust = true;
-    if (hour.tempC === null) found.temp = true;
-    if (hour.visibilityM === null) found.visibility = true;
-    if (hour.inCloud === null || (!hour.inCloud && hour.cloudCoverPct === null)) found.cloud = true;
-    if (hour.precip48hMm === null) found.precip = true;
-    if (hour.weatherCode === null) found.thunder = true;
-  }
-  return GAPS.filter((gap) => found[gap]);
+function findGaps(day: SummitDay, window: readonly SummitHour[]): Gap[] {
+  const found = new Set<Gap>();
+  window.forEach((hour) => {
+    if (hour.windKmh === null) found.add('wind');
+    else if (hour.windEstimated) found.add('upperWind');
+    if (hour.gustKmh === null) found.add('gust');
+    if (hour.tempC === null) found.add('temp');
+    if (hour.visibilityM === null) found.add('visibility');
+    if (hour.inCloud === null || (!hour.inCloud && hour.cloudCoverPct === null)) found.add('cloud');
+    if (hour.weatherCode === null) found.add('thunder');
+  });
+  if (day.precip48hMm.includes(null)) found.add('precip');
+  return found.size === 0 ? [] : GAPS.filter((gap) => found.has(gap));
 }
 
-export function scoreDay(day: SummitDay): DayScore {
+export function judgeDay(day: SummitDay): Verdict {
   const window = windowOf(day.hours);
-  const factors = scoreFactors(window, day.heightM);
+  const factors = scoreFactors(day, window);
   const hazards = findHazards(day, window);
-  const gaps = findGaps(window);
+  const gaps = findGaps(day, window);
   const cap = hasGale(hazards) ? GALE.scoreCap : Infinity;
   return {
     date: day.date,
@@ -64,6 +67,10 @@ export function scoreDay(day: SummitDay): DayScore {
     gaps,
     hazards,
     readings: readDay(day, window),
-    hours: day.hours.map(readHour),
   };
 }
+
+export const scoreDay = (day: SummitDay): DayScore => ({
+  ...judgeDay(day),
+  hours: day.hours.map(readHour),
+});

@@ -97,7 +97,7 @@ function wintryReason(day: DayScore): string | undefined {
 
 function wetness(day: DayScore): string {
   const { wettest48hMm } = day.readings;
-  if (wettest48hMm === null || lacks(day, 'precip')) {
+  if (wettest48hMm === null) {
     return `${capitalised(gapName('precip', day))} data missing`;
   }
   const period = `${GROUND.soakHours} h`;

@@ -1,6 +1,7 @@
 /** The six factors and the score that they add up to. */
 
 import { clamp, roundHalfUp } from './arithmetic';
+import { feelsLikeC } from './feels-like';
 import {
   CLOUD,
   type Factor,
@@ -13,7 +14,7 @@ import {
   WEIGHT_PCT,
   WINTER,
 } from './rules';
-import type { SummitHour } from './summit';
+import type { SummitDay, SummitHour } from './summit';
 
 export type Factors = Record<Factor, number>;
 
@@ -32,14 +33,14 @@ function cloudPoints({ inCloud, cloudCoverPct }: SummitHour): number {
   return 100 - CLOUD.lossPerCoverPct * cloudCoverPct;
 }
 
-export function feelsLikePoints(feelsLikeC: number): number {
+export function feelsLikePoints(feelC: number): number {
   const { fromC, toC, lossPerColdC, lossPerHotC } = FEELS_LIKE;
-  const loss =
-    feelsLikeC < fromC ? lossPerColdC * (fromC - feelsLikeC) : lossPerHotC * (feelsLikeC - toC);
-  return clamp(100 - loss, 0, 100);
+  if (feelC >= fromC && feelC <= toC) return 100;
+  const loss = feelC < fromC ? lossPerColdC * (fromC - feelC) : lossPerHotC * (feelC - toC);
+  return loss < 100 ? 100 - loss : 0;
 }
 
-function drynessPoints({ precip48hMm }: SummitHour): number {
+function drynessPoints(precip48hMm: number | null): number {
   if (precip48hMm === null) return GROUND.wettest;
   return Math.max(GROUND.wettest, 100 - GROUND.lossPerMm * precip48hMm);
 }
@@ -54,24 +55,23 @@ export const isWintry = (hour: SummitHour, heightM: number): boolean =>
   (hour.tempC !== null && hour.tempC < WINTER.freezesBelowC);
 
 /** Null when an hour lacks its wind, gust or temperature: such a day cannot be scored. */
-export function scoreFactors(window: readonly SummitHour[], heightM: number): Factors | null {
+export function scoreFactors(day: SummitDay, window: readonly SummitHour[]): Factors | null {
   let totalWindKmh = 0;
   let highestGustKmh = 0;
   let visibility = 0;
   let cloud = 0;
-  let dryness = 0;
   let temp = 0;
   let wintry = false;
   for (const hour of window) {
-    if (hour.windKmh === null || hour.gustKmh === null || hour.feelsLikeC === null) return null;
+    if (hour.windKmh === null || hour.gustKmh === null || hour.tempC === null) return null;
     totalWindKmh += hour.windKmh;
-    highestGustKmh = Math.max(highestGustKmh, hour.gustKmh);
+    if (hour.gustKmh > highestGustKmh) highestGustKmh = hour.gustKmh;
     visibility += visibilityPoints(hour);
     cloud += cloudPoints(hour);
-    dryness += drynessPoints(hour);
-    temp += feelsLikePoints(hour.feelsLikeC);
-    wintry ||= isWintry(hour, heightM);
+    temp += feelsLikePoints(feelsLikeC(hour.tempC, hour.windKmh));
+    wintry ||= isWintry(hour, day.heightM);
   }
+  const dryness = day.precip48hMm.reduce<number>((total, mm) => total + drynessPoints(mm), 0);
   const hours = window.length;
   return {
     wind: roundHalfUp(ramp(totalWindKmh / hours, MEAN_WIND_KMH)),

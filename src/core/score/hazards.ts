@@ -2,6 +2,8 @@
 
 import { exact } from './arithmetic';
 import { isWintry, snowLies } from './factors';
+import { feelsLikeC } from './feels-like';
+import { fallsAsSnow } from './precipitation';
 import {
   COLD_AND_WET,
   FRESH_SNOW_MM,
@@ -15,8 +17,9 @@ import {
   THUNDER_CODES,
   WHITEOUT,
   WINDOW,
+  WINTER,
 } from './rules';
-import { fallsAsSnow, type SummitDay, type SummitHour } from './summit';
+import type { SummitDay, SummitHour } from './summit';
 
 /** Most serious first. */
 export const HAZARD_KINDS = [
@@ -45,95 +48,111 @@ export interface Hazard {
   hours: readonly number[];
 }
 
-type HourTest = (hour: SummitHour) => boolean;
+type Spell =
+  'gale' | 'storm' | 'thunder' | 'whiteout' | 'strongWind' | 'chill' | 'coldAndWet' | 'heat';
 
-// An unknown value stands in as one that raises nothing; the day is then partial or has no score.
+/**
+ * The hours in which each condition holds. Gale and thunder are watched beyond the window. An
+ * unknown value is NaN here, which meets no limit.
+ */
+function findSpells(day: SummitDay): Record<Spell, number[]> {
+  const spells: Record<Spell, number[]> = {
+    gale: [],
+    storm: [],
+    thunder: [],
+    whiteout: [],
+    strongWind: [],
+    chill: [],
+    coldAndWet: [],
+    heat: [],
+  };
+  const strongWindKmh = day.technical ? STRONG_WIND_KMH.windIfTechnical : STRONG_WIND_KMH.wind;
 
-const isGale: HourTest = ({ gustKmh }) => (gustKmh ?? 0) >= GALE.gustKmh;
+  day.hours.forEach((summit) => {
+    const { hour } = summit;
+    const gustKmh = summit.gustKmh ?? NaN;
+    const code = summit.weatherCode ?? NaN;
+    if (gustKmh >= GALE.gustKmh) spells.gale.push(hour);
+    if (code >= THUNDER_CODES.from && code <= THUNDER_CODES.to) spells.thunder.push(hour);
+    if (hour < WINDOW.firstHour || hour > WINDOW.lastHour) return;
 
-const isStormForce: HourTest = ({ gustKmh }) => (gustKmh ?? 0) >= STORM_FORCE_GUST_KMH;
+    const windKmh = summit.windKmh ?? NaN;
+    const tempC = summit.tempC ?? NaN;
+    const precipMm = summit.precipMm ?? NaN;
+    const isBlind = summit.inCloud || (summit.visibilityM ?? NaN) < WHITEOUT.visibilityUnderM;
+    const isSnowing = precipMm >= WHITEOUT.snowfallMm && fallsAsSnow(tempC);
+    const isColdRain =
+      precipMm >= COLD_AND_WET.rainMm && tempC <= COLD_AND_WET.upToC && !fallsAsSnow(tempC);
 
-const isThunder: HourTest = ({ weatherCode }) =>
-  weatherCode !== null && weatherCode >= THUNDER_CODES.from && weatherCode <= THUNDER_CODES.to;
-
-const isWhiteout: HourTest = (hour) =>
-  (hour.inCloud || (hour.visibilityM ?? Infinity) < WHITEOUT.visibilityUnderM) &&
-  (snowLies(hour.snowDepthM) ||
-    ((hour.precipMm ?? 0) >= WHITEOUT.snowfallMm && fallsAsSnow(hour.tempC)));
-
-const isSevereChill: HourTest = (hour) => (hour.feelsLikeC ?? hour.tempC ?? 0) <= SEVERE_CHILL_C;
-
-const isColdAndWet: HourTest = ({ precipMm, tempC, windKmh }) =>
-  (precipMm ?? 0) >= COLD_AND_WET.rainMm &&
-  (tempC ?? Infinity) <= COLD_AND_WET.upToC &&
-  !fallsAsSnow(tempC) &&
-  (windKmh ?? 0) >= COLD_AND_WET.windKmh;
-
-const isHot: HourTest = ({ tempC }) => (tempC ?? 0) >= HEAT_C;
-
-function heavyHours(window: readonly SummitHour[]): SummitHour[] {
-  const totalMm = exact(window.reduce((total, { precipMm }) => total + (precipMm ?? 0), 0));
-  return totalMm >= HEAVY_FALL_MM.inTheWindow
-    ? window.filter(({ precipMm }) => (precipMm ?? 0) >= HEAVY_FALL_MM.steady)
-    : window.filter(({ precipMm }) => (precipMm ?? 0) > HEAVY_FALL_MM.overInAnHour);
+    if (gustKmh >= STORM_FORCE_GUST_KMH) spells.storm.push(hour);
+    if (isBlind && (isSnowing || snowLies(summit.snowDepthM))) spells.whiteout.push(hour);
+    if (gustKmh >= STRONG_WIND_KMH.gust || windKmh >= strongWindKmh) spells.strongWind.push(hour);
+    if (tempC < WINTER.freezesBelowC && feelsLikeC(tempC, summit.windKmh ?? 0) <= SEVERE_CHILL_C)
+      spells.chill.push(hour);
+    if (isColdRain && windKmh >= COLD_AND_WET.windKmh) spells.coldAndWet.push(hour);
+    if (tempC >= HEAT_C) spells.heat.push(hour);
+  });
+  return spells;
 }
 
-function heavyKind(hours: readonly SummitHour[]): HazardKind {
-  if (hours.every(({ tempC }) => fallsAsSnow(tempC))) return 'heavySnow';
-  const allRain = hours.every(({ tempC }) => tempC !== null && !fallsAsSnow(tempC));
-  return allRain ? 'heavyRain' : 'heavyRainOrSnow';
+function heavyFall(window: readonly SummitHour[]): Hazard | undefined {
+  const totalMm = exact(window.reduce((total, hour) => total + (hour.precipMm ?? 0), 0));
+  if (totalMm <= HEAVY_FALL_MM.overInAnHour) return undefined;
+  const heavy =
+    totalMm >= HEAVY_FALL_MM.inTheWindow
+      ? window.filter((hour) => (hour.precipMm ?? 0) >= HEAVY_FALL_MM.steady)
+      : window.filter((hour) => (hour.precipMm ?? 0) > HEAVY_FALL_MM.overInAnHour);
+  if (heavy.length === 0) return undefined;
+
+  const hours = heavy.map(({ hour }) => hour);
+  if (heavy.every(({ tempC }) => fallsAsSnow(tempC))) return { kind: 'heavySnow', hours };
+  const isAllRain = heavy.every(({ tempC }) => tempC !== null && !fallsAsSnow(tempC));
+  return { kind: isAllRain ? 'heavyRain' : 'heavyRainOrSnow', hours };
 }
 
-/** Leaves out a morning or evening that only continues a spell in the window, which has its own hazard. */
-function outsideWindow(spell: readonly SummitHour[]): SummitHour[] {
-  const atStart = spell.some(({ hour }) => hour === WINDOW.firstHour);
-  const atEnd = spell.some(({ hour }) => hour === WINDOW.lastHour);
-  return spell.filter(
-    ({ hour }) => (hour < WINDOW.firstHour && !atStart) || (hour > WINDOW.lastHour && !atEnd),
-  );
-}
-
-function winterKind(day: SummitDay, window: readonly SummitHour[]): HazardKind | null {
+function winterGround(day: SummitDay, window: readonly SummitHour[]): HazardKind | undefined {
   if (day.snow48hMm >= FRESH_SNOW_MM.hazard) return 'snowAndIce';
-  if (!window.some((hour) => isWintry(hour, day.heightM))) return null;
+  if (!window.some((hour) => isWintry(hour, day.heightM))) return undefined;
   const hasSnow =
     day.snow48hMm >= FRESH_SNOW_MM.covering || window.some((hour) => snowLies(hour.snowDepthM));
   return hasSnow ? 'snowAndIce' : 'icyGround';
 }
 
-const inWindow: HourTest = ({ hour }) => hour >= WINDOW.firstHour && hour <= WINDOW.lastHour;
+const insideWindow = (hours: readonly number[]): number[] =>
+  hours.filter((hour) => hour >= WINDOW.firstHour && hour <= WINDOW.lastHour);
+
+/** A morning or evening that only continues a spell in the window is no second hazard. */
+const outsideWindow = (hours: readonly number[]): number[] =>
+  hours.filter(
+    (hour) =>
+      (hour < WINDOW.firstHour && !hours.includes(WINDOW.firstHour)) ||
+      (hour > WINDOW.lastHour && !hours.includes(WINDOW.lastHour)),
+  );
 
 /** Most serious first. */
 export function findHazards(day: SummitDay, window: readonly SummitHour[]): Hazard[] {
+  const spells = findSpells(day);
+  const gale = insideWindow(spells.gale);
+  const heavy = heavyFall(window);
+  const winter = winterGround(day, window);
+
   const hazards: Hazard[] = [];
-  const raise = (kind: HazardKind, hours: readonly SummitHour[], atLeast = 1): void => {
-    if (hours.length >= atLeast) hazards.push({ kind, hours: hours.map(({ hour }) => hour) });
+  const raise = (kind: HazardKind, hours: number[], atLeast = 1): void => {
+    if (hours.length >= atLeast) hazards.push({ kind, hours });
   };
-
-  const gales = day.hours.filter(isGale);
-  const thunder = day.hours.filter(isThunder);
-  const windowGales = gales.filter(inWindow);
-  const windLimitKmh = day.technical ? STRONG_WIND_KMH.windIfTechnical : STRONG_WIND_KMH.wind;
-  const strongWinds = window.filter(
-    ({ gustKmh, windKmh }) =>
-      (gustKmh ?? 0) >= STRONG_WIND_KMH.gust || (windKmh ?? 0) >= windLimitKmh,
-  );
-  const heavy = heavyHours(window);
-  const winter = winterKind(day, window);
-
-  raise(windowGales.some(isStormForce) ? 'stormForceGale' : 'gale', windowGales);
-  raise('thunder', thunder.filter(inWindow));
-  raise('whiteout', window.filter(isWhiteout), WHITEOUT.hours);
-  // Beside a gale, it is news only if it lasts longer.
-  raise('strongWind', strongWinds, windowGales.length + 1);
-  raise('severeChill', window.filter(isSevereChill));
-  raise(heavyKind(heavy), heavy);
-  raise('galeOutsideWindow', outsideWindow(gales));
-  raise('thunderOutsideWindow', outsideWindow(thunder));
-  raise('coldAndWet', window.filter(isColdAndWet), COLD_AND_WET.hours);
+  raise(spells.storm.length > 0 ? 'stormForceGale' : 'gale', gale);
+  raise('thunder', insideWindow(spells.thunder));
+  raise('whiteout', spells.whiteout, WHITEOUT.hours);
+  // Beside a gale, a strong wind is news only if it lasts longer.
+  raise('strongWind', spells.strongWind, gale.length + 1);
+  raise('severeChill', spells.chill);
+  if (heavy) hazards.push(heavy);
+  raise('galeOutsideWindow', outsideWindow(spells.gale));
+  raise('thunderOutsideWindow', outsideWindow(spells.thunder));
+  raise('coldAndWet', spells.coldAndWet, COLD_AND_WET.hours);
   if (winter) hazards.push({ kind: winter, hours: [] });
   if (day.rain48hMm >= SPATE_RAIN_MM) hazards.push({ kind: 'riversInSpate', hours: [] });
-  raise('heat', window.filter(isHot));
+  raise('heat', spells.heat);
   return hazards;
 }
 

@@ -4,7 +4,7 @@
  * decided before this rounding.
  */
 
-import { clamp, downToTenth, exact, upToTenth } from './arithmetic';
+import { clamp, exact, SLACK } from './arithmetic';
 import { FEELS_LIKE, VISIBILITY_M, WHITEOUT } from './rules';
 import type { SummitDay, SummitHour } from './summit';
 
@@ -16,14 +16,8 @@ const POOR_VISIBILITY_UNDER_M = 4000;
 export const SUMMIT_CLOUDS = ['none', 'possible', 'likely'] as const;
 
 /** Each is far beyond any UK record, or beyond what matters on a hill. */
-export const READING_LIMITS = {
-  speedKmh: 800,
-  tempC: 200,
-  precipMm: 800,
-  snowDepthCm: 5000,
-  visibilityM: 50_000,
-  heightM: 20_000,
-} as const;
+const MOST = { amount: 800, snowDepthCm: 5000, visibilityM: 50_000 } as const;
+export const MOST_HEIGHT_M = 20_000;
 
 /** Null is unknown. */
 export interface HourReading {
@@ -45,77 +39,81 @@ export interface DayReadings {
   /** The lowest level, negative when it is below the summit. */
   freezingAboveSummitM: number | null;
   deepestSnowCm: number | null;
-  /** The highest of the window's 48-hour totals. */
+  /** The highest of the window's 48-hour totals, and null unless all are known. */
   wettest48hMm: number | null;
   rain48hMm: number;
   snow48hMm: number;
 }
 
-const upTo = (limit: number, value: number): number => (value < limit ? upToTenth(value) : limit);
+const { ceil, floor } = Math;
 
-function visibilityClass(visibilityM: number): HourReading['visibility'] {
+/** A speed in km/h or a fall in mm, in whole tenths. */
+export const tenthsUp = (amount: number | null): number | null =>
+  amount && (amount < MOST.amount ? ceil(amount * 10 - SLACK) : MOST.amount * 10);
+
+/** In whole tenths, away from comfort. */
+export const tempTenths = (tempC: number | null): number | null =>
+  tempC && (tempC > FEELS_LIKE.toC ? ceil(tempC * 10 - SLACK) : floor(tempC * 10 + SLACK));
+
+/** Adding zero turns −0 into 0. */
+const fromTenths = (tenths: number | null): number | null =>
+  tenths === null ? null : tenths / 10 + 0;
+
+export function visibilityClass(visibilityM: number | null): HourReading['visibility'] {
+  if (visibilityM === null) return null;
   if (visibilityM >= VISIBILITY_M.best) return 'good';
   if (visibilityM >= POOR_VISIBILITY_UNDER_M) return 'moderate';
   return visibilityM >= WHITEOUT.visibilityUnderM ? 'poor' : 'veryPoor';
 }
 
-function summitCloud({ inCloud, cloudEstimated }: SummitHour): HourReading['cloud'] {
+export function summitCloud({ inCloud, cloudEstimated }: SummitHour): HourReading['cloud'] {
   if (inCloud) return cloudEstimated ? 'possible' : 'likely';
   return inCloud === null ? null : 'none';
 }
 
-function awayFromMild(tempC: number): number {
-  const rounded = tempC > FEELS_LIKE.toC ? upToTenth(tempC) : downToTenth(tempC);
-  return clamp(rounded, -READING_LIMITS.tempC, READING_LIMITS.tempC);
-}
+export const readHour = (summit: SummitHour): HourReading => ({
+  hour: summit.hour,
+  windKmh: fromTenths(tenthsUp(summit.windKmh)),
+  gustKmh: fromTenths(tenthsUp(summit.gustKmh)),
+  tempC: fromTenths(tempTenths(summit.tempC)),
+  precipMm: fromTenths(tenthsUp(summit.precipMm)),
+  cloud: summitCloud(summit),
+  visibility: visibilityClass(summit.visibilityM),
+});
 
-export function readHour(summit: SummitHour): HourReading {
-  const { hour, windKmh, gustKmh, tempC, precipMm, visibilityM } = summit;
-  return {
-    hour,
-    windKmh: windKmh && upTo(READING_LIMITS.speedKmh, windKmh),
-    gustKmh: gustKmh && upTo(READING_LIMITS.speedKmh, gustKmh),
-    tempC: tempC === null ? null : awayFromMild(tempC),
-    precipMm: precipMm && upTo(READING_LIMITS.precipMm, precipMm),
-    cloud: summitCloud(summit),
-    visibility: visibilityM === null ? null : visibilityClass(visibilityM),
-  };
-}
+const isKnown = (value: number | null): value is number => value !== null;
 
 function downToTens(metres: number, limitM: number): number | null {
-  return Number.isFinite(metres)
-    ? Math.floor(exact(clamp(metres, -limitM, limitM)) / 10) * 10
-    : null;
+  return Number.isFinite(metres) ? floor(exact(clamp(metres, -limitM, limitM)) / 10) * 10 : null;
 }
 
 export function readDay(day: SummitDay, window: readonly SummitHour[]): DayReadings {
   let visibilityM = Infinity;
   let cloudBaseM = Infinity;
-  let freezingLevelM = Infinity;
+  let freezingM = Infinity;
   let snowDepthM = -1;
-  let wettestMm = -1;
   let totalCoverPct = 0;
   let coverHours = 0;
   for (const hour of window) {
-    visibilityM = Math.min(visibilityM, hour.visibilityM ?? Infinity);
-    cloudBaseM = Math.min(cloudBaseM, hour.cloudBaseM ?? Infinity);
-    freezingLevelM = Math.min(freezingLevelM, hour.freezingLevelM ?? Infinity);
-    snowDepthM = Math.max(snowDepthM, hour.snowDepthM ?? -1);
-    wettestMm = Math.max(wettestMm, hour.precip48hMm ?? -1);
+    if (hour.visibilityM !== null && hour.visibilityM < visibilityM) visibilityM = hour.visibilityM;
+    if (hour.cloudBaseM !== null && hour.cloudBaseM < cloudBaseM) cloudBaseM = hour.cloudBaseM;
+    if (hour.freezingLevelM !== null && hour.freezingLevelM < freezingM)
+      freezingM = hour.freezingLevelM;
+    if (hour.snowDepthM !== null && hour.snowDepthM > snowDepthM) snowDepthM = hour.snowDepthM;
     if (hour.cloudCoverPct === null) continue;
     totalCoverPct += hour.cloudCoverPct;
     coverHours++;
   }
-  const limits = READING_LIMITS;
+  const soakingsMm = day.precip48hMm;
   return {
-    lowestVisibilityM: downToTens(visibilityM, limits.visibilityM),
-    meanCloudCoverPct: coverHours === 0 ? null : Math.ceil(exact(totalCoverPct / coverHours)),
-    cloudAboveSummitM: downToTens(cloudBaseM - day.heightM, limits.heightM),
-    freezingAboveSummitM: downToTens(freezingLevelM - day.heightM, limits.heightM),
+    lowestVisibilityM: downToTens(visibilityM, MOST.visibilityM),
+    meanCloudCoverPct: coverHours === 0 ? null : ceil(exact(totalCoverPct / coverHours)),
+    cloudAboveSummitM: downToTens(cloudBaseM - day.heightM, MOST_HEIGHT_M),
+    freezingAboveSummitM: downToTens(freezingM - day.heightM, MOST_HEIGHT_M),
     deepestSnowCm:
-      snowDepthM < 0 ? null : Math.min(Math.ceil(exact(snowDepthM * 100)), limits.snowDepthCm),
-    wettest48hMm: wettestMm < 0 ? null : upTo(limits.precipMm, wettestMm),
-    rain48hMm: upTo(limits.precipMm, day.rain48hMm),
-    snow48hMm: upTo(limits.precipMm, day.snow48hMm),
+      snowDepthM < 0 ? null : Math.min(ceil(exact(snowDepthM * 100)), MOST.snowDepthCm),
+    wettest48hMm: soakingsMm.every(isKnown) ? fromTenths(tenthsUp(Math.max(...soakingsMm))) : null,
+    rain48hMm: fromTenths(tenthsUp(day.rain48hMm)) ?? 0,
+    snow48hMm: fromTenths(tenthsUp(day.snow48hMm)) ?? 0,
   };
 }

@@ -5,38 +5,34 @@
  */
 
 import type { UkDate } from '@/core/calendar/uk-clock';
-import { type DayScore, GAPS } from '@/core/score/day-score';
+import { type DayScore, GAPS, type Verdict } from '@/core/score/day-score';
 import type { Factors } from '@/core/score/factors';
-import { HAZARD_KINDS, type Hazard } from '@/core/score/hazards';
+import { type Hazard, HAZARD_KINDS } from '@/core/score/hazards';
 import {
   type DayReadings,
   type HourReading,
-  READING_LIMITS,
+  MOST_HEIGHT_M,
   SUMMIT_CLOUDS,
+  summitCloud,
+  tempTenths,
+  tenthsUp,
   VISIBILITIES,
+  visibilityClass,
 } from '@/core/score/readings';
-import { FACTORS, WATCH } from '@/core/score/rules';
+import { FACTORS } from '@/core/score/rules';
+import { type SummitHour, WATCHED_HOURS } from '@/core/score/summit';
 import {
+  cell,
   CELL_LENGTH,
   cellAt,
   type CellReader,
-  type CellWriter,
   createCellReader,
-  createCellWriter,
+  digit,
   digitAt,
-  type Scale,
-  WHOLE,
 } from './cells';
 
-const TENTHS: Scale = { perUnit: 10, offset: 0 };
-const TEMP: Scale = { perUnit: 10, offset: READING_LIMITS.tempC };
-const TENS: Scale = { perUnit: 0.1, offset: 0 };
-const HEIGHT: Scale = { perUnit: 0.1, offset: READING_LIMITS.heightM };
-
-const HOURS = Array.from(
-  { length: WATCH.lastHour - WATCH.firstHour + 1 },
-  (_, index) => WATCH.firstHour + index,
-);
+/** Added to a temperature's tenths, since a cell has no sign. */
+const TEMP_OFFSET = 2000;
 /** An hour's cloud and visibility share one digit. */
 const CLOUD_STATES = [null, ...SUMMIT_CLOUDS];
 const VISIBILITY_STATES = [null, ...VISIBILITIES];
@@ -49,94 +45,107 @@ const toBits = <Item>(chosen: readonly Item[], all: readonly Item[]): number =>
 const fromBits = <Item>(bits: number, all: readonly Item[]): Item[] =>
   all.filter((_, index) => bits & (1 << index));
 
-function writeReadings({ cell }: CellWriter, readings: DayReadings): void {
-  cell(readings.lowestVisibilityM, TENS);
-  cell(readings.meanCloudCoverPct, WHOLE);
-  cell(readings.cloudAboveSummitM, HEIGHT);
-  cell(readings.freezingAboveSummitM, HEIGHT);
-  cell(readings.deepestSnowCm, WHOLE);
-  cell(readings.wettest48hMm, TENTHS);
-  cell(readings.rain48hMm, TENTHS);
-  cell(readings.snow48hMm, TENTHS);
+const packTens = (metres: number | null, offsetM: number): string =>
+  cell(metres === null ? null : (metres + offsetM) / 10);
+
+function unpackTens(read: CellReader, offsetM: number): number | null {
+  const tens = read.cell();
+  return tens === null ? null : tens * 10 - offsetM;
 }
 
-const readReadings = ({ cell }: CellReader): DayReadings => ({
-  lowestVisibilityM: cell(TENS),
-  meanCloudCoverPct: cell(WHOLE),
-  cloudAboveSummitM: cell(HEIGHT),
-  freezingAboveSummitM: cell(HEIGHT),
-  deepestSnowCm: cell(WHOLE),
-  wettest48hMm: cell(TENTHS),
-  rain48hMm: cell(TENTHS) ?? 0,
-  snow48hMm: cell(TENTHS) ?? 0,
+function unpackTenths(read: CellReader, offset = 0): number | null {
+  const tenths = read.cell();
+  return tenths === null ? null : (tenths - offset) / 10;
+}
+
+const packFactors = (factors: Factors): string =>
+  FACTORS.map((factor) => cell(factors[factor])).join('');
+
+const unpackFactors = (read: CellReader): Factors =>
+  Object.fromEntries(FACTORS.map((factor) => [factor, read.cell()])) as Factors;
+
+const packReadings = (readings: DayReadings): string =>
+  packTens(readings.lowestVisibilityM, 0) +
+  cell(readings.meanCloudCoverPct) +
+  packTens(readings.cloudAboveSummitM, MOST_HEIGHT_M) +
+  packTens(readings.freezingAboveSummitM, MOST_HEIGHT_M) +
+  cell(readings.deepestSnowCm) +
+  cell(tenthsUp(readings.wettest48hMm)) +
+  cell(tenthsUp(readings.rain48hMm)) +
+  cell(tenthsUp(readings.snow48hMm));
+
+const unpackReadings = (read: CellReader): DayReadings => ({
+  lowestVisibilityM: unpackTens(read, 0),
+  meanCloudCoverPct: read.cell(),
+  cloudAboveSummitM: unpackTens(read, MOST_HEIGHT_M),
+  freezingAboveSummitM: unpackTens(read, MOST_HEIGHT_M),
+  deepestSnowCm: read.cell(),
+  wettest48hMm: unpackTenths(read),
+  rain48hMm: unpackTenths(read) ?? 0,
+  snow48hMm: unpackTenths(read) ?? 0,
 });
 
-function writeHour({ cell, digit }: CellWriter, hour: HourReading): void {
-  cell(hour.windKmh, TENTHS);
-  cell(hour.gustKmh, TENTHS);
-  cell(hour.tempC, TEMP);
-  cell(hour.precipMm, TENTHS);
-  digit(
-    VISIBILITY_STATES.indexOf(hour.visibility) * CLOUD_STATES.length +
-      CLOUD_STATES.indexOf(hour.cloud),
+/** Straight from the summit hour: making a reading of it first would add a tenth to a batch's time. */
+function packHour(hour: SummitHour): string {
+  const temp = tempTenths(hour.tempC);
+  const visibility = VISIBILITY_STATES.indexOf(visibilityClass(hour.visibilityM));
+  return (
+    cell(tenthsUp(hour.windKmh)) +
+    cell(tenthsUp(hour.gustKmh)) +
+    cell(temp === null ? null : temp + TEMP_OFFSET) +
+    cell(tenthsUp(hour.precipMm)) +
+    digit(visibility * CLOUD_STATES.length + CLOUD_STATES.indexOf(summitCloud(hour)))
   );
 }
 
-function readHour({ cell, digit }: CellReader, hour: number): HourReading {
-  const values = {
-    windKmh: cell(TENTHS),
-    gustKmh: cell(TENTHS),
-    tempC: cell(TEMP),
-    precipMm: cell(TENTHS),
-  };
-  const sky = digit();
+function unpackHour(read: CellReader, hour: number): HourReading {
+  const windKmh = unpackTenths(read);
+  const gustKmh = unpackTenths(read);
+  const tempC = unpackTenths(read, TEMP_OFFSET);
+  const precipMm = unpackTenths(read);
+  const sky = read.digit();
   const cloud = CLOUD_STATES[sky % CLOUD_STATES.length] ?? null;
   const visibility = VISIBILITY_STATES[Math.floor(sky / CLOUD_STATES.length)] ?? null;
-  return { hour, ...values, cloud, visibility };
+  return { hour, windKmh, gustKmh, tempC, precipMm, cloud, visibility };
 }
 
-function writeHazard({ cell, digit }: CellWriter, { kind, hours }: Hazard): void {
-  const bits = toBits(hours, HOURS);
-  digit(HAZARD_KINDS.indexOf(kind));
-  digit(bits >> CELL_BITS);
-  cell(bits % (1 << CELL_BITS), WHOLE);
+function packHazard({ kind, hours }: Hazard): string {
+  const bits = toBits(hours, WATCHED_HOURS);
+  return (
+    digit(HAZARD_KINDS.indexOf(kind)) + digit(bits >> CELL_BITS) + cell(bits % (1 << CELL_BITS))
+  );
 }
 
-function readHazard({ cell, digit }: CellReader): Hazard {
-  const kind = HAZARD_KINDS[digit()] ?? HAZARD_KINDS[0];
-  return { kind, hours: fromBits((digit() << CELL_BITS) | (cell(WHOLE) ?? 0), HOURS) };
+function unpackHazard(read: CellReader): Hazard {
+  const kind = HAZARD_KINDS[read.digit()] ?? HAZARD_KINDS[0];
+  const bits = (read.digit() << CELL_BITS) | (read.cell() ?? 0);
+  return { kind, hours: fromBits(bits, WATCHED_HOURS) };
 }
 
-export function packDay(day: DayScore): string {
-  const writer = createCellWriter();
-  writer.cell(day.score, WHOLE);
-  writer.digit(day.hazards.length);
-  const { factors } = day;
-  if (factors) FACTORS.forEach((factor) => writer.cell(factors[factor], WHOLE));
-  writer.cell(toBits(day.gaps, GAPS), WHOLE);
-  writeReadings(writer, day.readings);
-  day.hours.forEach((hour) => writeHour(writer, hour));
-  day.hazards.forEach((hazard) => writeHazard(writer, hazard));
-  return writer.text();
-}
+export const packDay = (verdict: Verdict, hours: readonly SummitHour[]): string =>
+  cell(verdict.score) +
+  digit(verdict.hazards.length) +
+  (verdict.factors ? packFactors(verdict.factors) : '') +
+  cell(toBits(verdict.gaps, GAPS)) +
+  packReadings(verdict.readings) +
+  hours.map(packHour).join('') +
+  verdict.hazards.map(packHazard).join('');
 
-const readFactors = ({ cell }: CellReader): Factors =>
-  Object.fromEntries(FACTORS.map((factor) => [factor, cell(WHOLE)])) as Factors;
+// Each of these reads the day that starts at `at` in `row`.
 
-/** Each of these three reads the day that starts at `at` in `text`. */
-export function unpackDay(text: string, at: number, date: UkDate): DayScore {
-  const reader = createCellReader(text, at);
-  const score = reader.cell(WHOLE);
-  const hazardCount = reader.digit();
-  const factors = score === null ? null : readFactors(reader);
-  const gaps = fromBits(reader.cell(WHOLE) ?? 0, GAPS);
-  const readings = readReadings(reader);
-  const hours = HOURS.map((hour) => readHour(reader, hour));
-  const hazards = Array.from({ length: hazardCount }, () => readHazard(reader));
+export const packedScore = (row: string, at: number): number | null => cellAt(row, at);
+
+export const packedHasHazard = (row: string, at: number): boolean =>
+  digitAt(row, at + CELL_LENGTH) > 0;
+
+export function unpackDay(row: string, at: number, date: UkDate): DayScore {
+  const read = createCellReader(row, at);
+  const score = read.cell();
+  const hazardCount = read.digit();
+  const factors = score === null ? null : unpackFactors(read);
+  const gaps = fromBits(read.cell() ?? 0, GAPS);
+  const readings = unpackReadings(read);
+  const hours = WATCHED_HOURS.map((hour) => unpackHour(read, hour));
+  const hazards = Array.from({ length: hazardCount }, () => unpackHazard(read));
   return { date, score, factors, partial: gaps.length > 0, gaps, hazards, readings, hours };
 }
-
-export const packedScore = (text: string, at: number): number | null => cellAt(text, at, WHOLE);
-
-export const packedHasHazard = (text: string, at: number): boolean =>
-  digitAt(text, at + CELL_LENGTH) > 0;

@@ -19,9 +19,10 @@ function checksum(hillId: HillId, body: string): string {
   // The padding completes the last word.
   const bytes = encoder.encode(`${hillId} ${body}   `);
   const words = new Int32Array(bytes.buffer, bytes.byteOffset, bytes.length >> 2);
+  const { imul } = Math;
   let hash = FNV_OFFSET ^ bytes.length;
   for (let index = 0, count = words.length; index < count; index++) {
-    hash = Math.imul(hash ^ (words[index] ?? 0), FNV_PRIME);
+    hash = imul(hash ^ (words[index] ?? 0), FNV_PRIME);
     hash ^= hash >> 15;
   }
   return (hash >>> 0).toString(16).padStart(CHECKSUM_LENGTH, '0');

@@ -5,8 +5,9 @@ import { sum } from '../arithmetic';
 import type { DayScore, Gap } from '../day-score';
 import { feelsLikePoints } from '../factors';
 import { feelsLikeC } from '../feels-like';
+import { fallsAsSnow } from '../precipitation';
 import type { HourReading } from '../readings';
-import { fallsAsSnow, windowOf } from '../summit';
+import { windowOf } from '../summit';
 
 type Quantity = 'windKmh' | 'gustKmh' | 'tempC' | 'precipMm';
 

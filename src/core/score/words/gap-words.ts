@@ -1,5 +1,5 @@
 import type { DayScore, Gap } from '../day-score';
-import { fallsAsSnow } from '../summit';
+import { fallsAsSnow } from '../precipitation';
 import { listed } from './clause';
 import { known, lacks } from './figures';
 
