@@ -27,7 +27,6 @@ export interface Extent {
 
 export const MIN_ZOOM = 3;
 export const MAX_ZOOM = 13;
-export const UK: Extent = { north: 61, south: 49.8, east: 1.8, west: -8.7 };
 
 const WORLD_WIDTH_AT_ZOOM_0 = 512;
 const CLOSEST_FIT_ZOOM = 10;

@@ -5,10 +5,11 @@ import { space } from '@/shared/ui/theme';
 import { useTheme } from '@/shared/ui/use-theme';
 
 /** For the bundled coastline. Mapbox draws a credit of its own. */
-export function Credit(): ReactElement {
+export function Credit({ note }: { note?: string }): ReactElement {
   const backgroundColor = useTheme().paper;
   return (
     <Text variant="tag" tone="muted" maxScale={1.2} style={[styles.credit, { backgroundColor }]}>
+      {note && `${note}\n`}
       Coast: Natural Earth · Not for navigation
     </Text>
   );
@@ -20,6 +21,7 @@ const styles = StyleSheet.create({
     right: 0,
     bottom: 0,
     paddingHorizontal: space.xs,
+    textAlign: 'right',
     pointerEvents: 'none',
   },
 });

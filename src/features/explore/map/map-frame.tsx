@@ -9,6 +9,8 @@ import {
 import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 import type { Hill, Position } from '@/core/hills/hill';
 import { formatWhole } from '@/core/units';
+import { useHillRowLayout } from '@/shared/ui/hill-row';
+import { space } from '@/shared/ui/theme';
 import { useTheme } from '@/shared/ui/use-theme';
 import { contains, dragged, extentInView, projector, type Size } from './camera';
 import { Legend } from './legend';
@@ -21,9 +23,6 @@ import { ZoomButtons } from './zoom-buttons';
 interface Props extends HillMapProps {
   surface: ComponentType<SurfaceProps>;
 }
-
-/** The selected hill's card covers about this much of the foot of the map. */
-const CARD_HEIGHT = 170;
 
 /** All that the three surfaces share: the legend, the camera, zooming, and what a tap means. */
 export function MapFrame(props: Props): ReactElement {
@@ -55,13 +54,16 @@ function SizedMap({
   surface: Surface,
   size,
   pins,
+  fitTo,
   selectedId,
   onSelect,
   onVisibleHills,
 }: Props & { size: Size }): ReactElement {
   const theme = useTheme();
+  // The selected hill's row is laid over the foot of the map, and its pin must stay clear of it.
+  const cardClearance = useHillRowLayout().height + space.xxl;
   const hills = useSameHills(useMemo(() => pins.map(({ hill }) => hill), [pins]));
-  const { camera, goal, moveTo, onSettle } = useCamera(hills, size);
+  const { camera, goal, moveTo, onSettle } = useCamera(useSameHills(fitTo ?? hills), size);
 
   const stacked = useMemo(() => stackPins(pins, theme), [pins, theme]);
   const discs = useMemo(() => {
@@ -79,7 +81,7 @@ function SizedMap({
     const hill = pinAt(pins, position, camera.zoom)?.hill;
     onSelect(hill?.id ?? null);
     if (!hill) return;
-    const covered = projector(camera)(hill).y - Math.max(size.height / 2 - CARD_HEIGHT, 0);
+    const covered = projector(camera)(hill).y - Math.max(size.height / 2 - cardClearance, 0);
     if (covered > 0) moveTo(dragged(camera, { x: 0, y: -covered }));
   }
 

@@ -9,6 +9,9 @@ import type { SurfaceProps } from './types';
 const STYLE_PATIENCE_MS = 4000;
 const SETTLE_MS = 150;
 const EASE_MS = 300;
+// Mapbox's terms want these in sight, and the selected hill's card covers the foot of the map.
+const LOGO_POSITION = { top: 8, left: 8 };
+const ATTRIBUTION_POSITION = { top: 8, left: 100 };
 
 const PIN_STYLE = {
   circleColor: CIRCLES.colour,
@@ -66,6 +69,8 @@ export function MapboxSurface(props: Props): ReactElement {
       rotateEnabled={false}
       pitchEnabled={false}
       scaleBarEnabled={false}
+      logoPosition={LOGO_POSITION}
+      attributionPosition={ATTRIBUTION_POSITION}
       onDidFinishLoadingStyle={() => setLoadedStyleUrl(styleUrl)}
       onMapLoadingError={() => hasStyle || onNoStyle()}
       onCameraChanged={onCameraChanged}

@@ -1,8 +1,6 @@
 import { type GeoJSONSource, Map as MapLibre, setWorkerUrl } from 'maplibre-gl';
 import { type FC, useEffect, useEffectEvent, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Notice } from '@/shared/ui/notice';
-import { space, type Theme, TOUCH_TARGET } from '@/shared/ui/theme';
+import type { Theme } from '@/shared/ui/theme';
 import { useTheme } from '@/shared/ui/use-theme';
 import { MAX_ZOOM, MIN_ZOOM } from './camera';
 import { Credit } from './credit';
@@ -78,21 +76,14 @@ const WebGlSurface: FC<SurfaceProps & { theme: Theme; onNoWebGl(): void }> = (pr
 export const MapLibreSurface: FC<SurfaceProps> = (props) => {
   const theme = useTheme();
   const [hasWebGl, setHasWebGl] = useState(true);
-  if (hasWebGl) {
-    // The colours are part of the style, so light and dark are each a map of their own.
-    const onNoWebGl = (): void => setHasWebGl(false);
-    return <WebGlSurface key={theme.map.land} {...props} theme={theme} onNoWebGl={onNoWebGl} />;
-  }
+  if (!hasWebGl) return <SvgSurface {...props} note="A simpler map: this browser has no WebGL" />;
+  // The colours are part of the style, so light and dark are each a map of their own.
   return (
-    <>
-      <SvgSurface {...props} />
-      <View style={styles.notice}>
-        <Notice text="This browser has no WebGL, so the map is a simpler one." />
-      </View>
-    </>
+    <WebGlSurface
+      key={theme.map.land}
+      {...props}
+      theme={theme}
+      onNoWebGl={() => setHasWebGl(false)}
+    />
   );
 };
-
-const styles = StyleSheet.create({
-  notice: { margin: space.sm, marginRight: TOUCH_TARGET + space.lg, pointerEvents: 'none' },
-});

@@ -4,12 +4,12 @@ import type { FeatureCollection, MultiPoint } from 'geojson';
 import type { Hill, Position } from '@/core/hills/hill';
 import { BANDS } from '@/core/score/bands';
 import { type Theme, TOUCH_TARGET } from '@/shared/ui/theme';
-import { type Camera, projector } from './camera';
+import { projector } from './camera';
 import type { MapPin } from './types';
 
 export type PinKind = Omit<MapPin, 'hill'>;
 
-/** A pin is a stack of discs, each `grow` points wider in radius than a plain dot. */
+/** A pin is a stack of discs, each `grow` points wider in radius than a plain dot, close up. */
 export interface Disc {
   colour: string;
   grow: number;
@@ -19,7 +19,7 @@ export interface Discs extends Disc {
   hills: readonly Hill[];
 }
 
-const FAR = { zoom: 4, radius: 2 };
+const FAR = { zoom: 4, radius: 2, growth: 0.6 };
 const NEAR = { zoom: 9, radius: 7.5 };
 const SELECTED_GROWTH = 3;
 
@@ -28,9 +28,10 @@ const STACK: readonly PinKind[] = [...BANDS.map(({ band }) => band), 'none' as c
   .reverse()
   .flatMap((band) => [false, true].map((hazard) => ({ band, hazard })));
 
-export function dotRadius(zoom: number): number {
+export function discRadius(zoom: number, grow = 0): number {
   const nearness = Math.min(Math.max((zoom - FAR.zoom) / (NEAR.zoom - FAR.zoom), 0), 1);
-  return FAR.radius + nearness * (NEAR.radius - FAR.radius);
+  const far = FAR.radius + FAR.growth * grow;
+  return far + nearness * (NEAR.radius + grow - far);
 }
 
 /** A hazard's ring stands clear of its dot, so it shows by shape as well as by colour. */
@@ -38,7 +39,7 @@ export function discsOf({ band, hazard }: PinKind, theme: Theme): Disc[] {
   const dot = { colour: theme.band[band].fill, grow: 0 };
   return hazard
     ? [{ colour: theme.danger, grow: 2.75 }, { colour: theme.panel, grow: 1.25 }, dot]
-    : [{ colour: band === 'none' ? theme.keyline : theme.ink, grow: 0.75 }, dot];
+    : [{ colour: band === 'none' ? theme.keyline : theme.muted, grow: 0.75 }, dot];
 }
 
 const ofKind = (pins: readonly MapPin[], { band, hazard }: PinKind): Hill[] =>
@@ -66,13 +67,13 @@ export function selectionDiscs(pin: MapPin, theme: Theme): Discs[] {
 
 /** The pin that shows under the finger, or else the nearest that a thumb could have meant. */
 export function pinAt(pins: readonly MapPin[], tap: Position, zoom: number): MapPin | undefined {
-  const fromTap = projector({ ...tap, zoom } satisfies Camera);
+  const fromTap = projector({ ...tap, zoom });
   const within = pins.flatMap((pin) => {
     const { x, y } = fromTap(pin.hill);
     const distance = Math.hypot(x, y);
     if (distance > TOUCH_TARGET / 2) return [];
     const level = STACK.findIndex(({ band, hazard }) => band === pin.band && hazard === pin.hazard);
-    return [{ pin, distance, level: distance <= dotRadius(zoom) ? level : -1 }];
+    return [{ pin, distance, level: distance <= discRadius(zoom) ? level : -1 }];
   });
   return within.sort((a, b) => b.level - a.level || a.distance - b.distance)[0]?.pin;
 }
@@ -88,7 +89,7 @@ export const discFeatures = (discs: readonly Discs[]): FeatureCollection<MultiPo
 });
 
 type Property = ['get', string];
-type Radius = ['+', number, Property];
+type Radius = ['+', number, Property | ['*', number, Property]];
 
 /** That layer's style, in the expressions that the two share. */
 export const CIRCLES: {
@@ -103,7 +104,7 @@ export const CIRCLES: {
     ['linear'],
     ['zoom'],
     FAR.zoom,
-    ['+', FAR.radius, ['get', 'grow']],
+    ['+', FAR.radius, ['*', FAR.growth, ['get', 'grow']]],
     NEAR.zoom,
     ['+', NEAR.radius, ['get', 'grow']],
   ],

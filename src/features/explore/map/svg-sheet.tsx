@@ -5,7 +5,7 @@ import { useTheme } from '@/shared/ui/use-theme';
 import { type Camera, contains, extentInView, projector, type Size } from './camera';
 import coastline from './coastline.generated.json';
 import { LABEL_FONT_SIZE, LABEL_HALO, placeLabels } from './labels';
-import { dotRadius } from './pins';
+import { discRadius } from './pins';
 import type { SurfaceProps } from './types';
 
 /** The coast is projected once, as seen from here, and then only moved and scaled. */
@@ -100,7 +100,7 @@ export function SvgSheet({ camera, size, sheet, hills, discs }: Props): ReactEle
           d={disc.hills.map((hill) => dots.get(hill)).join('')}
           fill="none"
           stroke={disc.colour}
-          strokeWidth={2 * (dotRadius(camera.zoom) + disc.grow)}
+          strokeWidth={2 * discRadius(camera.zoom, disc.grow)}
           strokeLinecap="round"
         />
       ))}

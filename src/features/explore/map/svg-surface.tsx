@@ -32,7 +32,7 @@ function Slide({ drawnFrom, seenFrom, children }: SlideProps): ReactElement {
 }
 
 /** The map that needs nothing: no token, no network and no WebGL. */
-export function SvgSurface(props: SurfaceProps): ReactElement {
+export function SvgSurface(props: SurfaceProps & { note?: string }): ReactElement {
   const { size, camera, goal, hills, discs, onSettle, onTap } = props;
   const { width, height } = size;
   const sheet = useMemo(
@@ -73,7 +73,7 @@ export function SvgSurface(props: SurfaceProps): ReactElement {
           </Slide>
         </View>
       </GestureDetector>
-      <Credit />
+      <Credit note={props.note} />
     </>
   );
 }

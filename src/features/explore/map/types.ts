@@ -11,6 +11,8 @@ export interface MapPin {
 
 export interface HillMapProps {
   pins: readonly MapPin[];
+  /** The hills to keep in view, if not the pins': a minimum score changes those with each forecast. */
+  fitTo?: readonly Hill[];
   selectedId: HillId | null;
   onSelect(id: HillId | null): void;
   onVisibleHills(ids: HillId[]): void;

@@ -4,10 +4,10 @@ import {
   type Camera,
   cameraFitting,
   contains,
+  type Extent,
   extentOf,
   nearestWithin,
   type Size,
-  UK,
 } from './camera';
 
 interface Aim {
@@ -19,6 +19,9 @@ interface CameraControl extends Aim {
   moveTo(camera: Camera): void;
   onSettle(camera: Camera): void;
 }
+
+const UK: Extent = { north: 61, south: 50, east: 1.5, west: -8.6 };
+const UK_WATERS: Extent = { north: 61.5, south: 49.5, east: 2.5, west: -9.5 };
 
 const toward = (camera: Camera): Aim => ({ camera, goal: camera });
 
@@ -35,7 +38,9 @@ export function useCamera(hills: readonly Hill[], size: Size): CameraControl {
   const moveTo = useCallback((camera: Camera) => setAim(toward(camera)), []);
   // A map flung out to sea has nothing on it to steer home by, so it springs back.
   const onSettle = useCallback((camera: Camera) => {
-    setAim(contains(UK, camera) ? { camera, goal: null } : toward(nearestWithin(UK, camera)));
+    setAim(
+      contains(UK_WATERS, camera) ? { camera, goal: null } : toward(nearestWithin(UK, camera)),
+    );
   }, []);
   return { ...aim, moveTo, onSettle };
 }
