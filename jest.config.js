@@ -19,8 +19,9 @@ const project = (platform) => ({
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/{src,phone-tests}/**/*.test.tsx'],
   setupFiles: ['<rootDir>/phone-tests/support/setup.js'],
+  transform: { '\\.mjs$': 'babel-jest' },
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
-  modulePathIgnorePatterns: ['<rootDir>/dist'],
+  modulePathIgnorePatterns: ['<rootDir>/dist', '<rootDir>/.expo'],
   transformIgnorePatterns: [
     `/node_modules/(?!(${UNCOMPILED_PACKAGES.join('|')}))`,
     '/node_modules/react-native-reanimated/plugin/',
