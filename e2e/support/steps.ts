@@ -76,6 +76,8 @@ export async function drag(
   by: { x?: number; y?: number },
 ): Promise<void> {
   const STEPS = 15;
+  // This waits until the element has stopped moving.
+  await from.hover();
   const box = await from.boundingBox();
   const [x, y] = [box.x + box.width / 2, box.y + box.height / 2];
   await page.mouse.move(x, y);

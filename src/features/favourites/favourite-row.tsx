@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import Sortable from 'react-native-sortables';
@@ -26,9 +26,13 @@ export const FavouriteRow = memo(function FavouriteRow({
 }: Props): ReactElement {
   const { danger, hairline, paper } = useTheme();
   const outlook = useOutlook(hill.id, useChosenDates());
+  // On the web, the mouse button coming up after a swipe would also click the row.
+  const [swiping, setSwiping] = useState(false);
   return (
     <Swipeable
       rightThreshold={80}
+      onSwipeableOpenStartDrag={() => setSwiping(true)}
+      onSwipeableWillClose={() => setSwiping(false)}
       onSwipeableOpen={() => onRemove(hill)}
       renderRightActions={() => (
         <View aria-hidden style={[styles.remove, { backgroundColor: danger }]}>
@@ -38,7 +42,7 @@ export const FavouriteRow = memo(function FavouriteRow({
         </View>
       )}
     >
-      <View style={[styles.row, { backgroundColor: paper }]}>
+      <View style={[styles.row, { backgroundColor: paper }, swiping && styles.inert]}>
         <View style={styles.hill}>
           <HillRow hill={hill} {...outlook} />
         </View>
@@ -61,6 +65,7 @@ export const FavouriteRow = memo(function FavouriteRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
+  inert: { pointerEvents: 'none' },
   hill: { flex: 1, marginRight: -space.md },
   controls: { justifyContent: 'space-evenly', borderBottomWidth: 1 },
   handle: {

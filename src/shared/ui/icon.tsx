@@ -8,11 +8,11 @@ import CloudSun from 'lucide-react-native/icons/cloud-sun';
 import Compass from 'lucide-react-native/icons/compass';
 import Copy from 'lucide-react-native/icons/copy';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import GripHorizontal from 'lucide-react-native/icons/grip-horizontal';
 import Info from 'lucide-react-native/icons/info';
 import List from 'lucide-react-native/icons/list';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Map from 'lucide-react-native/icons/map';
+import Menu from 'lucide-react-native/icons/menu';
 import Minus from 'lucide-react-native/icons/minus';
 import Mountain from 'lucide-react-native/icons/mountain';
 import Plus from 'lucide-react-native/icons/plus';
@@ -35,7 +35,7 @@ const ICONS = {
   compass: Compass,
   copy: Copy,
   down: ChevronDown,
-  drag: GripHorizontal,
+  drag: Menu,
   forecast: CloudSun,
   hazard: TriangleAlert,
   info: Info,

@@ -35,8 +35,8 @@ export function LinkRow({ onPress, ...words }: Words & { onPress: () => void }):
 }
 
 interface ChoiceRowProps extends Words {
-  /** A switch or checkbox stands alone; a radio is one of a set. */
-  role: 'switch' | 'checkbox' | 'radio';
+  /** A switch stands alone; a radio is one of a set. */
+  role: 'switch' | 'radio';
   checked: boolean;
   onPress: () => void;
 }
@@ -57,8 +57,8 @@ export function ChoiceRow({ role, checked, onPress, ...words }: ChoiceRowProps):
           />
         </View>
       ) : (
-        <View style={[styles.box, colours]}>
-          {checked && <Icon name="check" tone="onFill" size={18} />}
+        <View style={[styles.radio, colours]}>
+          {checked && <Icon name="check" tone="onFill" size={16} />}
         </View>
       )}
     </Touchable>
@@ -68,7 +68,14 @@ export function ChoiceRow({ role, checked, onPress, ...words }: ChoiceRowProps):
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: space.xs },
   words: { flex: 1 },
-  box: { width: 24, height: 24, borderWidth: 1, alignItems: 'center', justifyContent: 'center' },
+  radio: {
+    borderRadius: 12,
+    width: 24,
+    height: 24,
+    borderWidth: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   track: { width: 48, padding: 3, borderWidth: 1 },
   trackOn: { alignItems: 'flex-end' },
   thumb: { width: 20, height: 20 },

@@ -29,12 +29,12 @@ export interface Theme {
   chart: { day: string; night: string };
 }
 
-// Great is teal, not green, so that it differs from Poor for red-green colour-blind eyes.
+// Great is teal, not green, for red-green colour-blind eyes. Poor is orange, since red is a hazard.
 const BANDS: Record<Band, Swatch> = {
   great: { fill: '#0B7175', text: '#FFFFFF' },
   good: { fill: '#A8D08A', text: '#14210C' },
   fair: { fill: '#F3BE4B', text: '#2A1E00' },
-  poor: { fill: '#A8432B', text: '#FFFFFF' },
+  poor: { fill: '#E26F3A', text: '#240C02' },
 };
 
 export const LIGHT: Theme = {

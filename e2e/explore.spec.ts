@@ -1,0 +1,177 @@
+import { fixedWeather } from '../tools/stand-in/weather';
+import { expect, START_MS, test } from './support/fixtures';
+import {
+  BEN_NEVIS,
+  button,
+  chip,
+  choice,
+  chooseArea,
+  launch,
+  openHillByName,
+  rowIds,
+  rows,
+  rowScores,
+  shown,
+  waitForScores,
+} from './support/steps';
+
+const HOUR_MS = 3_600_000;
+const scrollTop = (page) => page.getByTestId('picks').evaluate((list) => list.scrollTop);
+
+test('hills are ranked by score, highest first', async ({ page }) => {
+  await launch(page);
+  await chooseArea(page, 'Skye');
+  await waitForScores(page);
+  await expect(shown(page, /^Checked/)).toHaveCount(0);
+  const scores = await rowScores(page);
+  expect(new Set(scores).size).toBeGreaterThan(1);
+  expect(scores).toEqual([...scores].sort((a, b) => b - a));
+});
+
+test('a calm, very wet day scores Great, and never without its hazard', async ({ page, world }) => {
+  world.standIn.setWeather(fixedWeather((_, timeMs) => (timeMs > START_MS ? { precipMm: 5 } : {})));
+  await launch(page);
+  await expect(rows(page).first()).toContainText(/Great.*Heavy rain/);
+  await rows(page).first().click();
+  await expect(page.getByTestId('day-1')).toHaveAccessibleName(/Great; Heavy rain/);
+  await expect(page.getByRole('heading', { name: 'Hazards' })).toBeVisible();
+});
+
+test('missing weather shows as partial, or as no score', async ({ page, world }) => {
+  const tomorrowMs = START_MS + 16 * HOUR_MS;
+  world.standIn.setWeather(
+    fixedWeather((_, timeMs) =>
+      timeMs < tomorrowMs ? { visibilityM: null } : { gust10mKmh: null },
+    ),
+  );
+  await launch(page);
+  await expect(rows(page).first()).toContainText('85GreatPartial');
+  await choice(page, 'Tomorrow').click();
+  await expect(rows(page).first()).toContainText(/^—.*Forecast incomplete/);
+});
+
+test("a weekend shows both days, and names the hazard's", async ({ page, world }) => {
+  const sundayNoonMs = Date.parse('2027-01-10T12:00Z');
+  world.standIn.setWeather(
+    fixedWeather((_, timeMs) => (timeMs === sundayNoonMs ? { gust10mKmh: 85 } : {})),
+  );
+  await launch(page);
+  await choice(page, 'Weekend').click();
+  await expect(rows(page).first()).toContainText(/^65Good.*Sun: Gale.*Sat 100.*Sun 30/);
+
+  await rows(page).first().click();
+  await expect(page.getByTestId('detail-score')).toHaveText('65');
+  await expect(page.getByTestId('hourly-chart')).toHaveCount(2);
+});
+
+test('a minimum score that no hill meets says so, and can be cleared', async ({ page, world }) => {
+  world.standIn.setWeather(fixedWeather({ gust10mKmh: 85 }));
+  await launch(page);
+  await button(page, 'Minimum score').click();
+  await choice(page, '60 or more (Good)').click();
+  await expect(shown(page, 'No hill checked so far scores 60 or more')).toBeVisible();
+  await button(page, 'Clear filters').click();
+  await waitForScores(page);
+});
+
+test('the day and filters survive a relaunch, and a date that has passed becomes Today', async ({
+  page,
+  world,
+}) => {
+  await launch(page);
+  await choice(page, 'Sat 9').click();
+  await chip(page, 'Corbett').click();
+  await page.reload();
+  await expect(choice(page, 'Sat 9')).toBeChecked();
+
+  await world.setTime(Date.parse('2027-01-11T08:00Z'));
+  await page.reload();
+  await expect(choice(page, 'Today')).toBeChecked();
+  await expect(chip(page, 'Corbett')).toBeChecked();
+});
+
+test('after 17:00 Explore offers tomorrow', async ({ page, world }) => {
+  await launch(page);
+  await waitForScores(page);
+  await expect(button(page, 'See tomorrow')).toHaveCount(0);
+  await world.setTime(START_MS + 9 * HOUR_MS + 1000);
+  await button(page, 'See tomorrow').click();
+  await expect(choice(page, 'Tomorrow')).toBeChecked();
+});
+
+test('rows hold their places while the list is scrolled, until the new ranking is asked for', async ({
+  page,
+  world,
+}) => {
+  await launch(page);
+  await chooseArea(page, 'Skye');
+  await waitForScores(page);
+  await expect(shown(page, /^Checked/)).toHaveCount(0);
+  await page.getByTestId('picks').evaluate((list) => (list.scrollTop = 100));
+  const before = (await rowIds(page)).slice(0, 5);
+
+  world.standIn.setWeather(fixedWeather());
+  await world.setTime(START_MS + 2 * HOUR_MS);
+  await expect(page.getByTestId(`score-${before[1]}`)).toHaveText('100Great');
+  expect((await rowIds(page)).slice(0, 5)).toEqual(before);
+
+  await button(page, 'Show new ranking').click();
+  await expect.poll(async () => (await rowIds(page)).slice(0, 5)).not.toEqual(before);
+  expect(await scrollTop(page)).toBe(0);
+});
+
+test('going back from a hill returns to the same place in the list', async ({ page }) => {
+  await launch(page);
+  await waitForScores(page);
+  await page.getByTestId('picks').evaluate((list) => (list.scrollTop = 5000));
+  await expect
+    .poll(() =>
+      rows(page)
+        .last()
+        .evaluate((row) => row.getBoundingClientRect().top),
+    )
+    .toBeGreaterThan(500);
+  await page.mouse.click(200, 400);
+  await button(page, 'Back').click();
+  await expect.poll(() => scrollTop(page)).toBe(5000);
+});
+
+test('Near me sorts by distance and shows km beside the score', async ({ page, context }) => {
+  await context.grantPermissions(['geolocation']);
+  // The Ben Nevis visitor centre, 4.7 km from the top.
+  await context.setGeolocation({ latitude: 56.8106, longitude: -5.0772 });
+  await launch(page);
+  await chip(page, 'Munro').click();
+  await chip(page, 'Near me').click();
+  await expect(rows(page).first()).toContainText(/^\d+\w+Ben Nevis4\.7 km/);
+  const kms = (
+    await rows(page)
+      .getByText(/^[\d.]+ km$/)
+      .allTextContents()
+  ).map(parseFloat);
+  expect(kms).toEqual([...kms].sort((a, b) => a - b));
+});
+
+test('a position that never comes gives a message after a few seconds', async ({
+  page,
+  context,
+  world,
+}) => {
+  await context.grantPermissions(['geolocation']);
+  await page.addInitScript(() => (navigator.geolocation.getCurrentPosition = () => {}));
+  await launch(page);
+  await chip(page, 'Near me').click();
+  await expect(chip(page, 'Finding you…')).toBeVisible();
+  await world.setTime(world.nowMs() + 9000);
+  await expect(chip(page, "Couldn't find you – try again")).toBeVisible();
+  await expect(rows(page).getByText(/ km$/)).toHaveCount(0);
+});
+
+test('km/h replaces mph everywhere', async ({ page, world }) => {
+  world.standIn.setWeather(fixedWeather({ gust10mKmh: 70 }));
+  await launch(page, '/settings');
+  await choice(page, 'Wind in km/h').click();
+  await openHillByName(page, BEN_NEVIS.name);
+  await expect(page.getByTestId('factor-gust')).toContainText('70 km/h');
+  await expect(shown(page, /mph/)).toHaveCount(0);
+});

@@ -1,0 +1,80 @@
+/** Detail, Search and Favourites, beyond the acceptance checks. */
+
+import { expect, test } from './support/fixtures';
+import { BEN_NEVIS, button, launch, openTab, rowIds, shown, star } from './support/steps';
+
+const TRYFAN = '1977';
+const WATCH_CROFT = '2887';
+
+test('a hill with no car park or mountain forecast has no button for them', async ({ page }) => {
+  await launch(page, `/hill/${WATCH_CROFT}`);
+  await expect(button(page, 'Map route')).toBeVisible();
+  await expect(button(page, 'Directions to parking')).toHaveCount(0);
+  await expect(button(page, 'Mountain forecast')).toHaveCount(0);
+});
+
+test('directions open a maps site at the car park', async ({ page, world }) => {
+  await launch(page, `/hill/${BEN_NEVIS.id}`);
+  await button(page, 'Directions to parking').click();
+  await expect
+    .poll(() => world.outsideRequests)
+    .toEqual([
+      expect.stringMatching(/^https:\/\/www\.google\.com\/maps\/dir\/.*destination=56\.8/),
+    ]);
+});
+
+test('a link tapped offline shows our own error sheet', async ({ page, world }) => {
+  await launch(page, `/hill/${BEN_NEVIS.id}`);
+  await world.setOffline(true);
+  await button(page, 'Route guide').click();
+  await expect(page.getByRole('dialog')).toContainText('You are offline');
+  await button(page, 'Close').click();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+});
+
+test('an unknown hill says so, and leads back to Explore', async ({ page }) => {
+  await launch(page, '/hill/constructor');
+  await expect(shown(page, 'This link leads to no hill or page')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(page.getByRole('heading', { name: 'Explore' })).toBeVisible();
+});
+
+test('a result shows the other name that matched, and nonsense says what to do', async ({
+  page,
+}) => {
+  await launch(page, '/search');
+  const field = page.getByRole('textbox', { name: 'Hill name' });
+  await expect(field).toHaveAttribute('autocorrect', 'off');
+  await field.fill('beinn nibheis');
+  await expect(page.getByTestId(`search-row-${BEN_NEVIS.id}`)).toContainText(
+    'Beinn Nibheis (Ben Nevis)1,345 m',
+  );
+  await field.fill('zzz');
+  await expect(shown(page, 'No hill has that name')).toBeVisible();
+});
+
+test('an area expands to its hills', async ({ page }) => {
+  await launch(page, '/search');
+  await button(page, /^Arran/).click();
+  await page
+    .getByTestId(/^search-row-/)
+    .first()
+    .click();
+  await expect(page.getByRole('heading', { name: /^Goat ?[Ff]ell/ })).toBeVisible();
+});
+
+test('favourites move and go without gestures, and a removal can be undone', async ({ page }) => {
+  await launch(page, '/search');
+  await star(page, 'Ben Nevis');
+  await star(page, 'Tryfan');
+  await openTab(page, 'Favourites');
+
+  await button(page, 'Move or remove Tryfan').press('Enter');
+  await button(page, 'Move up').press('Enter');
+  await expect.poll(() => rowIds(page)).toEqual([TRYFAN, BEN_NEVIS.id]);
+  await button(page, 'Remove').press('Enter');
+  await expect.poll(() => rowIds(page)).toEqual([BEN_NEVIS.id]);
+
+  await button(page, 'Undo').click();
+  await expect.poll(() => rowIds(page)).toEqual([TRYFAN, BEN_NEVIS.id]);
+});

@@ -1,0 +1,30 @@
+import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { createStandIn } from '../../tools/stand-in/stand-in';
+import { fixedWeather } from '../../tools/stand-in/weather';
+
+const standIn = createStandIn({
+  weather: fixedWeather({ gust10mKmh: 85 }),
+  nowMs: () => Date.now(),
+});
+globalThis.fetch = (url, init) =>
+  url.startsWith('https://api.open-meteo.com/')
+    ? standIn.fetch(url, init)
+    : Promise.reject(new Error(`Refused ${url}`));
+
+// The app has one store and one set of timers for the life of a test file.
+jest.useFakeTimers({ now: Date.parse('2027-01-06T08:00Z') });
+
+export const pass = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
+
+export async function press(name) {
+  fireEvent.press(screen.getByRole('button', { name }));
+  await pass(50);
+}
+
+/** Renders the real routes over a gale on every hill, past the safety notice unless told to stop. */
+export async function launch(initialUrl, { acknowledge = true } = {}) {
+  renderRouter('./src/app', { initialUrl });
+  await pass(500);
+  if (acknowledge && screen.queryByText('Got it')) await press('Got it');
+  await pass(1000);
+}
