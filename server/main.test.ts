@@ -1,11 +1,13 @@
-import { cpSync, mkdirSync, mkdtempSync, rmSync } from 'node:fs';
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { cpSync, existsSync, mkdirSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
+import { afterAll, beforeAll, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { bundleServer } from '../tools/build/server';
 import { favouritesOf, post } from './testing/http';
 import { createScratchDatabase, runSql, TEST_DATABASE_URL } from './testing/postgres';
-import { startProgram } from './testing/program';
+import { freePortPair, startProgram } from './testing/program';
 
 const TRANSFER = { status: 'free_forever', favourites: favouritesOf('a-private-hill') };
 
@@ -44,6 +46,20 @@ async function expectCodesToSurviveAKill(env) {
 
 describe('on the embedded database', () => {
   test('codes survive kill -9', () => expectCodesToSurviveAKill({}));
+
+  test('a kill while the database is first being written does no harm', async () => {
+    const env = { DATA_DIR: join(scratch, 'interrupted'), PORT: String(await freePortPair()) };
+    const first = spawn(process.execPath, [programPath], { env });
+    // PGlite takes this file to mean that the folder is complete, and writes it before the end.
+    const marks = ['database', 'database.new'].map((name) =>
+      join(env.DATA_DIR, name, 'PG_VERSION'),
+    );
+    await vi.waitUntil(() => marks.some(existsSync), { interval: 1, timeout: 40_000 });
+    first.kill('SIGKILL');
+    await once(first, 'close');
+    const { url } = await start(env);
+    expect((await redeem(url, await newCode(url))).body).toEqual(TRANSFER);
+  });
 
   test('a second server on the folder is refused, even while the first is suspended', async () => {
     const first = await start();

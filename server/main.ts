@@ -5,7 +5,7 @@ import type { Hono } from 'hono';
 import { MINUTE_MS } from '@/core/calendar/uk-clock';
 import { appConfigFromEnv } from '@/core/config';
 import { type Database, openEmbedded, openInMemory, openPostgres } from './database';
-import { logFailure } from './log';
+import { causeOf, logFailure } from './log';
 import { type Options, readOptions } from './options';
 import { createDemoSite, createSite } from './sites';
 import { createSyncApi } from './sync/api';
@@ -53,7 +53,8 @@ async function main({ port, host, dataDir, databaseUrl, trustProxy }: Options): 
   console.log(`Sync codes are kept in ${databaseUrl ? 'PostgreSQL' : dataDir}`);
 }
 
-main(readOptions()).catch((error: NodeJS.ErrnoException) => {
-  console.error(`hill-weather: ${error.message || error.code}`);
+main(readOptions()).catch((error: Error) => {
+  const { message, code } = causeOf(error);
+  console.error(`hill-weather: ${message || code}`);
   process.exit(1);
 });
