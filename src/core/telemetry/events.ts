@@ -84,12 +84,12 @@ export const EVENTS = {
   },
 } as const satisfies Record<string, EventSpec>;
 
-export interface EventSpec {
+interface EventSpec {
   purpose: string;
   fields: Record<string, readonly (string | boolean)[]>;
 }
 
-export type EventName = keyof typeof EVENTS;
+type EventName = keyof typeof EVENTS;
 
 type OneOfEach<Fields> = {
   -readonly [Field in keyof Fields]: Fields[Field] extends readonly (infer Value)[] ? Value : never;

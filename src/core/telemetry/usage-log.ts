@@ -11,7 +11,7 @@ export const LIMITS = { events: 500, crashes: 20, days: 30 } as const;
 const NEW_VISIT_AFTER_MS = 30 * MINUTE_MS;
 
 /** In UTC, as 2027-01-06T14:00Z. Hours in this form sort as text. */
-const hourSchema = z.string().regex(/^\d{4}-\d\d-\d\dT\d\d:00Z$/);
+const hourSchema = z.iso.datetime({ precision: z.TimePrecision.Minute });
 const hourOf = (timeMs: number): string => `${new Date(timeMs).toISOString().slice(0, 13)}:00Z`;
 
 const loggedEventSchema = z.object({

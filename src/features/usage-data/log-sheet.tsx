@@ -4,7 +4,7 @@ import type { LoggedCrash, LoggedEvent, UsageLog } from '@/core/telemetry/usage-
 import { Sheet } from '@/shared/ui/sheet';
 import { space } from '@/shared/ui/theme';
 import { Entry } from './entry';
-import { CRASH_KIND_NAMES, eventTitle, eventValues, hourLabel } from './wording';
+import { counted, CRASH_KIND_NAMES, eventTitle, eventValues, hourLabel } from './wording';
 
 function LogEntry({ record }: { record: LoggedEvent | LoggedCrash }): ReactElement {
   const when = hourLabel(record.hour);
@@ -17,7 +17,7 @@ function LogEntry({ record }: { record: LoggedEvent | LoggedCrash }): ReactEleme
   return (
     <Entry
       title={`Crash: ${errorClass}, ${CRASH_KIND_NAMES[kind]}`}
-      aside={`${count} × · ${when}`}
+      aside={`${counted(count, 'time', 'times')} · ${when}`}
       text={[`Version ${appVersion}`, ...frames].join('\n')}
     />
   );

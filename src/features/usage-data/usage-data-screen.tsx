@@ -16,7 +16,7 @@ import { Text } from '@/shared/ui/text';
 import { ConfirmedButton } from './confirmed-button';
 import { Entry } from './entry';
 import { LogSection } from './log-section';
-import { eventTitle } from './wording';
+import { crashCount, eventTitle } from './wording';
 
 function Choices(): ReactElement {
   const dispatch = useAppDispatch();
@@ -67,7 +67,7 @@ function NetworkUses(): ReactElement {
     <Section title="What does use the network">
       <Entry
         title="Forecasts"
-        text="Open-Meteo is asked about summits, starting with those you are looking at. It sees your internet address, and is never sent your position."
+        text="Open-Meteo sees your internet address and which summits are asked about. Those you are looking at go first, so Near me hints at your area. Your position is never sent."
       />
       <Entry
         title="Map tiles"
@@ -75,7 +75,7 @@ function NetworkUses(): ReactElement {
       />
       <Entry
         title="Sync codes"
-        text="Making a code puts your favourites and status on our server, until the code is used or 30 days pass."
+        text="Making a code puts your favourites and status on our server, which erases them after the code is used, or after 30 days."
       />
       <Entry
         title="Links"
@@ -121,7 +121,7 @@ export function UsageDataScreen(): ReactElement {
           ))}
           <Entry
             title="Crash"
-            aside={`${log.crashes.length} in the log`}
+            aside={`${crashCount(log)} in the log`}
             text="The kind of error, the lines of code that led to it and the app's version. Never its message."
           />
         </Section>

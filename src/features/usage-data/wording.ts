@@ -28,12 +28,15 @@ export function hourLabel(hour: string): string {
   return `${dayAndMonth(ukDateAt(timeMs))} ${ukTimeAt(timeMs)}`;
 }
 
-const counted = (count: number, one: string, many: string): string =>
+export const counted = (count: number, one: string, many: string): string =>
   `${count} ${count === 1 ? one : many}`;
 
+export const crashCount = ({ crashes }: UsageLog): number =>
+  crashes.reduce((sum, { count }) => sum + count, 0);
+
 /** "12 events in 2 visits, and 0 crashes" */
-export function logSummary({ events, crashes }: UsageLog): string {
-  const visits = new Set(events.map(({ visit }) => visit)).size;
-  const crashCount = crashes.reduce((sum, { count }) => sum + count, 0);
-  return `${counted(events.length, 'event', 'events')} in ${counted(visits, 'visit', 'visits')}, and ${counted(crashCount, 'crash', 'crashes')}`;
+export function logSummary(log: UsageLog): string {
+  const events = counted(log.events.length, 'event', 'events');
+  const visits = counted(new Set(log.events.map(({ visit }) => visit)).size, 'visit', 'visits');
+  return `${events} in ${visits}, and ${counted(crashCount(log), 'crash', 'crashes')}`;
 }

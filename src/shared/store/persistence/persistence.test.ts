@@ -1,0 +1,272 @@
+import * as fc from 'fast-check';
+import { describe, expect, test, vi } from 'vitest';
+import { createFakeClock } from '@/core/testing/fake-clock';
+import { createMemoryStorage } from '@/core/testing/memory-storage';
+import { onChangeInOtherTab } from '@/shared/platform/other-tabs';
+import { freeForeverGranted } from '../entitlement-slice';
+import { favouriteAdded, favouriteRemoved } from '../favourites-slice';
+import { nearMeAnswered, nearMeAsked } from '../near-me-slice';
+import { crashReportsChosen, safetyAcknowledged, windUnitChosen } from '../settings-slice';
+import { createAppStore, selectStorageLoaded, selectStorageProblem } from '../store';
+import { dayChosen, modeChosen } from '../view-slice';
+import STORED_V1 from './fixtures/stored-v1.json';
+
+vi.mock('@/shared/platform/other-tabs', () => ({ onChangeInOtherTab: vi.fn() }));
+
+const FAVOURITES = 'persist:favourites:v1';
+const SETTINGS = 'persist:settings:v1';
+const ENTITLEMENT = 'persist:entitlement:v1';
+const SAVED_HILLS = ['278', '9999999', '1963'];
+const SAMPLE = Object.fromEntries(
+  Object.entries(STORED_V1).map(([key, value]) => [key, JSON.stringify(value)]),
+);
+
+const sampleStorage = (changes = {}) => createMemoryStorage({ ...SAMPLE, ...changes });
+const contentsOf = (storage) => Object.fromEntries(storage.items);
+
+async function launch(storage, clock = createFakeClock(Date.UTC(2027, 0, 6))) {
+  const store = createAppStore(storage, clock);
+  const hearOtherTab = onChangeInOtherTab.mock.lastCall[0];
+  await clock.advance(0);
+  return {
+    clock,
+    state: store.getState,
+    hills: () => store.getState().favourites.items.map(({ hillId }) => hillId),
+    isLoaded: () => selectStorageLoaded(store.getState()),
+    problem: () => selectStorageProblem(store.getState()),
+    dispatch: store.dispatch,
+    async act(...actions) {
+      actions.forEach(store.dispatch);
+      await clock.advance(0);
+    },
+    async hearOtherTab() {
+      hearOtherTab();
+      await clock.advance(0);
+    },
+  };
+}
+
+describe('sound storage', () => {
+  test('the first released format opens whole, and opening it writes nothing', async () => {
+    const storage = sampleStorage();
+    const setItem = vi.spyOn(storage, 'setItem');
+    const app = await launch(storage);
+    expect(app.state()).toMatchObject({
+      view: STORED_V1['persist:view:v1'],
+      favourites: STORED_V1[FAVOURITES],
+      settings: STORED_V1[SETTINGS],
+      entitlement: STORED_V1[ENTITLEMENT],
+    });
+    expect([app.isLoaded(), app.problem()]).toEqual([true, null]);
+    expect(setItem).not.toHaveBeenCalled();
+  });
+
+  test('neither defaults nor the position are ever stored', async () => {
+    const storage = createMemoryStorage();
+    const app = await launch(storage);
+    await app.act(
+      nearMeAsked(),
+      nearMeAnswered({ status: 'found', position: { lat: 57, lon: 4 } }),
+    );
+    await app.clock.advance(60_000);
+    expect(contentsOf(storage)).toEqual({});
+  });
+
+  test('a change is saved under its own key before any timer runs', async () => {
+    const storage = sampleStorage();
+    const app = await launch(storage);
+    const { view } = app.state();
+    const setItem = vi.spyOn(storage, 'setItem');
+    app.dispatch(favouriteAdded('1'));
+    expect(setItem.mock.calls.map(([key]) => key)).toEqual([FAVOURITES]);
+    expect(app.state().view).toBe(view);
+    expect((await launch(storage)).hills()).toEqual([...SAVED_HILLS, '1']);
+  });
+
+  test('going back to the default is saved too', async () => {
+    const storage = sampleStorage();
+    await (await launch(storage)).act(...SAVED_HILLS.map((id) => favouriteRemoved(id)));
+    expect((await launch(storage)).hills()).toEqual([]);
+  });
+});
+
+describe('reads that are slow or fail', () => {
+  test('a read of 6 s opens the app after 3, and what was done meanwhile is added', async () => {
+    const storage = sampleStorage();
+    const clock = createFakeClock(0);
+    const getItem = async (key) => {
+      await new Promise((resolve) => clock.after(6000, resolve));
+      return storage.getItem(key);
+    };
+    const app = await launch({ ...storage, getItem }, clock);
+    expect([app.isLoaded(), app.problem()]).toEqual([false, null]);
+
+    await clock.advance(3000);
+    expect(app.isLoaded()).toBe(true);
+    expect(app.problem()).toMatch(/Couldn't read/);
+    await app.act(
+      safetyAcknowledged(),
+      favouriteAdded('1'),
+      dayChosen({ day: 'weekend' }),
+      freeForeverGranted('install'),
+    );
+    expect(contentsOf(storage)).toEqual(SAMPLE);
+
+    await clock.advance(3000);
+    expect(app.problem()).toBeNull();
+    const relaunched = await launch(storage);
+    expect(relaunched.hills()).toEqual([...SAVED_HILLS, '1']);
+    expect(relaunched.state()).toMatchObject({
+      view: { ...STORED_V1['persist:view:v1'], dayChoice: { day: 'weekend' } },
+      settings: STORED_V1[SETTINGS],
+      entitlement: STORED_V1[ENTITLEMENT],
+    });
+  });
+
+  test.each(Object.keys(SAMPLE))('one rejected read of %s goes unnoticed', async (failing) => {
+    const storage = sampleStorage();
+    const unread = new Set([failing]);
+    const getItem = (key) =>
+      unread.delete(key) ? Promise.reject(new Error()) : storage.getItem(key);
+    const app = await launch({ ...storage, getItem });
+    expect(app.isLoaded()).toBe(false);
+    await app.clock.advance(1000);
+    expect([app.isLoaded(), app.problem(), app.hills()]).toEqual([true, null, SAVED_HILLS]);
+    expect(contentsOf(storage)).toEqual(SAMPLE);
+  });
+
+  test('a key that cannot be read is never written, while the others are', async () => {
+    const storage = sampleStorage();
+    storage.longestRead = SAMPLE[FAVOURITES].length - 1;
+    const app = await launch(storage);
+    await app.act(favouriteAdded('1'), windUnitChosen('mph'));
+    await app.clock.advance(3_600_000);
+    expect(app.problem()).toMatch(/Couldn't read/);
+    expect(storage.items.get(FAVOURITES)).toBe(SAMPLE[FAVOURITES]);
+    expect(JSON.parse(storage.items.get(SETTINGS)).windUnit).toBe('mph');
+
+    storage.longestRead = Infinity;
+    await app.clock.advance(60_000);
+    expect((await launch(storage)).hills()).toEqual([...SAVED_HILLS, '1']);
+  });
+});
+
+describe('damaged values', () => {
+  const copiesIn = (storage) =>
+    [...storage.items].filter(([key]) => key.includes(':damaged:')).map(([, text]) => text);
+
+  test('corrupt favourites are reported, left alone, and copied before they are replaced', async () => {
+    const cutShort = SAMPLE[FAVOURITES].slice(0, -20);
+    const storage = sampleStorage({ [FAVOURITES]: cutShort });
+    const app = await launch(storage);
+    expect(app.problem()).toMatch(/favourites are damaged/);
+    expect(contentsOf(storage)).toEqual({ ...SAMPLE, [FAVOURITES]: cutShort });
+
+    await app.act(favouriteAdded('1'), favouriteAdded('2'));
+    expect(copiesIn(storage)).toEqual([cutShort]);
+    expect(app.problem()).toBeNull();
+    expect((await launch(storage)).hills()).toEqual(['1', '2']);
+  });
+
+  test('with no room for the copy, the damaged value is not replaced', async () => {
+    const damaged = '{'.repeat(500);
+    const storage = sampleStorage({ [FAVOURITES]: damaged });
+    storage.capacity = storage.size();
+    const app = await launch(storage);
+    await app.act(favouriteAdded('1'));
+    expect(storage.items.get(FAVOURITES)).toBe(damaged);
+    expect(app.problem()).toMatch(/Couldn't save/);
+  });
+
+  test('a bad favourite costs only itself, and a bad date not even that', async () => {
+    const items = [
+      { hillId: '5', addedAt: 'soon' },
+      null,
+      { hillId: 6 },
+      { hillId: '7' },
+      { hillId: '5' },
+    ];
+    const app = await launch(sampleStorage({ [FAVOURITES]: JSON.stringify({ items }) }));
+    expect(app.hills()).toEqual(['5', '7']);
+  });
+
+  test.each([
+    ['view', 'dayChoice', { day: 'date', date: '2027-02-30' }, { day: 'today' }],
+    ['view', 'classifications', ['Munro', 'Alp'], ['Munro']],
+    ['view', 'area', 4, null],
+    ['view', 'minScore', 101, 0],
+    ['view', 'hideTechnical', 'yes', false],
+    ['view', 'mode', 'globe', 'list'],
+    ['settings', 'windUnit', 'knots', 'mph'],
+    ['settings', 'safetyAcknowledged', 1, false],
+    ['settings', 'usageData', 'true', false],
+    ['settings', 'crashReports', undefined, false],
+    ['settings', 'installId', '00000000-0000-0000-0000-000000000000', null],
+    ['entitlement', 'source', 'gift', 'install'],
+  ])('a bad %s.%s costs only itself', async (slice, field, bad, instead) => {
+    const key = `persist:${slice}:v1`;
+    const app = await launch(
+      sampleStorage({ [key]: JSON.stringify({ ...STORED_V1[key], [field]: bad }) }),
+    );
+    expect(app.state()[slice]).toMatchObject({ ...STORED_V1[key], [field]: instead });
+  });
+
+  test('whatever the damage, the app opens opted out, free forever, and overwrites nothing', () =>
+    fc.assert(
+      fc.asyncProperty(fc.oneof(fc.string(), fc.json()), async (text) => {
+        const damaged = Object.fromEntries(Object.keys(SAMPLE).map((key) => [key, text]));
+        const storage = createMemoryStorage(damaged);
+        const app = await launch(storage);
+        expect(app.isLoaded()).toBe(true);
+        expect(app.state()).toMatchObject({
+          settings: { usageData: false, crashReports: false },
+          entitlement: { status: 'free_forever' },
+        });
+        expect(contentsOf(storage)).toEqual(damaged);
+      }),
+      { seed: 1, examples: [[''], ['null'], ['{"status":"free_for']] },
+    ));
+});
+
+describe('full storage', () => {
+  test('the user is told, and the change is saved by itself once there is room', async () => {
+    const storage = sampleStorage();
+    storage.capacity = storage.size();
+    const app = await launch(storage);
+    await app.act(favouriteAdded('1'), modeChosen('map'));
+    expect(app.problem()).toMatch(/Couldn't save/);
+    expect(contentsOf(storage)).toEqual(SAMPLE);
+
+    await app.hearOtherTab();
+    storage.capacity = Infinity;
+    await app.clock.advance(15_000);
+    expect(app.problem()).toBeNull();
+    expect((await launch(storage)).hills()).toEqual([...SAVED_HILLS, '1']);
+  });
+});
+
+describe('two browser tabs', () => {
+  test("each builds on the other's favourites, settings and status, and keeps its own view", async () => {
+    const storage = createMemoryStorage();
+    const [first, second] = [await launch(storage), await launch(storage)];
+    await first.act(
+      favouriteAdded('1'),
+      crashReportsChosen(false),
+      freeForeverGranted('sync_code'),
+      modeChosen('map'),
+    );
+    const setItem = vi.spyOn(storage, 'setItem');
+    await second.hearOtherTab();
+    expect(setItem).not.toHaveBeenCalled();
+    expect(second.state()).toMatchObject({
+      settings: { crashReports: false },
+      entitlement: { status: 'free_forever' },
+      view: { mode: 'list' },
+    });
+
+    await second.act(favouriteAdded('2'), favouriteRemoved('1'));
+    await first.hearOtherTab();
+    await first.act(favouriteAdded('3'));
+    expect((await launch(storage)).hills()).toEqual(['2', '3']);
+  });
+});
