@@ -53,8 +53,11 @@ const MISSING_BECAUSE: Record<ForecastProblem['kind'], string> = {
   limit: 'Forecast limit reached',
 };
 
-/** What stands beside "—". Once a hill `isChecked`, waiting will not bring its score. */
-export function missingScoreMessage(problem: ForecastProblem | null, isChecked = false): string {
-  if (isChecked) return 'No forecast for this day';
-  return problem ? MISSING_BECAUSE[problem.kind] : 'Waiting for forecast';
+/** What stands beside "—". A hill `isUnavailable` when the service answers for others but not it. */
+export function missingScoreMessage(
+  problem: ForecastProblem | null,
+  isUnavailable = false,
+): string {
+  if (problem) return MISSING_BECAUSE[problem.kind];
+  return isUnavailable ? 'No forecast for this hill' : 'Waiting for forecast';
 }

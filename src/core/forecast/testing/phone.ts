@@ -9,24 +9,50 @@ import type { Hill, HillId } from '@/core/hills/hill';
 import type { Clock, Fetch, KeyValueStorage, Random } from '@/core/ports';
 import { createFakeClock, type FakeClock } from '@/core/testing/fake-clock';
 import { createMemoryStorage } from '@/core/testing/memory-storage';
-import { createStandIn, type StandIn } from '../../../../tools/stand-in/stand-in';
+import { modelHours } from '../../../../tools/stand-in/model';
+import { FREE_LIMITS } from '../../../../tools/stand-in/quota';
+import {
+  createStandIn,
+  type LoggedRequest,
+  type StandIn,
+} from '../../../../tools/stand-in/stand-in';
 import { fixedWeather, type Weather } from '../../../../tools/stand-in/weather';
 import { type CancellableSource, cancellableSource } from '../cancellable-source';
 import type { Demand } from '../demand';
-import type { HillForecast } from '../hill-forecast';
+import { buildForecast, type HillForecast } from '../hill-forecast';
 import { startLoader } from '../loader';
 import { createOpenMeteoSource } from '../open-meteo/source';
 import type { ForecastProblem } from '../problem';
 import type { Limits } from '../quota';
 
-export const WEDNESDAY_MS = Date.parse('2027-01-06T08:00Z');
-export const FREE_LIMITS = { minute: 600, hour: 5000, day: 10_000 };
+const WEDNESDAY_MS = Date.parse('2027-01-06T08:00Z');
+
+/** 121 hills from all over the country: three batches. */
+export const SOME_HILLS = HILLS.filter((_, index) => index % 18 === 0);
 
 export const idsOf = (hills: readonly Hill[]): HillId[] => hills.map(({ id }) => id);
 
-export function seededRandom(seed: number): Random {
+function seededRandom(seed: number): Random {
   const generator = mersenne(seed);
   return () => uniformFloat64(generator);
+}
+
+/** Straight from the weather, with no request, adapter or cache between. */
+export const trueForecast = (
+  hill: Hill,
+  weather: Weather,
+  fetchedAtMs: number,
+  servedAtMs = fetchedAtMs,
+): HillForecast | undefined =>
+  buildForecast(hill, modelHours(weather, hill, servedAtMs), fetchedAtMs);
+
+/** The heaviest stretch of this length, wherever it starts. */
+export function mostCallsWithin(requests: readonly LoggedRequest[], windowMs: number): number {
+  const callsFrom = (startMs: number) =>
+    requests
+      .filter(({ atMs }) => atMs >= startMs && atMs < startMs + windowMs)
+      .reduce((sum, { calls }) => sum + calls, 0);
+  return Math.round(10 * Math.max(0, ...requests.map(({ atMs }) => callsFrom(atMs)))) / 10;
 }
 
 interface WorldOptions {
@@ -45,7 +71,6 @@ export interface World {
   clock: FakeClock;
   /** How far ahead the phone's own clock is. */
   skewMs: number;
-  requestMs: number;
   isOnline: boolean;
   standIn: StandIn;
   storage: ReturnType<typeof createMemoryStorage>;
@@ -57,7 +82,7 @@ export interface World {
 export function createWorld(options: WorldOptions = {}): World {
   const { hills = HILLS, limits = FREE_LIMITS, weather = fixedWeather() } = options;
   const clock = createFakeClock(options.startMs ?? WEDNESDAY_MS);
-  const delay = () => new Promise<void>((resolve) => clock.after(world.requestMs, resolve));
+  const delay = () => new Promise<void>((resolve) => clock.after(SECOND_MS, resolve));
   const standIn = createStandIn({ weather, nowMs: clock.nowMs, limits, delay });
   const placeKey = ({ lat, lon }: { lat: number; lon: number }) => `${lat},${lon}`;
   const byPlace = new Map(hills.map((hill) => [placeKey(hill), hill]));
@@ -66,7 +91,6 @@ export function createWorld(options: WorldOptions = {}): World {
     limits,
     clock,
     skewMs: 0,
-    requestMs: SECOND_MS,
     isOnline: true,
     standIn,
     storage: createMemoryStorage(),
@@ -99,6 +123,8 @@ interface LaunchOptions extends Wants {
   storage?: KeyValueStorage;
   /** In place of the adapter and the stand-in. */
   source?: CancellableSource;
+  /** In place of the truth. */
+  isOnline?(): boolean;
   onForecasts?(changed: readonly HillForecast[]): void;
 }
 
@@ -166,7 +192,7 @@ export function launch(world: World, options: LaunchOptions = {}): App {
     storage: options.storage ?? world.storage,
     clock,
     demand: app.demand,
-    isOnline: () => world.isOnline,
+    isOnline: options.isOnline ?? (() => world.isOnline),
     isInForeground: () => isInForeground,
     events: {
       forecastsChanged(changed) {

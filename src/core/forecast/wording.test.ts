@@ -1,0 +1,70 @@
+import { expect, test } from 'vitest';
+import {
+  isStale,
+  missingScoreMessage,
+  problemMessage,
+  progressLabel,
+  updatedLabel,
+} from './wording';
+
+const at = Date.parse;
+
+test.each([
+  ['2027-01-06T07:10Z', '2027-01-06T23:59Z', 'Updated 07:10'],
+  ['2027-01-05T23:00Z', '2027-01-06T07:00Z', 'Updated Tue 23:00'],
+  ['2027-07-06T23:30Z', '2027-07-07T06:00Z', 'Updated 00:30'],
+  ['2027-07-06T22:30Z', '2027-07-06T23:01Z', 'Updated Tue 23:30'],
+  ['2026-12-30T09:00Z', '2027-01-06T08:00Z', 'Updated 30 Dec 09:00'],
+  ['2027-01-08T09:00Z', '2027-01-06T08:00Z', 'Updated 8 Jan 09:00'],
+])('fetched at %s and seen at %s reads "%s"', (fetchedAt, now, label) => {
+  expect(updatedLabel(at(fetchedAt), at(now))).toBe(label);
+});
+
+test.each([
+  ['2027-01-06T20:00Z', false],
+  ['2027-01-06T20:01Z', true],
+  ['2027-01-06T07:59Z', false],
+  ['2027-01-06T07:00Z', true],
+])('at %s, a forecast from 08:00 is stale: %s', (now, stale) => {
+  expect(isStale(at('2027-01-06T08:00Z'), at(now))).toBe(stale);
+});
+
+test('progress is counted in hills', () => {
+  expect(progressLabel(350, 2177)).toBe('Checked 350 of 2,177 hills, likeliest first');
+});
+
+test('each problem has its own words, and says when the next try is', () => {
+  const nowMs = at('2027-07-06T12:00Z');
+  const retryAtMs = at('2027-07-07T00:00:05Z');
+  const problems = [
+    ...['unreachable', 'intercepted', 'service'].map((kind) => ({ kind, retryAtMs })),
+    ...['minute', 'hour', 'day', 'concurrent'].map((window) => ({
+      kind: 'limit',
+      window,
+      retryAtMs,
+    })),
+  ];
+  const messages = problems.map((problem) => problemMessage(problem, nowMs));
+
+  expect(new Set(messages).size).toBe(problems.length);
+  for (const message of messages) {
+    expect(message).toMatch(/Trying again at 01:00\.$/);
+    expect(message).not.toMatch(/offline/);
+  }
+  expect(problemMessage({ kind: 'service', retryAtMs: nowMs + 4000 }, nowMs)).toMatch(/shortly\.$/);
+  expect(problemMessage({ kind: 'offline' }, nowMs)).toMatch(/offline/);
+});
+
+test.each([
+  [null, false, 'Waiting for forecast'],
+  [{ kind: 'offline' }, false, 'Connect to load forecast'],
+  [{ kind: 'service', retryAtMs: 0 }, false, 'Forecast service unavailable'],
+  [{ kind: 'limit', window: 'day', retryAtMs: 0 }, false, 'Forecast limit reached'],
+  [null, true, 'No forecast for this hill'],
+  [{ kind: 'service', retryAtMs: 0 }, true, 'Forecast service unavailable'],
+])(
+  'a missing score, with problem %j and unavailable %s, reads "%s"',
+  (problem, unavailable, words) => {
+    expect(missingScoreMessage(problem, unavailable)).toBe(words);
+  },
+);
