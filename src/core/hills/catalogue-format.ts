@@ -3,7 +3,7 @@
 import type { Classification, Hill, HillId } from './hill';
 
 export const COUNTRIES = ['Scotland', 'England', 'Wales', 'Northern Ireland'] as const;
-export type Country = (typeof COUNTRIES)[number];
+type Country = (typeof COUNTRIES)[number];
 
 export interface AreaRecord {
   name: string;

@@ -7,7 +7,7 @@ const mockSetCamera = jest.fn();
 
 jest.mock('@/shared/platform/config', () => ({ config: { mapboxToken: 'pk.test' } }));
 jest.mock('@rnmapbox/maps', () => {
-  const { createElement, useImperativeHandle } = require('react');
+  const { createElement, useImperativeHandle } = jest.requireActual('react');
   return {
     StyleURL: { Outdoors: 'outdoors', Dark: 'dark' },
     async setAccessToken(token) {

@@ -1,0 +1,193 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import type { Page } from '@playwright/test';
+import { DARK, LIGHT } from '../src/shared/ui/theme';
+import { expect, test } from './support/fixtures';
+import { button, chip, choice, chooseArea, drag, launch, shown } from './support/steps';
+
+const map = (page: Page) => page.getByTestId('hill-map');
+const card = (page: Page) => page.getByTestId('map-card');
+const BAND_FILLS = ['great', 'good', 'fair', 'poor'].map((band) => LIGHT.band[band].fill);
+
+/** The map's pixels of these colours, from the top down: what a walker would really see. */
+async function pixels(page: Page, ...colours: string[]): Promise<{ x: number; y: number }[]> {
+  const png = (await map(page).screenshot()).toString('base64');
+  return page.evaluate(
+    async ({ png, colours }) => {
+      const bytes = Uint8Array.from(atob(png), (letter) => letter.charCodeAt(0));
+      const image = await createImageBitmap(new Blob([bytes]));
+      const { width, height } = image;
+      const canvas = new OffscreenCanvas(width, height).getContext('2d');
+      canvas.drawImage(image, 0, 0);
+      const { data } = canvas.getImageData(0, 0, width, height);
+      const wanted = colours.map((colour) => parseInt(colour.slice(1), 16));
+      const colourAt = (at) => (data[4 * at] << 16) | (data[4 * at + 1] << 8) | data[4 * at + 2];
+      // A pixel counts only inside a patch of its colour, which leaves out the edges of letters.
+      const inPatch = (at) =>
+        [1, width, width + 1].every((step) => colourAt(at + step) === colourAt(at));
+      return Array.from({ length: width * height }, (_, at) => at)
+        .filter((at) => wanted.includes(colourAt(at)) && inPatch(at))
+        .map((at) => ({ x: at % width, y: Math.floor(at / width) }));
+    },
+    { png, colours },
+  );
+}
+
+const expectPainted = (page: Page, ...colours: string[]) =>
+  expect.poll(async () => (await pixels(page, ...colours)).length).toBeGreaterThan(200);
+
+/** The same, once there are some and the map has stopped moving. */
+async function stillPixels(page: Page, ...colours: string[]): ReturnType<typeof pixels> {
+  let last = [];
+  await expect(async () => {
+    const before = last;
+    last = await pixels(page, ...colours);
+    expect(last.length).toBeGreaterThan(0);
+    expect([last[0], last.at(-1)]).toEqual([before[0], before.at(-1)]);
+  }).toPass({ intervals: [400] });
+  return last;
+}
+
+const span = (found) => found.at(-1).y - found[0].y;
+
+/** Arran's dozen hills lie well apart. */
+async function openArran(page: Page): Promise<void> {
+  await launch(page);
+  await chooseArea(page, 'Arran');
+  await choice(page, 'Map').click();
+  await expect(map(page)).toHaveAccessibleName('Map of 12 hills');
+}
+
+test('the map and its coastline download only when it is opened', async ({ page }) => {
+  const scripts = [];
+  page.on(
+    'response',
+    (response) => /\.m?js$/.test(response.url()) && scripts.push(response.text()),
+  );
+  const downloaded = async () => (await Promise.all(scripts)).join();
+  const coastline = /(\[-\d\.\d+,5\d\.\d+\],){50}/;
+
+  await launch(page);
+  expect(coastline.test(await downloaded())).toBe(false);
+  expect((await downloaded()).includes('maplibregl')).toBe(false);
+
+  await choice(page, 'Map').click();
+  await expectPainted(page, LIGHT.map.land);
+  expect(coastline.test(await downloaded())).toBe(true);
+  expect((await downloaded()).includes('maplibregl')).toBe(true);
+});
+
+test('pins take their bands’ colours, and the map asks no other host for anything', async ({
+  page,
+  world,
+}) => {
+  await launch(page);
+  await chip(page, 'Munro').click();
+  await choice(page, 'Map').click();
+  await expect(map(page)).toHaveAccessibleName('Map of 282 hills');
+  await expect(map(page).locator('canvas')).toBeVisible();
+  await expectPainted(page, ...BAND_FILLS);
+  expect(world.outsideRequests).toEqual([]);
+
+  const { violations } = await new AxeBuilder({ page }).include('[data-testid=hill-map]').analyze();
+  expect(violations).toEqual([]);
+  for (const name of ['Zoom in', 'Zoom out']) {
+    expect(await button(page, name).boundingBox()).toMatchObject({ width: 44, height: 44 });
+  }
+});
+
+test('a tap beside a pin opens its card, which leads to Detail and back to the same map', async ({
+  page,
+}) => {
+  await openArran(page);
+  await expectPainted(page, ...BAND_FILLS);
+  await button(page, 'Zoom out').click();
+  const [pin] = await stillPixels(page, ...BAND_FILLS);
+  const blueBefore = (await pixels(page, LIGHT.action)).length;
+
+  await map(page).click({ position: { x: pin.x, y: pin.y - 8 } });
+  await expect(card(page)).toContainText('Arran');
+  await expect
+    .poll(async () => (await pixels(page, LIGHT.action)).length)
+    .toBeGreaterThan(blueBefore + 30);
+  const ring = (await stillPixels(page, LIGHT.action)).at(-1);
+
+  await card(page).getByRole('button').click();
+  await expect(page.getByTestId('detail-score')).toBeVisible();
+  await button(page, 'Back').click();
+  expect((await stillPixels(page, LIGHT.action)).at(-1)).toEqual(ring);
+
+  await map(page).click({ position: { x: 5, y: 5 } });
+  await expect(card(page)).toBeHidden();
+});
+
+test('a change of day leaves the map where it was put, and a change of hills fits them', async ({
+  page,
+}) => {
+  // With no forecasts every pin stays grey, whatever the day.
+  await page.route('https://api.open-meteo.com/**', (route) => route.abort());
+  await openArran(page);
+  const pinSpan = async () => span(await stillPixels(page, LIGHT.band.none.fill));
+  const { height } = await map(page).boundingBox();
+  expect(await pinSpan()).toBeGreaterThan(0.8 * height);
+  await button(page, 'Zoom out').click();
+  await expect.poll(pinSpan).toBeLessThan(0.5 * height);
+
+  await choice(page, 'Tomorrow').click();
+  expect(await pinSpan()).toBeLessThan(0.5 * height);
+
+  await button(page, /^(Area|Arran)/).click();
+  await choice(page, 'Outer Hebrides').click();
+  await expect(map(page)).toHaveAccessibleName('Map of 77 hills');
+  await expect.poll(pinSpan).toBeGreaterThan(0.8 * height);
+});
+
+test('follows the device into dark mode', async ({ page }) => {
+  await openArran(page);
+  await expectPainted(page, LIGHT.map.land);
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await expectPainted(page, DARK.map.land);
+  await expectPainted(page, ...BAND_FILLS);
+});
+
+test('with no WebGL it says so, and draws a map that can be dragged and tapped', async ({
+  page,
+}) => {
+  await page.addInitScript(() => {
+    HTMLCanvasElement.prototype.getContext = () => null;
+  });
+  await openArran(page);
+  await expect(shown(page, /this browser has no WebGL/)).toBeVisible();
+  const [before] = await stillPixels(page, ...BAND_FILLS);
+
+  await drag(page, map(page), { y: 120 });
+  const [after] = await stillPixels(page, ...BAND_FILLS);
+  expect(after.y - before.y).toBeGreaterThan(90);
+  await map(page).click({ position: after });
+  await expect(card(page)).toContainText('Arran');
+});
+
+test('if the map cannot be downloaded it says so, and the list still works', async ({ page }) => {
+  await page.route('**/maplibre-surface-*.js', (route) => route.abort());
+  await openArran(page);
+  await expect(shown(page, 'The map has not downloaded')).toBeVisible();
+  await choice(page, 'List').click();
+  await expect(shown(page, /^Goat ?fell$/i)).toBeVisible();
+});
+
+test.describe('once the app is installed', () => {
+  test.use({ serviceWorkers: 'allow' });
+
+  test('first opened with no network, the map has its pins on a blank base', async ({
+    page,
+    world,
+  }) => {
+    await launch(page);
+    await page.evaluate(() => navigator.serviceWorker.ready);
+    await world.setOffline(true);
+    await page.reload();
+    await choice(page, 'Map').click();
+    await expect(map(page)).toHaveAccessibleName('Map of 2,177 hills');
+    await expectPainted(page, LIGHT.map.land);
+    await expectPainted(page, LIGHT.band.none.fill, ...BAND_FILLS);
+  });
+});
