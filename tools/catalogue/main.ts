@@ -33,10 +33,12 @@ function run(download: string, { dobihVersion, tables, out }: Options): void {
 
   const { hills, areas, classifications } = catalogue;
   const listings = hills.flatMap((record) => classifications[record[5]] ?? []);
-  console.log(`DoBIH v${version}: ${hills.length} hills in ${areas.length} areas`);
-  for (const list of CLASSIFICATIONS) {
-    console.log(`  ${list} ${listings.filter((listing) => listing === list).length}`);
-  }
+  const counts = CLASSIFICATIONS.map(
+    (list) => `\n  ${list} ${listings.filter((listing) => listing === list).length}`,
+  );
+  console.log(
+    `DoBIH v${version}: ${hills.length} hills in ${areas.length} areas${counts.join('')}`,
+  );
 }
 
 program
