@@ -62,26 +62,25 @@ function measuredVisibility(day: DayScore): string {
   return lacks(day, 'visibility') ? `Some hours missing; otherwise ${worst}` : worst;
 }
 
-function cloudBase(aboveSummitM: number, isOnSummit: boolean): string {
-  const gapM = Math.round(Math.abs(aboveSummitM) / CLOUD_STEP_M) * CLOUD_STEP_M;
-  const side = isOnSummit ? 'below' : 'above';
-  if (gapM > 0) return `about ${formatMetres(gapM)} ${side} the summit`;
-  return isOnSummit ? 'at about summit height' : 'just above the summit';
+const roughGapM = (metres: number): number =>
+  Math.round(Math.abs(metres) / CLOUD_STEP_M) * CLOUD_STEP_M;
+
+function cloudOnSummit(day: DayScore, gapM: number): string {
+  const roughly = cloudChance(day) === 'likely' ? 'about' : 'perhaps';
+  const where = gapM > 0 ? `${formatMetres(gapM)} below the summit` : 'level with the summit';
+  const isAllDay = hoursWhere(day, (hour) => !isInCloud(hour)).length === 0;
+  return `Cloud base ${roughly} ${where}${isAllDay ? '' : ' at times'}`;
 }
 
 function measuredCloud(day: DayScore): string {
   const { cloudAboveSummitM, meanCloudCoverPct } = day.readings;
-  const hoursInCloud = hoursWhere(day, isInCloud).length;
-  if (cloudAboveSummitM !== null && hoursInCloud > 0) {
-    const lead = cloudChance(day) === 'likely' ? 'Cloud base' : 'Cloud base possibly';
-    const lowest = hoursInCloud < known(day, 'tempC').length ? ' at its lowest' : '';
-    return `${lead} ${cloudBase(cloudAboveSummitM, true)}${lowest}`;
-  }
-  if (meanCloudCoverPct === null || lacks(day, 'cloud')) return NOT_KNOWN;
+  const gapM = roughGapM(cloudAboveSummitM ?? 0);
+  if (hoursWhere(day, isInCloud).length > 0) return cloudOnSummit(day, gapM);
+  if (lacks(day, 'cloud')) return NOT_KNOWN;
   const cover = `${meanCloudCoverPct} % cover`;
-  if (cloudAboveSummitM !== null)
-    return `Cloud base ${cloudBase(cloudAboveSummitM, false)}; ${cover}`;
-  return meanCloudCoverPct === 0 ? 'No cloud' : `${cover}, above the summit`;
+  if (cloudAboveSummitM === null)
+    return meanCloudCoverPct === 0 ? 'No cloud' : `${cover}, clear of the summit`;
+  return `Cloud base ${gapM > 0 ? `about ${formatMetres(gapM)}` : 'just'} above the summit; ${cover}`;
 }
 
 /** Why the ground loses its winter points, if it does. */

@@ -3,7 +3,7 @@
 import { formatTemp, formatWind, type WindUnit } from '@/core/units';
 import type { DayScore } from './day-score';
 import { snowLies } from './factors';
-import type { Hazard, HazardKind } from './hazards';
+import { type Hazard, type HazardKind, isOutsideWindow } from './hazards';
 import type { HourReading } from './readings';
 import { STRONG_WIND_KMH } from './rules';
 import { coldestFeelC, fallen, formatMm, highest } from './words/figures';
@@ -87,10 +87,10 @@ const WORDS: Record<HazardKind, { name: string; advice: string }> = {
 
 export function hazardLabel({ kind, hours }: Hazard): string {
   const { name } = WORDS[kind];
-  if (kind !== 'galeOutsideWindow' && kind !== 'thunderOutsideWindow') return name;
+  if (!isOutsideWindow(kind)) return name;
   // The evening one is what catches people out.
   const { early, late } = timingOutside(hours);
-  return `${name} ${late ?? early}`;
+  return `${name} ${late ?? early?.replace('until', 'to')}`;
 }
 
 /** The gusts, or the steady wind when that is what makes the hours hazardous. */
@@ -114,6 +114,7 @@ function figure({ kind, hours }: Hazard, day: DayScore, unit: WindUnit): string 
   const { rainMm, snowMm } = fallen(day);
   switch (kind) {
     case 'stormForceGale':
+      return `storm-force gusts to ${formatWind(highest(day, 'gustKmh'), unit)}`;
     case 'gale':
     case 'galeOutsideWindow':
     case 'strongWind':
@@ -125,9 +126,9 @@ function figure({ kind, hours }: Hazard, day: DayScore, unit: WindUnit): string 
       return `feels like ${formatTemp(coldestFeelC(day))}`;
     case 'heavyRain':
     case 'heavyRainOrSnow':
-      return `${formatMm(rainMm + snowMm)} by 17:00`;
+      return `${formatMm(rainMm + snowMm)} in all`;
     case 'heavySnow':
-      return `about ${Math.round(snowMm)} cm by 17:00`;
+      return `about ${Math.round(snowMm)} cm in all`;
     case 'snowAndIce':
       return snowFigure(day);
     case 'riversInSpate':
@@ -139,14 +140,18 @@ function figure({ kind, hours }: Hazard, day: DayScore, unit: WindUnit): string 
   }
 }
 
+function heading({ kind }: Hazard, day: DayScore): string {
+  // A storm's hours are those of its gale.
+  if (kind === 'stormForceGale') return WORDS.gale.name;
+  return kind === 'whiteout' ? `${WORDS.whiteout.name} ${whiteoutChance(day)}` : WORDS[kind].name;
+}
+
 export function describeHazard(
   hazard: Hazard,
   day: DayScore,
   unit: WindUnit,
 ): { title: string; advice: string } {
-  const { name, advice } = WORDS[hazard.kind];
-  const chance = hazard.kind === 'whiteout' ? ` ${whiteoutChance(day)}` : '';
-  const heading = name + chance + hazardTiming(hazard, day);
+  const timed = heading(hazard, day) + hazardTiming(hazard, day);
   const measured = figure(hazard, day, unit);
-  return { title: measured ? `${heading}: ${measured}` : heading, advice };
+  return { title: measured ? `${timed}: ${measured}` : timed, advice: WORDS[hazard.kind].advice };
 }

@@ -42,6 +42,9 @@ export const HAZARD_KINDS = [
 ] as const;
 export type HazardKind = (typeof HAZARD_KINDS)[number];
 
+export const isOutsideWindow = (kind: HazardKind): boolean =>
+  kind === 'galeOutsideWindow' || kind === 'thunderOutsideWindow';
+
 export interface Hazard {
   kind: HazardKind;
   /** When, on the UK's clock. Empty for the state of the ground, which lasts all day. */

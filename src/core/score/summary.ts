@@ -18,7 +18,7 @@ const weaknesses = (factors: Factors): Factor[] =>
 
 /** Everything worth saying, most important first. */
 function clausesFor(day: DayScore, unit: WindUnit): Clause[] {
-  const hazards = day.hazards.map((hazard) => hazardClause(hazard, day));
+  const hazards = day.hazards.map((hazard) => hazardClause(hazard, day, unit));
   if (!day.factors) return hazards;
   const weak = weaknesses(day.factors).flatMap((name) => FACTOR_CLAUSES[name](day, unit) ?? []);
   const main = [...hazards.slice(0, 1), ...weak, ...hazards.slice(1)];
@@ -37,6 +37,7 @@ function wordings(first: Clause, second: Clause | undefined): string[][] {
   return [
     [full(first), full(second)],
     [full(first), timed(second)],
+    [timed(first), full(second)],
     [timed(first), timed(second)],
     [timed(first), second.what],
     ...alone,

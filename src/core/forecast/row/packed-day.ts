@@ -7,7 +7,7 @@
 import type { UkDate } from '@/core/calendar/uk-clock';
 import { type DayScore, GAPS, type Verdict } from '@/core/score/day-score';
 import type { Factors } from '@/core/score/factors';
-import { type Hazard, HAZARD_KINDS } from '@/core/score/hazards';
+import { type Hazard, HAZARD_KINDS, type HazardKind, isOutsideWindow } from '@/core/score/hazards';
 import {
   type DayReadings,
   type HourReading,
@@ -20,7 +20,7 @@ import {
   visibilityClass,
 } from '@/core/score/readings';
 import { FACTORS } from '@/core/score/rules';
-import { type SummitHour, WATCHED_HOURS } from '@/core/score/summit';
+import { type SummitHour, WATCHED_HOURS, windowOf } from '@/core/score/summit';
 import {
   cell,
   CELL_LENGTH,
@@ -36,8 +36,12 @@ const TEMP_OFFSET = 2000;
 /** An hour's cloud and visibility share one digit. */
 const CLOUD_STATES = [null, ...SUMMIT_CLOUDS];
 const VISIBILITY_STATES = [null, ...VISIBILITIES];
-/** A hazard's sixteen hour bits are a digit of four and a cell of twelve. */
-const CELL_BITS = 12;
+
+const WINDOW_HOURS = windowOf(WATCHED_HOURS);
+const OUTSIDE_HOURS = WATCHED_HOURS.filter((hour) => !WINDOW_HOURS.includes(hour));
+/** Either list is short enough for a cell to hold a bit for each hour. */
+const hoursOpenTo = (kind: HazardKind): number[] =>
+  isOutsideWindow(kind) ? OUTSIDE_HOURS : WINDOW_HOURS;
 
 const toBits = <Item>(chosen: readonly Item[], all: readonly Item[]): number =>
   chosen.reduce((bits, item) => bits | (1 << all.indexOf(item)), 0);
@@ -109,17 +113,12 @@ function unpackHour(read: CellReader, hour: number): HourReading {
   return { hour, windKmh, gustKmh, tempC, precipMm, cloud, visibility };
 }
 
-function packHazard({ kind, hours }: Hazard): string {
-  const bits = toBits(hours, WATCHED_HOURS);
-  return (
-    digit(HAZARD_KINDS.indexOf(kind)) + digit(bits >> CELL_BITS) + cell(bits % (1 << CELL_BITS))
-  );
-}
+const packHazard = ({ kind, hours }: Hazard): string =>
+  digit(HAZARD_KINDS.indexOf(kind)) + cell(toBits(hours, hoursOpenTo(kind)));
 
 function unpackHazard(read: CellReader): Hazard {
   const kind = HAZARD_KINDS[read.digit()] ?? HAZARD_KINDS[0];
-  const bits = (read.digit() << CELL_BITS) | (read.cell() ?? 0);
-  return { kind, hours: fromBits(bits, WATCHED_HOURS) };
+  return { kind, hours: fromBits(read.cell() ?? 0, hoursOpenTo(kind)) };
 }
 
 export const packDay = (verdict: Verdict, hours: readonly SummitHour[]): string =>

@@ -14,6 +14,7 @@ import {
   hoursWhere,
   isInCloud,
   lacks,
+  lacksHours,
 } from './figures';
 import { timing } from './timing';
 
@@ -22,8 +23,10 @@ export const WIND_GRADE_KMH = { noticeable: 24, impeding: 40 } as const;
 /** A gust passes, so it takes more to matter: 22, 30 and 40 mph. */
 export const GUST_GRADE_KMH = { noticeable: 35, buffeting: 48, unbalancing: 64 } as const;
 const FEELS_GRADE_C = { freezing: 0, bitter: -10 } as const;
-/** In the window, to be worth a word; in its wettest hour, to be more than light; in 48 hours. */
-const FALL_GRADE_MM = { mentioned: 0.5, moderate: 0.5, waterlogging: 15 } as const;
+const FALL_GRADE_MM = { worthAWordInWindow: 0.5, lightInAnHour: 0.5 } as const;
+const SOAKING_GRADE_MM = { wet: 5, boggy: 15 } as const;
+/** Cloud for fewer hours than this can be waited out. */
+const LASTING_HOURS = 3;
 
 const when = (day: DayScore, test: (hour: HourReading) => boolean, hasGaps = false): string =>
   timing(hoursWhere(day, test), { hasGaps });
@@ -62,14 +65,18 @@ function gustClause(day: DayScore, unit: WindUnit): Clause {
   return graded(noticeable, ', noticeable on the tops');
 }
 
+const CLEARING = ', clearing by';
+
 /** Undefined when the summit stays out of cloud. */
 export function inCloudClause(day: DayScore): Clause | undefined {
   const hours = hoursWhere(day, isInCloud);
   if (hours.length === 0) return undefined;
+  const timed = timing(hours, { hasGaps: lacks(day, 'cloud'), ending: CLEARING });
+  const isLasting = hours.length >= LASTING_HOURS && !timed.startsWith(CLEARING);
   return {
     what: cloudChance(day) === 'likely' ? 'summit likely in cloud' : 'cloud possible on the summit',
-    when: timing(hours, { hasGaps: lacks(day, 'cloud'), ending: ', clearing by' }),
-    effect: hours.length > 2 ? ', with poor visibility' : undefined,
+    when: timed,
+    effect: isLasting ? ', making navigation harder' : undefined,
     covers: ['cloud', 'visibility'],
   };
 }
@@ -82,8 +89,8 @@ function cloudClause(day: DayScore): Clause | undefined {
   if (inCloud || lacks(day, 'cloud')) return inCloud;
   const staysClear = hoursWhere(day, isMurky).length === 0 && !lacks(day, 'visibility');
   return {
-    what: 'overcast',
-    effect: staysClear ? ', but the cloud should stay above the summit' : undefined,
+    what: 'overcast skies',
+    effect: staysClear ? ', but the summit should stay out of cloud' : undefined,
     covers: ['cloud'],
   };
 }
@@ -120,7 +127,7 @@ function visibilityClause(day: DayScore): Clause | undefined {
 }
 
 function tempClause(day: DayScore): Clause {
-  const feelC = harshestFeelC(day);
+  const feelC = Math.round(harshestFeelC(day));
   const graded = (what: string): Clause => ({
     what,
     effect: `, feeling like ${formatTemp(feelC)}`,
@@ -134,11 +141,11 @@ function tempClause(day: DayScore): Clause {
 /** Undefined when too little falls in the window to mention. */
 export function fallingClause(day: DayScore): Clause | undefined {
   const { rainMm, snowMm } = fallen(day);
-  if (rainMm + snowMm < FALL_GRADE_MM.mentioned) return undefined;
+  if (rainMm + snowMm < FALL_GRADE_MM.worthAWordInWindow) return undefined;
   const kind = snowMm === 0 ? 'rain' : rainMm === 0 ? 'snow' : 'rain and snow';
   return {
-    what: highest(day, 'precipMm') > FALL_GRADE_MM.moderate ? kind : `light ${kind}`,
-    when: when(day, ({ precipMm }) => Boolean(precipMm), lacks(day, 'precip')),
+    what: highest(day, 'precipMm') > FALL_GRADE_MM.lightInAnHour ? kind : `light ${kind}`,
+    when: when(day, ({ precipMm }) => Boolean(precipMm), lacksHours(day, ['precip'])),
     covers: ['falling'],
   };
 }
@@ -148,10 +155,11 @@ export function winterClause(day: DayScore): Clause | undefined {
   const has = (wanted: string): boolean => day.hazards.some(({ kind }) => kind === wanted);
   if (has('icyGround')) return { what: 'icy ground likely', covers: ['ground'] };
   if (!has('snowAndIce')) return undefined;
-  const falling = fallen(day).rainMm === 0 && fallingClause(day);
+  const what = 'snow and ice underfoot';
+  const falling = fallingClause(day);
   return falling
-    ? { ...falling, effect: ', and icy underfoot', covers: ['ground', 'falling'] }
-    : { what: 'snow and ice underfoot', covers: ['ground'] };
+    ? { what, effect: `, with ${falling.what}${falling.when}`, covers: ['ground', 'falling'] }
+    : { what, covers: ['ground'] };
 }
 
 function wetGroundClause(day: DayScore): Clause | undefined {
@@ -159,9 +167,10 @@ function wetGroundClause(day: DayScore): Clause | undefined {
   if (falling) return { ...falling, effect: ', wet underfoot', covers: ['ground', 'falling'] };
   if (lacks(day, 'precip')) return undefined;
   const { wettest48hMm, rain48hMm, snow48hMm } = day.readings;
-  const isWaterlogged = (wettest48hMm ?? 0) >= FALL_GRADE_MM.waterlogging;
+  const soakingMm = wettest48hMm ?? 0;
+  const { wet, boggy } = SOAKING_GRADE_MM;
   return {
-    what: isWaterlogged ? 'boggy underfoot' : 'wet underfoot',
+    what: `${soakingMm >= boggy ? 'boggy' : soakingMm >= wet ? 'wet' : 'damp'} underfoot`,
     effect: rain48hMm > snow48hMm ? ' after recent rain' : undefined,
     covers: ['ground'],
   };

@@ -25,6 +25,14 @@ export const hoursWhere = (day: DayScore, test: (hour: HourReading) => boolean):
 export const lacks = (day: DayScore, ...gaps: Gap[]): boolean =>
   gaps.some((gap) => day.gaps.includes(gap));
 
+/** Unlike `lacks`, this does not count precipitation that is missing only from the days before. */
+export const lacksHours = (day: DayScore, gaps: readonly Gap[]): boolean =>
+  gaps.some((gap) =>
+    gap === 'precip'
+      ? hoursWhere(day, ({ precipMm }) => precipMm === null).length > 0
+      : lacks(day, gap),
+  );
+
 const feelsLike = (day: DayScore): number[] =>
   windowOf(day.hours).flatMap(({ tempC, windKmh }) =>
     tempC === null ? [] : feelsLikeC(tempC, windKmh ?? 0),

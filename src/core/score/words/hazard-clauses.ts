@@ -1,12 +1,12 @@
 /** How each hazard reads in a summary. */
 
-import { formatTemp } from '@/core/units';
+import { formatTemp, formatWind, type WindUnit } from '@/core/units';
 import type { DayScore, Gap } from '../day-score';
-import type { Hazard, HazardKind } from '../hazards';
-import { STRONG_WIND_KMH } from '../rules';
+import { type Hazard, type HazardKind, isOutsideWindow } from '../hazards';
+import { STORM_FORCE_GUST_KMH, STRONG_WIND_KMH } from '../rules';
 import type { Clause } from './clause';
 import { winterClause } from './factor-clauses';
-import { cloudChance, coldestFeelC, highest, hoursWhere, lacks } from './figures';
+import { cloudChance, coldestFeelC, highest, hoursWhere, lacksHours } from './figures';
 import { timing, timingOutside } from './timing';
 
 /** Beyond wind, gust and temperature, what a hazard's start and end depend on. */
@@ -21,11 +21,11 @@ const DEPENDS_ON: Partial<Record<HazardKind, Gap[]>> = {
 
 /** It starts with its own space, and is empty for the state of the ground. */
 export function hazardTiming({ kind, hours }: Hazard, day: DayScore): string {
-  if (kind === 'galeOutsideWindow' || kind === 'thunderOutsideWindow') {
+  if (isOutsideWindow(kind)) {
     const { early, late } = timingOutside(hours);
     return early && late ? ` ${early} and again ${late}` : ` ${early ?? late}`;
   }
-  return timing(hours, { hasGaps: day.score === null || lacks(day, ...(DEPENDS_ON[kind] ?? [])) });
+  return timing(hours, { hasGaps: day.score === null || lacksHours(day, DEPENDS_ON[kind] ?? []) });
 }
 
 /** A whiteout is no surer than the cloud that causes it. */
@@ -35,14 +35,20 @@ export const whiteoutChance = (day: DayScore): string =>
 const WIND = ['wind', 'gust'] as const;
 const WET = ['ground', 'falling'] as const;
 
-function untimed(kind: HazardKind, day: DayScore): Clause {
+function wording({ kind, hours }: Hazard, day: DayScore, unit: WindUnit): Clause {
+  const gustKmh = highest(day, 'gustKmh');
+  const gusts = `gusts to ${formatWind(gustKmh, unit)}`;
   switch (kind) {
-    case 'stormForceGale':
-      return { what: 'storm-force gusts', effect: ' will blow you over', covers: WIND };
+    case 'stormForceGale': {
+      const storm = { what: `storm-force ${gusts}`, effect: ' will blow you over', covers: WIND };
+      const stormHours = hoursWhere(day, (hour) => (hour.gustKmh ?? 0) >= STORM_FORCE_GUST_KMH);
+      // The gale's hours would overstate the storm, and the storm's would hide the gale.
+      return stormHours.length < hours.length ? { ...storm, when: '' } : storm;
+    }
     case 'gale':
-      return { what: 'gale-force gusts', effect: ' could knock you over', covers: WIND };
+      return { what: `gale-force ${gusts}`, effect: ' could knock you over', covers: WIND };
     case 'thunder':
-      return { what: 'thunder', effect: ', with a risk of lightning on the tops', covers: [] };
+      return { what: 'thunder', effect: ' makes the tops dangerous', covers: [] };
     case 'whiteout':
       return {
         what: `whiteout ${whiteoutChance(day)}`,
@@ -50,8 +56,8 @@ function untimed(kind: HazardKind, day: DayScore): Clause {
         covers: ['visibility', 'cloud'],
       };
     case 'strongWind':
-      return highest(day, 'gustKmh') >= STRONG_WIND_KMH.gust
-        ? { what: 'strong gusts', effect: ' will upset your balance', covers: WIND }
+      return gustKmh >= STRONG_WIND_KMH.gust
+        ? { what: `strong ${gusts}`, effect: ' will upset your balance', covers: WIND }
         : { what: 'strong wind', effect: ' will make walking hard', covers: WIND };
     case 'severeChill':
       return {
@@ -66,14 +72,17 @@ function untimed(kind: HazardKind, day: DayScore): Clause {
     case 'heavyRain':
       return { what: 'heavy rain', effect: ' will soak you', covers: WET };
     case 'galeOutsideWindow':
-      return { what: 'gale', covers: [] };
     case 'thunderOutsideWindow':
-      return { what: 'thunder', covers: [] };
+      return {
+        what: kind === 'galeOutsideWindow' ? 'gale' : 'thunder',
+        effect: timingOutside(hours).early ? undefined : ', so be down well before',
+        covers: [],
+      };
     case 'coldAndWet':
       return {
         what: 'cold, wet and windy',
         effect: ', a hypothermia risk',
-        covers: ['temp', 'falling'],
+        covers: [...WIND, 'temp', 'falling'],
       };
     case 'snowAndIce':
     case 'icyGround':
@@ -89,7 +98,7 @@ function untimed(kind: HazardKind, day: DayScore): Clause {
   }
 }
 
-export const hazardClause = (hazard: Hazard, day: DayScore): Clause => ({
+export const hazardClause = (hazard: Hazard, day: DayScore, unit: WindUnit): Clause => ({
   when: hazardTiming(hazard, day),
-  ...untimed(hazard.kind, day),
+  ...wording(hazard, day, unit),
 });

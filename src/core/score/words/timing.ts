@@ -10,7 +10,7 @@ const MOST_HOURS = 7;
 interface TimingOptions {
   /** Some hours are unknown, so nothing may be said to start or stop. */
   hasGaps: boolean;
-  /** Replaces "until" for a spell that ends in the morning, as in ", clearing by". */
+  /** Replaces "until" for a spell that opens the day and then ends, as in ", clearing by". */
   ending?: string;
 }
 
@@ -18,9 +18,11 @@ function unbroken(first: number, last: number, ending: string): string {
   const end = hourName(last + 1);
   if (last === WINDOW.lastHour) {
     if (first === WINDOW.firstHour) return ' all day';
+    if (first === last) return ` by ${hourName(first)}`;
     if (first === MIDDAY) return ' from midday';
     return first === MIDDAY + 1 ? ' after midday' : ` from ${hourName(first)}`;
   }
+  if (last - first + 1 >= MOST_HOURS) return ' most of the day';
   if (first === last) return ` around ${hourName(first)}`;
   if (first !== WINDOW.firstHour) return ` from ${hourName(first)} to ${end}`;
   return last + 1 === MIDDAY ? ' in the morning' : `${ending} ${end}`;
@@ -40,7 +42,9 @@ export function timing(
   const first = hours[0];
   const last = hours.at(-1);
   if (first === undefined || last === undefined) return '';
-  if (hasGaps && hours.length < WINDOW_HOURS) return ` by ${hourName(first)}`;
+  if (hasGaps && hours.length < WINDOW_HOURS) {
+    return ` ${first === WINDOW.firstHour ? 'from' : 'by'} ${hourName(first)}`;
+  }
   const isUnbroken = last - first + 1 === hours.length;
   return isUnbroken ? unbroken(first, last, ending) : broken(first, last, hours.length);
 }

@@ -1,0 +1,212 @@
+import { readFileSync } from 'node:fs';
+import fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+import { weekFrom } from '@/core/calendar/day-choice';
+import { ukHourMs } from '@/core/calendar/uk-clock';
+import { scoreDay } from '@/core/score/day-score';
+import { summarise } from '@/core/score/summary';
+import { summitDay } from '@/core/score/summit';
+import {
+  anyPatterns,
+  at,
+  during,
+  IN_CLOUD,
+  modelHours,
+  type Pattern,
+  SEEDED,
+} from '@/core/score/testing/days';
+import {
+  buildForecast,
+  chartOn,
+  dayOn,
+  fromRow,
+  hasHazardOn,
+  scoreOn,
+  toRow,
+} from './hill-forecast';
+
+const HILL = { id: '278', heightM: 1000, technical: false };
+const [SATURDAY, SUNDAY, MONDAY] = ['2027-01-09', '2027-01-10', '2027-01-11'];
+const WEEK_HOURS = 7 * 24;
+
+const fetchedOn = (date: string, ...patterns: Pattern[]) =>
+  buildForecast(HILL, modelHours(patterns, date, WEEK_HOURS), ukHourMs(date, 7));
+const weekScores = (forecast, from = SATURDAY) =>
+  weekFrom(from).map((date) => scoreOn(forecast, date));
+
+describe('the days kept', () => {
+  test('are the seven from the UK date of the fetch', () => {
+    const forecast = fetchedOn(SATURDAY, at(24 + 12, { gust: 85 }));
+    expect(weekScores(forecast)).toEqual([100, 30, 100, 100, 100, 100, 100]);
+    expect([SATURDAY, SUNDAY].map((date) => hasHazardOn(forecast, date))).toEqual([false, true]);
+    for (const date of ['2027-01-08', '2027-01-16']) {
+      expect([scoreOn, hasHazardOn, dayOn, chartOn].map((read) => read(forecast, date))).toEqual([
+        null,
+        false,
+        undefined,
+        undefined,
+      ]);
+    }
+  });
+
+  test('include Saturday when fetched on Sunday', () => {
+    const forecast = fetchedOn(SUNDAY, at(-12, { gust: 85 }));
+    expect(dayOn(forecast, SATURDAY)).toMatchObject({ score: 30, partial: false });
+    expect(weekScores(forecast, SUNDAY)).toEqual(Array(7).fill(100));
+  });
+
+  test('start on the new date just after midnight in summer', () => {
+    const hours = modelHours([], '2027-07-01', WEEK_HOURS);
+    expect(scoreOn(buildForecast(HILL, hours, Date.parse('2027-06-30T23:30Z')), '2027-07-07')).toBe(
+      100,
+    );
+  });
+
+  test('keep the UK window across a clock change: 08:00 UTC on 28 March is 09:00', () => {
+    const forecast = fetchedOn('2027-03-26', at(48 + 8, { gust: 85 }));
+    expect(weekScores(forecast, '2027-03-26')).toEqual([100, 100, 30, 100, 100, 100, 100]);
+  });
+
+  test('have no score once the hours end at noon on day 7', () => {
+    const forecast = buildForecast(
+      HILL,
+      modelHours([], SATURDAY, 6 * 24 + 13),
+      ukHourMs(SATURDAY, 7),
+    );
+    expect(weekScores(forecast)).toEqual([100, 100, 100, 100, 100, 100, null]);
+  });
+
+  test('have no score, and are never calm, once the wind is null', () => {
+    const forecast = fetchedOn(SATURDAY, during(48, WEEK_HOURS, { wind: null }));
+    expect(weekScores(forecast)).toEqual([100, 100, null, null, null, null, null]);
+    expect(chartOn(forecast, MONDAY)[0]).toMatchObject({ windKmh: null, gustKmh: null });
+  });
+
+  test('make no forecast unless one has a score or a hazard', () => {
+    expect(fetchedOn(SATURDAY, { wind: null })).toBeUndefined();
+    expect(fetchedOn(SUNDAY, during(0, WEEK_HOURS, { wind: null }))).toBeUndefined();
+    expect(hasHazardOn(fetchedOn(SATURDAY, { wind: null, weatherCode: 95 }), SATURDAY)).toBe(true);
+  });
+});
+
+test('the chart runs from 06:00 to 21:00, with its gaps', () => {
+  const chart = chartOn(
+    fetchedOn(
+      SATURDAY,
+      at(6, { ...IN_CLOUD, tempC: -3.4, precipMm: 1.2 }),
+      at(21, { cloudCoverPct: null, lowCloudCoverPct: null }),
+    ),
+    SATURDAY,
+  );
+  expect(chart).toHaveLength(16);
+  expect(chart[0]).toEqual({
+    hour: 6,
+    windKmh: 10,
+    gustKmh: 15,
+    tempC: -3.4,
+    precipMm: 1.2,
+    inCloud: true,
+  });
+  expect([chart[1].inCloud, chart[15]]).toMatchObject([false, { hour: 21, inCloud: null }]);
+});
+
+describe('a stored row', () => {
+  const survives = (patterns: Pattern[], hill = HILL) => {
+    const hours = modelHours(patterns, SATURDAY, 48);
+    const forecast = buildForecast(hill, hours, ukHourMs(SATURDAY, 7));
+    const reopened = fromRow(hill.id, toRow(forecast));
+    const scored = scoreDay(summitDay(hill, hours, SATURDAY));
+    expect(reopened).toEqual(forecast);
+    expect(dayOn(reopened, SATURDAY)).toEqual(scored);
+    expect([scoreOn(reopened, SATURDAY), hasHazardOn(reopened, SATURDAY)]).toEqual([
+      scored.score,
+      scored.hazards.length > 0,
+    ]);
+  };
+
+  test('gives back exactly the day that was scored, for any weather', () => {
+    const heightM = fc.integer({ min: 1500, max: 13_450 }).map((tenths) => tenths / 10);
+    const thenCalm = during(24, 48, { wind: 10, gust: 15, tempC: 12 });
+    fc.assert(
+      fc.property(anyPatterns, heightM, (patterns, heightM) =>
+        survives([...patterns, thenCalm], { ...HILL, heightM }),
+      ),
+      SEEDED,
+    );
+  });
+
+  test.each<Pattern>([
+    {
+      wind10mKmh: 500,
+      wind850hPaKmh: null,
+      gust: 500,
+      tempC: 60,
+      precipMm: 400,
+      visibilityM: 500_000,
+      cloudBaseM: 20_000,
+      freezingLevelM: 8000,
+    },
+    {
+      wind: 0,
+      gust: 0,
+      tempC: -60,
+      precipMm: 400,
+      visibilityM: 0,
+      snowDepthM: 20,
+      freezingLevelM: -5000,
+    },
+  ])('holds the extremes that the adapter lets through, case %#', (pattern) => survives([pattern]));
+
+  test('fits 2,177 hills and their keys in 4 MB, even with every hazard on every day', () => {
+    const everything = (hour: number) => {
+      const clock = (hour + 72) % 24;
+      if (clock < 9 || clock > 17) return { gust: 90, weatherCode: 95, precipMm: 5 };
+      if (clock === 9 || clock === 17) return { gust: 70, tempC: 30 };
+      const tempC = clock < 13 ? -20 : 3;
+      return { ...IN_CLOUD, wind: 70, weatherCode: 95, precipMm: 5, tempC };
+    };
+    const forecast = fetchedOn(SUNDAY, everything);
+    expect(dayOn(forecast, SATURDAY).hazards).toHaveLength(12);
+    expect(2177 * (Buffer.byteLength(toRow(forecast)) + 20)).toBeLessThanOrEqual(4_000_000);
+  });
+
+  const row = toRow(fetchedOn(SATURDAY, at(12, { gust: 85 })));
+
+  test('is refused when any character changes, or it is cut short anywhere', () => {
+    for (let index = 0; index < row.length; index++) {
+      const [before, after] = [row.slice(0, index), row.slice(index + 1)];
+      const other = String.fromCharCode(row.charCodeAt(index) ^ 1);
+      for (const damaged of [before, before + after, before + other + after]) {
+        expect(fromRow(HILL.id, damaged)).toBeUndefined();
+      }
+    }
+  });
+
+  test.each([`${row} `, `${row}\n`, row + row, '{"score":100}', 'é'.repeat(50)])(
+    'is refused with anything added, case %#',
+    (text) => {
+      expect(fromRow(HILL.id, text)).toBeUndefined();
+    },
+  );
+
+  test("is refused under another hill's key", () => {
+    expect(fromRow('279', row)).toBeUndefined();
+  });
+
+  test('from the first release still opens', () => {
+    const saved = readFileSync(new URL('./fixtures/row-v1.txt', import.meta.url), 'utf8').trimEnd();
+    const forecast = fromRow('278', saved);
+    expect(forecast.fetchedAtMs).toBe(Date.parse('2027-01-10T07:00Z'));
+    const days = [SATURDAY, ...weekFrom(SUNDAY)].map((date) => dayOn(forecast, date));
+    expect(days.map((day) => [day.score, summarise(day, 'mph')])).toEqual([
+      [100, 'Dry, with clear skies and light winds.'],
+      [30, 'Gale-force gusts to 53 mph around 12:00 could knock you over.'],
+      [58, 'Whiteout likely all day, hiding edges and slopes; cold on top, feeling like −7 °C.'],
+      [85, 'Dry, with light winds; visibility data missing.'],
+      [85, 'Gale by 19:00, so be down well before; cloud possible on the summit after midday.'],
+      [95, 'Poor visibility all day, down to 2 km.'],
+      [91, 'Heavy rain all day will soak you.'],
+      [null, 'Rivers in spate may be impassable; forecast incomplete.'],
+    ]);
+  });
+});
