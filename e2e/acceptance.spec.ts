@@ -196,6 +196,12 @@ for (const { names, dragged, reordered, kept } of [
     await openTab(page, 'Favourites');
     await waitForScores(page);
 
+    // Rows can be dragged once the list has measured them and placed each by itself.
+    await page
+      .locator('[style*="position: absolute"]')
+      .filter({ has: rows(page) })
+      .nth(1)
+      .waitFor();
     const { height } = await rows(page).first().boundingBox();
     await drag(page, page.getByTestId(`drag-${dragged}`), { y: -height * (names.length - 0.8) });
     await expect.poll(() => rowIds(page)).toEqual(reordered);

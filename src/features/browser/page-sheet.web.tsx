@@ -8,6 +8,7 @@ import type { PageSheetProps } from './page-sheet-props';
 export const PageSheet: FC<PageSheetProps> = ({ title, url, onClose }) => (
   <Sheet full title={title} onClose={onClose}>
     <Notice
+      pinned
       text={`Blank? ${new URL(url).hostname} may not allow this view.`}
       action={{ label: 'Open in new tab', onPress: () => void Linking.openURL(url) }}
     />

@@ -11,6 +11,7 @@ export function DayOverNotice(): ReactElement | null {
   if (choice.day !== 'today' || nowMs < ukHourMs(today, WINDOW.lastHour)) return null;
   return (
     <Notice
+      pinned
       text="Today's walking hours are over."
       action={{ label: 'See tomorrow', onPress: () => onChoose({ day: 'tomorrow' }) }}
     />

@@ -32,7 +32,7 @@ export const FavouriteRow = memo(function FavouriteRow({
     <Swipeable
       rightThreshold={80}
       onSwipeableOpenStartDrag={() => setSwiping(true)}
-      onSwipeableWillClose={() => setSwiping(false)}
+      onSwipeableClose={() => setSwiping(false)}
       onSwipeableOpen={() => onRemove(hill)}
       renderRightActions={() => (
         <View aria-hidden style={[styles.remove, { backgroundColor: danger }]}>
@@ -42,9 +42,9 @@ export const FavouriteRow = memo(function FavouriteRow({
         </View>
       )}
     >
-      <View style={[styles.row, { backgroundColor: paper }, swiping && styles.inert]}>
+      <View style={[styles.row, { backgroundColor: paper }]}>
         <View style={styles.hill}>
-          <HillRow hill={hill} {...outlook} />
+          <HillRow hill={hill} disabled={swiping} {...outlook} />
         </View>
         <View style={[styles.controls, { borderColor: hairline }]}>
           <Sortable.Handle>
@@ -65,7 +65,6 @@ export const FavouriteRow = memo(function FavouriteRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
-  inert: { pointerEvents: 'none' },
   hill: { flex: 1, marginRight: -space.md },
   controls: { justifyContent: 'space-evenly', borderBottomWidth: 1 },
   handle: {

@@ -56,6 +56,7 @@ export function FavouritesScreen(): ReactElement {
       )}
       {removed && !hills.includes(removed.hill) && (
         <Notice
+          pinned
           announce
           text={`Removed ${removed.hill.name}.`}
           action={{

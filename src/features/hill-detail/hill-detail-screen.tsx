@@ -12,7 +12,7 @@ import { useHillForecast, useWantForecasts } from '@/hooks/use-forecasts';
 import { useOutlook } from '@/hooks/use-outlook';
 import { ForecastFooter } from '@/shared/ui/forecast-footer';
 import { Screen } from '@/shared/ui/screen';
-import { Text } from '@/shared/ui/text';
+import { PINNED_MAX_SCALE, Text } from '@/shared/ui/text';
 import { space } from '@/shared/ui/theme';
 import { useTheme } from '@/shared/ui/use-theme';
 import { DayHazards, DayReport } from './day-report';
@@ -79,9 +79,9 @@ function SafetyFooter(): ReactElement {
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, space.xs);
   return (
     <View style={[styles.safety, { backgroundColor, paddingBottom }]}>
-      <Text variant="tag" maxScale={1.3}>
-        Mountain weather changes fast. Use your own judgement, carry a map and compass, and be ready
-        to turn back.
+      <Text variant="tag" maxScale={PINNED_MAX_SCALE}>
+        Mountain weather changes fast. Use your judgement, carry a map and compass, and be ready to
+        turn back.
       </Text>
     </View>
   );

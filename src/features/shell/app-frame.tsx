@@ -11,7 +11,7 @@ import { useAppSelector } from '@/hooks/use-store';
 import { config } from '@/shared/platform/config';
 import { selectStorageLoaded, selectStorageProblem } from '@/shared/store/store';
 import { Notice } from '@/shared/ui/notice';
-import { Text } from '@/shared/ui/text';
+import { PINNED_MAX_SCALE, Text } from '@/shared/ui/text';
 import { MAX_CONTENT_WIDTH, space } from '@/shared/ui/theme';
 import { useTheme } from '@/shared/ui/use-theme';
 
@@ -28,12 +28,14 @@ export function AppFrame({ children }: { children: ReactNode }): ReactElement {
         <SafeAreaView role="main" edges={['top', 'left', 'right']} style={styles.column}>
           {config.demo && (
             <View style={[styles.banner, { backgroundColor: theme.ink }]}>
-              <Text variant="tag" tone="onFill" maxScale={1.3}>
+              <Text variant="tag" tone="onFill" maxScale={PINNED_MAX_SCALE}>
                 Demo: this weather is invented. Do not plan a walk by it.
               </Text>
             </View>
           )}
-          {storageProblem !== null && <Notice announce kind="danger" text={storageProblem} />}
+          {storageProblem !== null && (
+            <Notice pinned announce kind="danger" text={storageProblem} />
+          )}
           {children}
         </SafeAreaView>
       )}

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from './icon';
 import { Notice } from './notice';
-import { Text } from './text';
+import { PINNED_MAX_SCALE, Text } from './text';
 import { space } from './theme';
 import { Touchable } from './touchable';
 import { useTheme } from './use-theme';
@@ -18,8 +18,6 @@ export interface ForecastFooterProps {
   onOpenCredit: () => void;
 }
 
-const MAX_SCALE = 1.3;
-
 /**
  * How far to trust the scores above, and the credit that Open-Meteo's licence asks for. It lies at
  * the foot of the screen so that a message coming or going moves no row.
@@ -29,10 +27,12 @@ export function ForecastFooter(props: ForecastFooterProps): ReactElement {
   const theme = useTheme();
   return (
     <View style={[styles.footer, { borderColor: theme.hairline }]}>
-      {problem !== undefined && <Notice announce kind={stale ? 'danger' : 'info'} text={problem} />}
+      {problem !== undefined && (
+        <Notice pinned announce kind={stale ? 'danger' : 'info'} text={problem} />
+      )}
       {progress && (
         <View style={[styles.progress, { backgroundColor: theme.actionWash }]}>
-          <Text variant="tag" maxScale={MAX_SCALE} style={styles.progressLabel}>
+          <Text variant="tag" maxScale={PINNED_MAX_SCALE} style={styles.progressLabel}>
             {progress.label}
           </Text>
           <View
@@ -53,14 +53,14 @@ export function ForecastFooter(props: ForecastFooterProps): ReactElement {
           <Text
             variant="tag"
             tone={stale ? 'danger' : 'muted'}
-            maxScale={MAX_SCALE}
+            maxScale={PINNED_MAX_SCALE}
             style={styles.shrink}
           >
-            {updated ?? 'No forecast yet'}
+            {stale ? `${updated} · stale` : (updated ?? 'No forecast yet')}
           </Text>
         </Touchable>
         <Touchable role="link" onPress={onOpenCredit} style={styles.shrink}>
-          <Text variant="tag" tone="action" maxScale={MAX_SCALE} style={styles.credit}>
+          <Text variant="tag" tone="action" maxScale={PINNED_MAX_SCALE} style={styles.credit}>
             Weather data by Open-Meteo.com
           </Text>
         </Touchable>
@@ -77,7 +77,7 @@ const styles = StyleSheet.create({
   line: {
     flexDirection: 'row',
     justifyContent: 'space-between',
-    gap: space.md,
+    gap: space.xs,
     paddingHorizontal: space.lg,
   },
   updated: { flexDirection: 'row', alignItems: 'center', gap: space.xs, flexShrink: 1 },

@@ -18,6 +18,7 @@ interface HillRowProps {
   /** Reasons to trust the score less, in a word or two each. */
   caveats: string[];
   distanceKm?: number;
+  disabled?: boolean;
 }
 
 const PILL_WIDTH = 52;
@@ -64,7 +65,7 @@ const spoken = ({ hill, outlook, caveats, distanceKm }: HillRowProps): string =>
     .join('; ');
 
 export function HillRow(props: HillRowProps): ReactElement {
-  const { hill, outlook, caveats, distanceKm } = props;
+  const { hill, outlook, caveats, distanceKm, disabled } = props;
   const { hairline, paper } = useTheme();
   const { height, badgesHeight, pillWidth, summaryLines } = useHillRowLayout();
   const linesEach = Math.floor(summaryLines / outlook.summaries.length);
@@ -72,6 +73,7 @@ export function HillRow(props: HillRowProps): ReactElement {
     <Touchable
       testID={`hill-row-${hill.id}`}
       aria-label={spoken(props)}
+      disabled={disabled}
       onPress={() => openHill(hill.id)}
       style={[styles.row, { height, borderColor: hairline, backgroundColor: paper }]}
     >

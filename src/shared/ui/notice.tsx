@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from './icon';
-import { Text } from './text';
+import { PINNED_MAX_SCALE, Text } from './text';
 import { space } from './theme';
 import { Touchable } from './touchable';
 import { useTheme } from './use-theme';
@@ -19,9 +19,13 @@ interface Props {
   action?: { label: string; onPress: () => void };
   /** Screen readers speak it when it appears. */
   announce?: boolean;
+  /** It sits outside anything that scrolls. */
+  pinned?: boolean;
 }
 
-export function Notice({ kind = 'info', title, text, action, announce }: Props): ReactElement {
+export function Notice(props: Props): ReactElement {
+  const { kind = 'info', title, text, action, announce, pinned } = props;
+  const maxScale = pinned ? PINNED_MAX_SCALE : undefined;
   const { icon, tone, wash } = KINDS[kind];
   const backgroundColor = useTheme()[wash];
   return (
@@ -32,16 +36,18 @@ export function Notice({ kind = 'info', title, text, action, announce }: Props):
         </View>
         <View style={styles.words}>
           {title !== undefined && (
-            <Text variant="control" tone={tone}>
+            <Text maxScale={maxScale} variant="control" tone={tone}>
               {title}
             </Text>
           )}
-          <Text variant="small">{text}</Text>
+          <Text maxScale={maxScale} variant="small">
+            {text}
+          </Text>
         </View>
       </View>
       {action && (
         <Touchable onPress={action.onPress}>
-          <Text variant="control" tone="action">
+          <Text maxScale={maxScale} variant="control" tone="action">
             {action.label}
           </Text>
         </Touchable>

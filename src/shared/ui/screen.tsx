@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { goBack } from '@/shared/navigation';
 import { IconButton } from './button';
 import { Contours } from './contours';
-import { Text } from './text';
+import { PINNED_MAX_SCALE, Text } from './text';
 import { space } from './theme';
 import { useTheme } from './use-theme';
 
@@ -28,7 +28,7 @@ export function Screen({ title, back = false, actions, children }: ScreenProps):
         <Text
           role="heading"
           variant={back ? 'lead' : 'title'}
-          maxScale={1.3}
+          maxScale={PINNED_MAX_SCALE}
           numberOfLines={3}
           style={styles.title}
         >

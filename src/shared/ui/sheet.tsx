@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Text } from './text';
+import { PINNED_MAX_SCALE, Text } from './text';
 import { MAX_CONTENT_WIDTH, space } from './theme';
 import { Touchable } from './touchable';
 import { useTheme } from './use-theme';
@@ -39,11 +39,11 @@ export function Sheet({
           ]}
         >
           <View style={[styles.header, { borderColor: theme.ink }]}>
-            <Text role="heading" variant="lead" maxScale={1.3} style={styles.title}>
+            <Text role="heading" variant="lead" maxScale={PINNED_MAX_SCALE} style={styles.title}>
               {title}
             </Text>
             <Touchable onPress={onClose}>
-              <Text variant="strong" tone="action" maxScale={1.3}>
+              <Text variant="strong" tone="action" maxScale={PINNED_MAX_SCALE}>
                 {closeLabel}
               </Text>
             </Touchable>

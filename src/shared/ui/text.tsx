@@ -7,6 +7,8 @@ import { useTheme } from './use-theme';
 export type Tone = 'ink' | 'muted' | 'action' | 'contour' | 'danger' | 'onFill';
 
 const MAX_FONT_SCALE = 2;
+/** Text that never scrolls away grows less, or a small phone would show nothing else. */
+export const PINNED_MAX_SCALE = 1.3;
 
 /** We scale text ourselves, so that lists can work out a row's height exactly. */
 export const useFontScale = (): number => Math.min(useSystemFontScale(), MAX_FONT_SCALE);
