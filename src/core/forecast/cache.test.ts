@@ -108,24 +108,25 @@ test('storage that rejects everything costs only persistence', async () => {
   expect(app.problem).toBeNull();
 });
 
-test('small storage keeps room to star every hill, and what it holds is still kept up to date', async () => {
-  const world = createWorld({ hills: HILLS.slice(0, 300), limits: null });
-  world.storage.capacity = 400_000;
+test('small storage keeps room to star every hill, even once Sunday has lengthened its rows', async () => {
+  const startMs = Date.parse('2027-01-09T20:00Z');
+  const world = createWorld({ hills: HILLS.slice(0, 700), limits: null, startMs });
+  world.storage.capacity = 1_000_000;
   const app = launch(world, { favourites: [FIRST] });
-  await world.clock.advance(MINUTE_MS);
-  expect(app.forecasts.size).toBe(300);
-
-  const addedAt = new Date().toISOString();
-  const stars = HILLS.map(({ id }, sortIndex) => ({ hillId: id, addedAt, sortIndex }));
-  await world.storage.setItem('favourites', JSON.stringify(JSON.stringify(stars)));
-  await world.clock.advance(61 * MINUTE_MS);
+  await world.clock.advance(11 * HOUR_MS);
   app.quit();
+  expect(app.forecasts.size).toBe(700);
+
+  const addedAt = new Date(startMs).toISOString();
+  const stars = HILLS.map(({ id }, sortIndex) => ({ hillId: id, addedAt, sortIndex }));
+  const starsChars = JSON.stringify(JSON.stringify(stars)).length;
+  expect(world.storage.capacity - world.storage.size()).toBeGreaterThan(1.4 * starsChars);
 
   world.isOnline = false;
   const relaunched = launch(world);
   await world.clock.advance(SECOND_MS);
   expect(relaunched.forecasts.get(FIRST.id)).toEqual(app.forecasts.get(FIRST.id));
-  expect(relaunched.forecasts.size).toBeLessThan(300);
+  expect(relaunched.forecasts.size).toBeLessThan(700);
 });
 
 test('forecasts are never deleted for age', async () => {

@@ -11,6 +11,9 @@ const PROBE_KEY = 'forecast-probe';
 /** Left free for the user's own data, however small the storage: enough to star every hill. */
 const HEADROOM_CHARS = 256 * 1024;
 
+/** A row is replaced without a check for room, and is a day longer on Sundays. */
+const ROW_GROWTH_CHARS = 200;
+
 const ROWS_A_TURN = 200;
 
 export interface ForecastCache {
@@ -60,8 +63,9 @@ export function createForecastCache(
   /** No storage says how much room it has, so the only test is to fill some. */
   async function hasRoomFor(entries: readonly Entry[]): Promise<boolean> {
     const chars = entries.reduce((sum, [key, value]) => sum + key.length + value.length, 0);
+    const growthChars = (storedKeys.size + entries.length) * ROW_GROWTH_CHARS;
     try {
-      await storage.setItem(PROBE_KEY, ' '.repeat(chars + HEADROOM_CHARS));
+      await storage.setItem(PROBE_KEY, ' '.repeat(chars + growthChars + HEADROOM_CHARS));
       return true;
     } catch {
       return false;

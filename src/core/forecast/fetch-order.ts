@@ -25,7 +25,7 @@ export interface Queue {
   inOrder(): Hill[];
 }
 
-export interface Situation {
+interface Situation {
   demand: Demand;
   forecasts: ReadonlyMap<HillId, HillForecast>;
   nowMs: number;

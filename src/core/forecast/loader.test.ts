@@ -1,6 +1,6 @@
 /** A walker, the network, the service and the clock each do things at random, from a seed. */
 
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS, ukDateAt } from '@/core/calendar/uk-clock';
 import { FAULTS } from '../../../tools/stand-in/faults';
@@ -148,8 +148,8 @@ test('no limit is passed, no score is wrong, and every hill loads in the end', a
       checkLimits();
     }),
     {
-      seed: Number(process.env.SEED ?? 2177),
-      numRuns: Number(process.env.RUNS ?? 25),
+      seed: Number(process.env.MODEL_SEED ?? 2177),
+      numRuns: Number(process.env.MODEL_RUNS ?? 25),
       endOnFailure: true,
     },
   );

@@ -27,7 +27,7 @@ const ledgerSchema = z.array(
 type Charge = z.infer<typeof ledgerSchema>[number];
 
 /** The window that has no room, and when it next will. */
-export interface Shortfall {
+interface Shortfall {
   window: QuotaWindow;
   untilMs: number;
 }

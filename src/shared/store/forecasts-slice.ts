@@ -9,7 +9,7 @@ interface Want {
   hillIds: HillId[];
 }
 
-export interface ForecastsState {
+interface ForecastsState {
   byHillId: Record<HillId, HillForecast>;
   cacheLoaded: boolean;
   problem: ForecastProblem | null;

@@ -47,7 +47,7 @@ export const trueForecast = (
   buildForecast(hill, modelHours(weather, hill, servedAtMs), fetchedAtMs);
 
 /** The heaviest stretch of this length, wherever it starts. */
-export function mostCallsWithin(requests: readonly LoggedRequest[], windowMs: number): number {
+export function mostCallsWithin(requests: StandIn['requests'], windowMs: number): number {
   const callsFrom = (startMs: number) =>
     requests
       .filter(({ atMs }) => atMs >= startMs && atMs < startMs + windowMs)
