@@ -11,11 +11,7 @@ import { createFakeClock, type FakeClock } from '@/core/testing/fake-clock';
 import { createMemoryStorage } from '@/core/testing/memory-storage';
 import { modelHours } from '../../../../tools/stand-in/model';
 import { FREE_LIMITS } from '../../../../tools/stand-in/quota';
-import {
-  createStandIn,
-  type LoggedRequest,
-  type StandIn,
-} from '../../../../tools/stand-in/stand-in';
+import { createStandIn, type StandIn } from '../../../../tools/stand-in/stand-in';
 import { fixedWeather, type Weather } from '../../../../tools/stand-in/weather';
 import { type CancellableSource, cancellableSource } from '../cancellable-source';
 import type { Demand } from '../demand';
