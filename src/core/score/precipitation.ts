@@ -2,9 +2,11 @@ import { exact } from './arithmetic';
 import type { ModelHours } from './model-hours';
 import { GROUND, WINTER } from './rules';
 
+const { snowFallsUpToC } = WINTER;
+
 /** The model never turns rain into snow for a colder summit, so the temperature decides. */
-export const fallsAsSnow = (tempC: number | null): boolean =>
-  tempC !== null && tempC <= WINTER.snowFallsUpToC;
+export const fallsAsSnow = (tempC: number | null | undefined): boolean =>
+  (tempC ?? Infinity) <= snowFallsUpToC;
 
 /** All in millimetres of water. */
 export interface Soaking {
@@ -18,24 +20,24 @@ export interface Soaking {
 /** `first` and `last` are the window's indexes in the model's hours. */
 export function soaking({ precipMm, tempC }: ModelHours, first: number, last: number): Soaking {
   const { soakHours } = GROUND;
-  const precip48hMm: (number | null)[] = [];
-  const lastSoakFrom = last - soakHours + 1;
   let totalMm = 0;
   let snowMm = 0;
-  let knownFrom = first - soakHours + 1;
+  let lastUnknown = -Infinity;
 
   // One running total serves all nine hours.
-  for (let index = knownFrom; index <= last; index++) {
+  const precip48hMm: (number | null)[] = [];
+  const snowFrom = last - soakHours + 1;
+  for (let index = first - soakHours + 1; index <= last; index++) {
     const fallMm = precipMm[index];
     if (fallMm) {
       totalMm += fallMm;
-      if (index >= lastSoakFrom && fallsAsSnow(tempC[index] ?? null)) snowMm += fallMm;
+      if (index >= snowFrom && fallsAsSnow(tempC[index])) snowMm += fallMm;
     } else if (fallMm !== 0) {
-      knownFrom = index + 1;
+      lastUnknown = index;
     }
     if (index < first) continue;
     if (index > first) totalMm -= precipMm[index - soakHours] ?? 0;
-    precip48hMm.push(index - soakHours + 1 >= knownFrom ? totalMm : null);
+    precip48hMm.push(index - lastUnknown >= soakHours ? totalMm : null);
   }
   return { precip48hMm, rain48hMm: exact(totalMm - snowMm), snow48hMm: exact(snowMm) };
 }

@@ -8,12 +8,12 @@ import { clamp, exact, SLACK } from './arithmetic';
 import { FEELS_LIKE, VISIBILITY_M, WHITEOUT } from './rules';
 import type { SummitDay, SummitHour } from './summit';
 
-/** The Met Office's classes: under 1 km, under 4 km, under 10 km, and better. */
-export const VISIBILITIES = ['veryPoor', 'poor', 'moderate', 'good'] as const;
+/** By grade: unknown, then the Met Office's classes of under 1 km, 4 km and 10 km, and better. */
+export const VISIBILITIES = [null, 'veryPoor', 'poor', 'moderate', 'good'] as const;
 const POOR_VISIBILITY_UNDER_M = 4000;
 
-/** Cloud on the summit is only "possible" when its base is an estimate. */
-export const SUMMIT_CLOUDS = ['none', 'possible', 'likely'] as const;
+/** By grade. Cloud on the summit is only "possible" when its base is an estimate. */
+export const SUMMIT_CLOUDS = [null, 'none', 'possible', 'likely'] as const;
 
 /** Each is far beyond any UK record, or beyond what matters on a hill. */
 const MOST = { amount: 800, snowDepthCm: 5000, visibilityM: 50_000 } as const;
@@ -26,8 +26,8 @@ export interface HourReading {
   gustKmh: number | null;
   tempC: number | null;
   precipMm: number | null;
-  cloud: (typeof SUMMIT_CLOUDS)[number] | null;
-  visibility: (typeof VISIBILITIES)[number] | null;
+  cloud: (typeof SUMMIT_CLOUDS)[number];
+  visibility: (typeof VISIBILITIES)[number];
 }
 
 /** Over the known hours of the window. Null when there are none. */
@@ -59,16 +59,16 @@ export const tempTenths = (tempC: number | null): number | null =>
 const fromTenths = (tenths: number | null): number | null =>
   tenths === null ? null : tenths / 10 + 0;
 
-export function visibilityClass(visibilityM: number | null): HourReading['visibility'] {
-  if (visibilityM === null) return null;
-  if (visibilityM >= VISIBILITY_M.best) return 'good';
-  if (visibilityM >= POOR_VISIBILITY_UNDER_M) return 'moderate';
-  return visibilityM >= WHITEOUT.visibilityUnderM ? 'poor' : 'veryPoor';
+export function visibilityGrade({ visibilityM }: SummitHour): 0 | 1 | 2 | 3 | 4 {
+  if (visibilityM === null) return 0;
+  if (visibilityM < WHITEOUT.visibilityUnderM) return 1;
+  if (visibilityM < POOR_VISIBILITY_UNDER_M) return 2;
+  return visibilityM < VISIBILITY_M.best ? 3 : 4;
 }
 
-export function summitCloud({ inCloud, cloudEstimated }: SummitHour): HourReading['cloud'] {
-  if (inCloud) return cloudEstimated ? 'possible' : 'likely';
-  return inCloud === null ? null : 'none';
+export function cloudGrade(hour: SummitHour): 0 | 1 | 2 | 3 {
+  if (hour.inCloud) return hour.cloudEstimated ? 2 : 3;
+  return hour.inCloud === null ? 0 : 1;
 }
 
 export const readHour = (summit: SummitHour): HourReading => ({
@@ -77,8 +77,8 @@ export const readHour = (summit: SummitHour): HourReading => ({
   gustKmh: fromTenths(tenthsUp(summit.gustKmh)),
   tempC: fromTenths(tempTenths(summit.tempC)),
   precipMm: fromTenths(tenthsUp(summit.precipMm)),
-  cloud: summitCloud(summit),
-  visibility: visibilityClass(summit.visibilityM),
+  cloud: SUMMIT_CLOUDS[cloudGrade(summit)],
+  visibility: VISIBILITIES[visibilityGrade(summit)],
 });
 
 const isKnown = (value: number | null): value is number => value !== null;
@@ -94,16 +94,16 @@ export function readDay(day: SummitDay, window: readonly SummitHour[]): DayReadi
   let snowDepthM = -1;
   let totalCoverPct = 0;
   let coverHours = 0;
-  for (const hour of window) {
+  window.forEach((hour) => {
     if (hour.visibilityM !== null && hour.visibilityM < visibilityM) visibilityM = hour.visibilityM;
     if (hour.cloudBaseM !== null && hour.cloudBaseM < cloudBaseM) cloudBaseM = hour.cloudBaseM;
     if (hour.freezingLevelM !== null && hour.freezingLevelM < freezingM)
       freezingM = hour.freezingLevelM;
     if (hour.snowDepthM !== null && hour.snowDepthM > snowDepthM) snowDepthM = hour.snowDepthM;
-    if (hour.cloudCoverPct === null) continue;
+    if (hour.cloudCoverPct === null) return;
     totalCoverPct += hour.cloudCoverPct;
     coverHours++;
-  }
+  });
   const soakingsMm = day.precip48hMm;
   return {
     lowestVisibilityM: downToTens(visibilityM, MOST.visibilityM),

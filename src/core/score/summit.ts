@@ -24,7 +24,7 @@ export interface SummitHour {
   cloudCoverPct: number | null;
   /** Above sea level, and infinite when there is no base. */
   cloudBaseM: number | null;
-  /** The base was worked out from humidity. */
+  /** It is in cloud by a base that was worked out from humidity. */
   cloudEstimated: boolean;
   inCloud: boolean | null;
   precipMm: number | null;
@@ -67,18 +67,16 @@ function summitWindKmh(
   return atSummit > at10m ? exact(atSummit) : at10m;
 }
 
-function summitCloudBaseM(
-  heightM: number,
-  aboveGroundM: number | null,
-  lowCoverPct: number | null,
-  humidityPct: number | null,
-): number | null {
+function summitCloudBaseM(model: ModelHours, index: number, heightM: number): number | null {
+  const aboveGroundM = model.cloudBaseM[index];
   if (aboveGroundM) return fineModelGround * heightM + aboveGroundM;
   // A base of zero means either a clear sky or cloud on the ground. The cover tells them apart.
+  const lowCoverPct = model.lowCloudCoverPct[index] ?? model.cloudCoverPct[index] ?? null;
   if (lowCoverPct === null) return null;
   if (lowCoverPct <= noBaseUpToCoverPct) return Infinity;
   if (aboveGroundM === 0) return fineModelGround * heightM;
   // Only the 2 km model gives a base, and it ends after about two days.
+  const humidityPct = model.humidityPct[index] ?? null;
   if (humidityPct === null) return null;
   return coarseModelGround * heightM + riseMPerHumidityPct * (100 - humidityPct);
 }
@@ -90,14 +88,7 @@ function summitHour(model: ModelHours, index: number, hour: number, heightM: num
   const windKmh = at10m === null ? null : summitWindKmh(heightM, at10m, at925, at850);
   const gust10mKmh = model.gust10mKmh[index] ?? null;
 
-  const cloudCoverPct = model.cloudCoverPct[index] ?? null;
-  const givenBaseM = model.cloudBaseM[index] ?? null;
-  const cloudBaseM = summitCloudBaseM(
-    heightM,
-    givenBaseM,
-    model.lowCloudCoverPct[index] ?? cloudCoverPct,
-    model.humidityPct[index] ?? null,
-  );
+  const cloudBaseM = summitCloudBaseM(model, index, heightM);
   const inCloud = cloudBaseM === null ? null : cloudBaseM - heightM < SLACK;
   const visibilityM = model.visibilityM[index] ?? null;
 
@@ -111,9 +102,9 @@ function summitHour(model: ModelHours, index: number, hour: number, heightM: num
     // The model's figure is for its own ground, which may be under the cloud.
     visibilityM:
       inCloud && (visibilityM ?? 0) > visibilityInCloudM ? visibilityInCloudM : visibilityM,
-    cloudCoverPct,
+    cloudCoverPct: model.cloudCoverPct[index] ?? null,
     cloudBaseM,
-    cloudEstimated: givenBaseM === null,
+    cloudEstimated: inCloud === true && (model.cloudBaseM[index] ?? null) === null,
     inCloud,
     precipMm: model.precipMm[index] ?? null,
     snowDepthM: model.snowDepthM[index] ?? null,

@@ -9,15 +9,15 @@ import { type DayScore, GAPS, type Verdict } from '@/core/score/day-score';
 import type { Factors } from '@/core/score/factors';
 import { type Hazard, HAZARD_KINDS, type HazardKind, isOutsideWindow } from '@/core/score/hazards';
 import {
+  cloudGrade,
   type DayReadings,
   type HourReading,
   MOST_HEIGHT_M,
   SUMMIT_CLOUDS,
-  summitCloud,
   tempTenths,
   tenthsUp,
   VISIBILITIES,
-  visibilityClass,
+  visibilityGrade,
 } from '@/core/score/readings';
 import { FACTORS } from '@/core/score/rules';
 import { type SummitHour, WATCHED_HOURS, windowOf } from '@/core/score/summit';
@@ -34,8 +34,7 @@ import {
 /** Added to a temperature's tenths, since a cell has no sign. */
 const TEMP_OFFSET = 2000;
 /** An hour's cloud and visibility share one digit. */
-const CLOUD_STATES = [null, ...SUMMIT_CLOUDS];
-const VISIBILITY_STATES = [null, ...VISIBILITIES];
+const CLOUD_GRADES = SUMMIT_CLOUDS.length;
 
 const WINDOW_HOURS = windowOf(WATCHED_HOURS);
 const OUTSIDE_HOURS = WATCHED_HOURS.filter((hour) => !WINDOW_HOURS.includes(hour));
@@ -92,13 +91,12 @@ const unpackReadings = (read: CellReader): DayReadings => ({
 /** Straight from the summit hour: making a reading of it first would add a tenth to a batch's time. */
 function packHour(hour: SummitHour): string {
   const temp = tempTenths(hour.tempC);
-  const visibility = VISIBILITY_STATES.indexOf(visibilityClass(hour.visibilityM));
   return (
     cell(tenthsUp(hour.windKmh)) +
     cell(tenthsUp(hour.gustKmh)) +
     cell(temp === null ? null : temp + TEMP_OFFSET) +
     cell(tenthsUp(hour.precipMm)) +
-    digit(visibility * CLOUD_STATES.length + CLOUD_STATES.indexOf(summitCloud(hour)))
+    digit(visibilityGrade(hour) * CLOUD_GRADES + cloudGrade(hour))
   );
 }
 
@@ -108,8 +106,8 @@ function unpackHour(read: CellReader, hour: number): HourReading {
   const tempC = unpackTenths(read, TEMP_OFFSET);
   const precipMm = unpackTenths(read);
   const sky = read.digit();
-  const cloud = CLOUD_STATES[sky % CLOUD_STATES.length] ?? null;
-  const visibility = VISIBILITY_STATES[Math.floor(sky / CLOUD_STATES.length)] ?? null;
+  const cloud = SUMMIT_CLOUDS[sky % CLOUD_GRADES] ?? null;
+  const visibility = VISIBILITIES[Math.floor(sky / CLOUD_GRADES)] ?? null;
   return { hour, windKmh, gustKmh, tempC, precipMm, cloud, visibility };
 }
 
