@@ -16,7 +16,7 @@ export function numbered(favourites: readonly Omit<Favourite, 'sortIndex'>[]): F
   return [...byHill.values()];
 }
 
-export const inSavedOrder = (favourites: readonly Favourite[]): Favourite[] =>
+const inSavedOrder = (favourites: readonly Favourite[]): Favourite[] =>
   [...favourites].sort((a, b) => a.sortIndex - b.sortIndex);
 
 /** Puts `hillIds` first. The others, such as hills that this catalogue lacks, follow as they were. */

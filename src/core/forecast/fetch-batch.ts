@@ -3,9 +3,8 @@
 import { SECOND_MS } from '@/core/calendar/uk-clock';
 import type { Hill } from '@/core/hills/hill';
 import type { Clock } from '@/core/ports';
-import type { CancellableSource } from './cancellable-source';
 import type { FaultPolicy } from './fault-policy';
-import type { BatchResult } from './forecast-source';
+import type { BatchResult, ForecastSource } from './forecast-source';
 import { buildForecast } from './hill-forecast';
 import type { Holdings } from './holdings';
 import { mapInTurns, nextTurn } from './pacing';
@@ -19,7 +18,7 @@ const HILLS_SCORED_A_TURN = 10;
 const CALLS_FOR_A_REJECTION = 1;
 
 interface Parts {
-  source: CancellableSource;
+  source: ForecastSource;
   quota: Quota;
   faults: FaultPolicy;
   holdings: Holdings;
@@ -50,15 +49,16 @@ async function send(
   const calls = hills.length * source.callsPerHill;
   const wasOnline = isOnline();
   const settleCharge = quota.charge(calls);
-  const request = source.send(hills);
+  const request = new AbortController();
 
   const watch = (): void => {
-    if (shouldGiveWay()) request.cancel();
+    if (shouldGiveWay()) request.abort();
     else stopWatching = clock.after(GIVE_WAY.checkEveryMs, watch);
   };
   let stopWatching = clock.after(GIVE_WAY.afterMs, watch);
-  const result = await request.result;
+  const answer = await source.load(hills, request.signal);
   stopWatching();
+  const result = request.signal.aborted ? undefined : answer;
 
   settleCharge(costOf(result, calls, wasOnline));
   return result;

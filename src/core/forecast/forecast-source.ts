@@ -29,6 +29,6 @@ export interface ForecastSource {
   batchSize: number;
   /** What each hill is charged against the quota. */
   callsPerHill: number;
-  /** One request. It always settles, within the source's own timeout, and never rejects. */
-  load(hills: readonly Hill[]): Promise<BatchResult>;
+  /** One request. It settles within the source's own timeout, or on `cancel`, and never rejects. */
+  load(hills: readonly Hill[], cancel?: AbortSignal): Promise<BatchResult>;
 }

@@ -3,11 +3,11 @@
 import { SECOND_MS } from '@/core/calendar/uk-clock';
 import type { Hill, HillId } from '@/core/hills/hill';
 import type { Clock, KeyValueStorage, Random } from '@/core/ports';
-import type { CancellableSource } from './cancellable-source';
 import type { Demand } from './demand';
 import { createFaultPolicy } from './fault-policy';
 import { fetchBatch } from './fetch-batch';
 import { createFetchOrder, type Queue } from './fetch-order';
+import type { ForecastSource } from './forecast-source';
 import type { HillForecast } from './hill-forecast';
 import { createHoldings } from './holdings';
 import { nextTurn, within } from './pacing';
@@ -26,7 +26,7 @@ const FEWEST_WORTH_SENDING = 20;
 
 export interface LoaderOptions {
   hills: readonly Hill[];
-  source: CancellableSource;
+  source: ForecastSource;
   limits: Limits | null;
   storage: KeyValueStorage;
   clock: Clock;

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/core/calendar/uk-clock';
 import type { Clock, KeyValueStorage, Random } from '@/core/ports';
+import { parseStored } from '@/core/storage/parsing';
 import type { QuotaWindow } from './forecast-source';
 
 export type Limits = Record<QuotaWindow, number>;
@@ -68,14 +69,6 @@ function shareOf(window: QuotaWindow, priority: Priority, nowMs: number): number
   return SHARES.spare.day - dayShareAnHour * Math.min(hoursLeft, mostHours);
 }
 
-function readLedger(text: string): Charge[] {
-  try {
-    return ledgerSchema.parse(JSON.parse(text));
-  } catch {
-    return [];
-  }
-}
-
 interface Options {
   /** Null for a service that has none. */
   limits: Limits | null;
@@ -110,7 +103,7 @@ export function createQuota({ limits, storage, clock, random }: Options): Quota 
   async function sync(): Promise<void> {
     try {
       const stored = (await storage.getItem(LEDGER_KEY)) ?? '[]';
-      for (const charge of readLedger(stored)) {
+      for (const charge of parseStored(ledgerSchema, stored) ?? []) {
         if (!charges.has(charge.id)) charges.set(charge.id, charge);
       }
       const merged = JSON.stringify(currentCharges());

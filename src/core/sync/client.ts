@@ -1,5 +1,6 @@
 import type { z } from 'zod';
 import { SECOND_MS } from '../calendar/uk-clock';
+import { exchange } from '../exchange';
 import type { Clock, Fetch } from '../ports';
 import { bareCode } from './code';
 import {
@@ -61,23 +62,16 @@ export function createSyncClient({
     headers?: Record<string, string>,
   ): Promise<SyncResult<Value>> {
     if (serverUrl === undefined) return UNREACHABLE;
-    const request = new AbortController();
-    return new Promise((resolve) => {
-      // Resolved here, since aborting does not end the wait for a stalled body on a phone.
-      const cancelTimeout = clock.after(TIMEOUT_MS, () => {
-        request.abort();
-        resolve(UNREACHABLE);
-      });
-      fetch(serverUrl.replace(/\/$/, '') + path, {
+    const result = await exchange({ clock, timeoutMs: TIMEOUT_MS }, async (signal) => {
+      const response = await fetch(serverUrl.replace(/\/$/, '') + path, {
         method: 'POST',
         headers: { 'Content-Type': 'application/json', ...headers },
         body: JSON.stringify(body),
-        signal: request.signal,
-      })
-        .then((response) => readAnswer(response, schema))
-        .then(resolve, () => resolve(UNREACHABLE))
-        .finally(cancelTimeout);
+        signal,
+      });
+      return readAnswer(response, schema);
     });
+    return result ?? UNREACHABLE;
   }
 
   return {

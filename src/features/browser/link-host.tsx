@@ -35,25 +35,37 @@ export function LinkHost({ children }: { children: ReactNode }): ReactElement {
   const [link, setLink] = useState<Link | null>(null);
 
   const close = useCallback(() => setLink(null), []);
-  const fail = useCallback(() => setLink((open) => open && { ...open, outcome: 'failed' }), []);
+  const fail = useCallback(
+    ({ kind, url }: Link) => {
+      dispatch(linkFollowed({ kind, outcome: 'failed' }));
+      setLink({ kind, url, outcome: 'failed' });
+    },
+    [dispatch],
+  );
+  const failOpenLink = useCallback(() => link && fail(link), [link, fail]);
   const openLink = useCallback<OpenLink>(
     (kind, url) => {
       const outcome = outcomeFor(kind, url);
       dispatch(linkFollowed({ kind, outcome }));
       if (kind === 'directions' && outcome === 'opened') {
-        Linking.openURL(url).catch(() => setLink({ kind, url, outcome: 'failed' }));
+        Linking.openURL(url).catch(() => fail({ kind, url, outcome }));
       } else {
         setLink((open) => open ?? { kind, url, outcome });
       }
     },
-    [dispatch],
+    [dispatch, fail],
   );
 
   return (
     <OpenLinkContext value={openLink}>
       {children}
       {link?.outcome === 'opened' && (
-        <PageSheet title={LINK_NAMES[link.kind]} url={link.url} onClose={close} onFail={fail} />
+        <PageSheet
+          title={LINK_NAMES[link.kind]}
+          url={link.url}
+          onClose={close}
+          onFail={failOpenLink}
+        />
       )}
       {link && link.outcome !== 'opened' && (
         <Sheet title={LINK_NAMES[link.kind]} onClose={close}>

@@ -12,7 +12,8 @@ import type { MapPin } from './map/types';
 import { PickRow } from './pick-row';
 import type { Picks } from './use-picks';
 
-export function PickMap({ picks: { hills, dates, nearTo } }: { picks: Picks }): ReactElement {
+export function PickMap({ picks }: { picks: Picks }): ReactElement {
+  const { candidates, hills, dates, nearTo } = picks;
   const { ink: borderColor, paper: backgroundColor } = useTheme();
   const forecasts = useAppSelector((state) => state.forecasts.byHillId);
   const pins = useMemo(
@@ -36,6 +37,7 @@ export function PickMap({ picks: { hills, dates, nearTo } }: { picks: Picks }): 
     <View style={styles.area}>
       <HillMap
         pins={pins}
+        fitTo={candidates}
         selectedId={selected?.id ?? null}
         onSelect={setSelectedId}
         onVisibleHills={setVisibleIds}

@@ -2,8 +2,7 @@ import { type ReactElement, useDeferredValue, useEffect, useMemo, useRef, useSta
 import { FlatList, StyleSheet, View } from 'react-native';
 import { type Area, AREAS } from '@/core/hills/areas';
 import { HILLS } from '@/core/hills/catalogue';
-import { createHillSearch, type SearchMatch } from '@/core/hills/search';
-import { formatWhole } from '@/core/units';
+import { createHillSearch, MAX_MATCHES, type SearchMatch } from '@/core/hills/search';
 import { useAppDispatch } from '@/hooks/use-store';
 import { searchMade } from '@/shared/store/activity';
 import { EmptyState } from '@/shared/ui/empty-state';
@@ -27,6 +26,9 @@ const browseLines = (expanded: readonly Area[]): Line[] =>
       ? [area, ...area.hills.map((hill) => ({ hill, matchedName: hill.name }))]
       : [area],
   );
+
+const countLabel = (count: number): string =>
+  count < MAX_MATCHES ? `${count} found` : `First ${count} found`;
 
 export function SearchScreen(): ReactElement {
   const dispatch = useAppDispatch();
@@ -70,7 +72,7 @@ export function SearchScreen(): ReactElement {
           enterKeyHint="search"
         />
         <Text role="heading" aria-level={2} aria-live="polite" variant="legend" tone="muted">
-          {matches ? `${formatWhole(matches.length)} found` : 'Browse by area'}
+          {matches ? countLabel(matches.length) : 'Browse by area'}
         </Text>
       </View>
       <FlatList

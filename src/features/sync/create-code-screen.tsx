@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { STATUS_NAMES } from '@/core/entitlement/entitlement';
 import { CODE_LIFETIME_DAYS, type IssuedCode } from '@/core/sync/contract';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
+import { selectIsRead } from '@/shared/store/store';
 import { createCode } from '@/shared/sync/sync-thunks';
 import { Button } from '@/shared/ui/button';
 import { Notice } from '@/shared/ui/notice';
@@ -15,6 +16,8 @@ export function CreateCodeScreen(): ReactElement {
   const dispatch = useAppDispatch();
   const status = useAppSelector((state) => state.entitlement.status);
   const favourites = useAppSelector((state) => state.favourites.items);
+  // A code made before the favourites have been read would leave them behind.
+  const isReady = useAppSelector((state) => selectIsRead(state, 'favourites'));
   const { isWaiting, value: issued, failureMessage, run } = useSyncCall<IssuedCode>();
 
   return (
@@ -36,7 +39,7 @@ export function CreateCodeScreen(): ReactElement {
           <Button
             kind="primary"
             label={isWaiting ? 'Creating…' : 'Create code'}
-            disabled={isWaiting}
+            disabled={isWaiting || !isReady}
             onPress={() => run(() => dispatch(createCode()))}
           />
         )}

@@ -1,6 +1,5 @@
 import { expect, test } from 'vitest';
 import { MINUTE_MS, SECOND_MS } from '@/core/calendar/uk-clock';
-import { cancellableSource } from '@/core/forecast/cancellable-source';
 import { createOpenMeteoSource } from '@/core/forecast/open-meteo/source';
 import { createWorld, SOME_HILLS } from '@/core/forecast/testing/phone';
 import { favouriteAdded } from '@/shared/store/favourites-slice';
@@ -15,9 +14,7 @@ function launchStore(world) {
   const store = createAppStore(storage, clock);
   connectLoader(store, {
     ...world,
-    source: cancellableSource(world.standIn.fetch, (fetch) =>
-      createOpenMeteoSource({ fetch, clock, url }),
-    ),
+    source: createOpenMeteoSource({ fetch: world.standIn.fetch, clock, url }),
     isOnline: () => true,
     isInForeground: () => true,
   });

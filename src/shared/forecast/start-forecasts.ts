@@ -1,5 +1,4 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { cancellableSource } from '@/core/forecast/cancellable-source';
 import { createOpenMeteoSource } from '@/core/forecast/open-meteo/source';
 import { HILLS } from '@/core/hills/catalogue';
 import { isInForeground, onForegroundChange } from '@/shared/platform/app-state';
@@ -13,10 +12,11 @@ export function startForecasts(store: AppStore): void {
   const endpoint = { url: config.forecastUrl, apiKey: config.forecastApiKey };
   const loader = connectLoader(store, {
     hills: HILLS,
-    source: cancellableSource(
-      (url, init) => globalThis.fetch(url, init),
-      (fetch) => createOpenMeteoSource({ fetch, clock, ...endpoint }),
-    ),
+    source: createOpenMeteoSource({
+      fetch: (url, init) => globalThis.fetch(url, init),
+      clock,
+      ...endpoint,
+    }),
     limits: config.forecastLimits,
     storage: AsyncStorage,
     clock,

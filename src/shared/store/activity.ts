@@ -1,10 +1,10 @@
 import { createAction } from '@reduxjs/toolkit';
+import type { SyncFailure } from '@/core/sync/client';
 
 /** Things that the user did which change no state. The usage log is derived from actions alone. */
 
 export type LinkKind = 'route_guide' | 'map_route' | 'mountain_forecast' | 'directions' | 'credit';
 export type LinkOutcome = 'opened' | 'offline' | 'failed';
-export type SyncOutcome = 'ok' | 'not_found' | 'expired' | 'limited' | 'unreachable';
 
 export const searchMade = createAction<{ resultCount: number }>('activity/searchMade');
 
@@ -15,6 +15,7 @@ export const linkFollowed = createAction<{ kind: LinkKind; outcome: LinkOutcome 
 /** Explore has its first scored row on screen. */
 export const rankingShown = createAction('activity/rankingShown');
 
-export const syncFinished = createAction<{ call: 'create' | 'redeem'; outcome: SyncOutcome }>(
-  'activity/syncFinished',
-);
+export const syncFinished = createAction<{
+  call: 'create' | 'redeem';
+  outcome: 'ok' | SyncFailure;
+}>('activity/syncFinished');

@@ -2,7 +2,7 @@
 
 import type { Band } from '@/core/score/bands';
 
-export interface Swatch {
+interface Swatch {
   fill: string;
   text: string;
 }

@@ -13,8 +13,8 @@ import { modelHours } from '../../../../tools/stand-in/model';
 import { FREE_LIMITS } from '../../../../tools/stand-in/quota';
 import { createStandIn, type StandIn } from '../../../../tools/stand-in/stand-in';
 import { fixedWeather, type Weather } from '../../../../tools/stand-in/weather';
-import { type CancellableSource, cancellableSource } from '../cancellable-source';
 import type { Demand } from '../demand';
+import type { ForecastSource } from '../forecast-source';
 import { buildForecast, type HillForecast } from '../hill-forecast';
 import { startLoader } from '../loader';
 import { createOpenMeteoSource } from '../open-meteo/source';
@@ -118,7 +118,7 @@ export interface App {
 interface LaunchOptions extends Wants {
   storage?: KeyValueStorage;
   /** In place of the adapter and the stand-in. */
-  source?: CancellableSource;
+  source?: ForecastSource;
   /** In place of the truth. */
   isOnline?(): boolean;
   onForecasts?(changed: readonly HillForecast[]): void;
@@ -182,9 +182,7 @@ export function launch(world: World, options: LaunchOptions = {}): App {
     hills: world.hills,
     limits: world.limits,
     random: world.random,
-    source:
-      options.source ??
-      cancellableSource(network, (fetch) => createOpenMeteoSource({ fetch, clock, url })),
+    source: options.source ?? createOpenMeteoSource({ fetch: network, clock, url }),
     storage: options.storage ?? world.storage,
     clock,
     demand: app.demand,
