@@ -74,6 +74,5 @@ program
   .option('--technical', 'the hill needs scrambling, so a lighter wind is a hazard')
   .addOption(new Option('--unit <unit>', 'for wind speeds').choices(WIND_UNITS).default('mph'))
   .option('--json', 'print JSON')
-  .showHelpAfterError('Add --help to see the options.')
   .action(explain)
   .parse();

@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { weekFrom } from '@/core/calendar/day-choice';
 import { ukHourMs } from '@/core/calendar/uk-clock';

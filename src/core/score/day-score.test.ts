@@ -1,5 +1,5 @@
 import { isMainThread } from 'node:worker_threads';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { afterEach, describe, expect, test, vi } from 'vitest';
 import { bandOf } from './bands';
 import { scoreDay } from './day-score';
@@ -221,6 +221,20 @@ describe('readings', () => {
       rain48hMm: 0.5,
       snow48hMm: 0,
     });
+  });
+
+  test('that are whole tenths already stay as they are', () => {
+    for (let tenths = -300; tenths <= 400; tenths += 7) {
+      expect(dayOf({ tempC: tenths / 10 }).hours[0].tempC).toBe(tenths / 10);
+    }
+  });
+
+  test('stop at 800 km/h, which is as much as a row holds', () => {
+    expect(dayOf({ wind: 700 }).hours[0]).toMatchObject({ windKmh: 700, gustKmh: 800 });
+  });
+
+  test('give no wettest 48 hours unless all nine are known', () => {
+    expect(dayOf(at(17, { precipMm: null })).readings.wettest48hMm).toBeNull();
   });
 
   test('take the worst known hour', () => {

@@ -20,7 +20,7 @@ import {
 } from './words/figures';
 import { gapName } from './words/gap-words';
 
-export interface FactorExplanation {
+interface FactorExplanation {
   factor: Factor;
   name: string;
   score: number;

@@ -86,12 +86,13 @@ function findSpells(day: SummitDay): Record<Spell, number[]> {
     const isSnowing = precipMm >= WHITEOUT.snowfallMm && fallsAsSnow(tempC);
     const isColdRain =
       precipMm >= COLD_AND_WET.rainMm && tempC <= COLD_AND_WET.upToC && !fallsAsSnow(tempC);
+    // Only freezing air can chill so much, and the index is slow to work out.
+    const feelC = tempC < WINTER.freezesBelowC ? feelsLikeC(tempC, summit.windKmh ?? 0) : tempC;
 
     if (gustKmh >= STORM_FORCE_GUST_KMH) spells.storm.push(hour);
     if (isBlind && (isSnowing || snowLies(summit.snowDepthM))) spells.whiteout.push(hour);
     if (gustKmh >= STRONG_WIND_KMH.gust || windKmh >= strongWindKmh) spells.strongWind.push(hour);
-    if (tempC < WINTER.freezesBelowC && feelsLikeC(tempC, summit.windKmh ?? 0) <= SEVERE_CHILL_C)
-      spells.chill.push(hour);
+    if (feelC <= SEVERE_CHILL_C) spells.chill.push(hour);
     if (isColdRain && windKmh >= COLD_AND_WET.windKmh) spells.coldAndWet.push(hour);
     if (tempC >= HEAT_C) spells.heat.push(hour);
   });

@@ -16,7 +16,9 @@ const POOR_VISIBILITY_UNDER_M = 4000;
 export const SUMMIT_CLOUDS = [null, 'none', 'possible', 'likely'] as const;
 
 /** Each is far beyond any UK record, or beyond what matters on a hill. */
-const MOST = { amount: 800, snowDepthCm: 5000, visibilityM: 50_000 } as const;
+const MOST_AMOUNT = 800;
+const MOST_SNOW_CM = 5000;
+const MOST_VISIBILITY_M = 50_000;
 export const MOST_HEIGHT_M = 20_000;
 
 /** Null is unknown. */
@@ -49,7 +51,7 @@ const { ceil, floor } = Math;
 
 /** A speed in km/h or a fall in mm, in whole tenths. */
 export const tenthsUp = (amount: number | null): number | null =>
-  amount && (amount < MOST.amount ? ceil(amount * 10 - SLACK) : MOST.amount * 10);
+  amount && (amount < MOST_AMOUNT ? ceil(amount * 10 - SLACK) : MOST_AMOUNT * 10);
 
 /** In whole tenths, away from comfort. */
 export const tempTenths = (tempC: number | null): number | null =>
@@ -106,12 +108,11 @@ export function readDay(day: SummitDay, window: readonly SummitHour[]): DayReadi
   });
   const soakingsMm = day.precip48hMm;
   return {
-    lowestVisibilityM: downToTens(visibilityM, MOST.visibilityM),
+    lowestVisibilityM: downToTens(visibilityM, MOST_VISIBILITY_M),
     meanCloudCoverPct: coverHours === 0 ? null : ceil(exact(totalCoverPct / coverHours)),
     cloudAboveSummitM: downToTens(cloudBaseM - day.heightM, MOST_HEIGHT_M),
     freezingAboveSummitM: downToTens(freezingM - day.heightM, MOST_HEIGHT_M),
-    deepestSnowCm:
-      snowDepthM < 0 ? null : Math.min(ceil(exact(snowDepthM * 100)), MOST.snowDepthCm),
+    deepestSnowCm: snowDepthM < 0 ? null : Math.min(ceil(exact(snowDepthM * 100)), MOST_SNOW_CM),
     wettest48hMm: soakingsMm.every(isKnown) ? fromTenths(tenthsUp(Math.max(...soakingsMm))) : null,
     rain48hMm: fromTenths(tenthsUp(day.rain48hMm)) ?? 0,
     snow48hMm: fromTenths(tenthsUp(day.snow48hMm)) ?? 0,

@@ -62,7 +62,7 @@ function unpackTenths(read: CellReader, offset = 0): number | null {
 }
 
 const packFactors = (factors: Factors): string =>
-  FACTORS.map((factor) => cell(factors[factor])).join('');
+  FACTORS.reduce((text, factor) => text + cell(factors[factor]), '');
 
 const unpackFactors = (read: CellReader): Factors =>
   Object.fromEntries(FACTORS.map((factor) => [factor, read.cell()])) as Factors;
@@ -125,8 +125,8 @@ export const packDay = (verdict: Verdict, hours: readonly SummitHour[]): string 
   (verdict.factors ? packFactors(verdict.factors) : '') +
   cell(toBits(verdict.gaps, GAPS)) +
   packReadings(verdict.readings) +
-  hours.map(packHour).join('') +
-  verdict.hazards.map(packHazard).join('');
+  hours.reduce((text, hour) => text + packHour(hour), '') +
+  verdict.hazards.reduce((text, hazard) => text + packHazard(hazard), '');
 
 // Each of these reads the day that starts at `at` in `row`.
 

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { HOUR_MS, ukHourMs } from '@/core/calendar/uk-clock';
 import { scoreDay } from '../day-score';
 import type { ModelHours } from '../model-hours';

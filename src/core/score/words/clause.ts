@@ -1,7 +1,7 @@
 import type { Factor } from '../rules';
 
 /** A factor, or the rain and snow that fall in the window. */
-export type Topic = Factor | 'falling';
+type Topic = Factor | 'falling';
 
 /** Part of a summary, in lower case. `when` and `effect` start with their own space or comma. */
 export interface Clause {
