@@ -67,6 +67,11 @@ describe('one weakness is graded by what it means on foot', () =>
     [[IN_CLOUD], 'Summit likely in cloud all day, making navigation harder.'],
     [[MAYBE_IN_CLOUD], 'Cloud possible on the summit all day, making navigation harder.'],
     [[{ visibilityM: 4200 }], 'Hazy, with no distant views.'],
+    [[{ visibilityM: 2500 }, at(9, IN_CLOUD)], 'Poor visibility all day, down to 200 m.'],
+    [
+      [during(9, 12, { visibilityM: 2500 }), during(9, 10, IN_CLOUD)],
+      'Summit likely in cloud, clearing by 11:00.',
+    ],
     [[{ visibilityM: 2500 }], 'Poor visibility all day, down to 2 km.'],
     [
       [during(9, 12, { visibilityM: 400 })],

@@ -81,8 +81,12 @@ export function inCloudClause(day: DayScore): Clause | undefined {
   };
 }
 
-const isMurky = ({ visibility }: HourReading): boolean =>
-  visibility === 'poor' || visibility === 'veryPoor';
+const isFoggy = ({ visibility }: HourReading): boolean => visibility === 'veryPoor';
+const isMurky = (hour: HourReading): boolean => isFoggy(hour) || hour.visibility === 'poor';
+
+/** Half or more. Naming only the worst hour of a murky day would make the rest sound clear. */
+const isMuchOf = (part: readonly number[], whole: readonly number[]): boolean =>
+  part.length * 2 >= whole.length;
 
 function cloudClause(day: DayScore): Clause | undefined {
   const inCloud = inCloudClause(day);
@@ -100,8 +104,8 @@ export function murkClause(day: DayScore): Clause | undefined {
   const murky = hoursWhere(day, isMurky);
   if (murky.length === 0) return undefined;
   const hasGaps = lacks(day, 'visibility');
-  const foggy = hoursWhere(day, ({ visibility }) => visibility === 'veryPoor');
-  return foggy.length > 0
+  const foggy = hoursWhere(day, isFoggy);
+  return isMuchOf(foggy, murky)
     ? {
         what: 'visibility under 1 km',
         when: timing(foggy, { hasGaps }),
@@ -117,10 +121,10 @@ export function murkClause(day: DayScore): Clause | undefined {
 }
 
 function visibilityClause(day: DayScore): Clause | undefined {
-  const cloudHours = hoursWhere(day, isInCloud).length;
-  const fogHours = hoursWhere(day, ({ visibility }) => visibility === 'veryPoor').length;
-  // Cloud on the summit is the better thing to name when it accounts for the worst hours.
-  if (cloudHours > 0 && cloudHours >= fogHours) return inCloudClause(day);
+  const cloudy = hoursWhere(day, isInCloud);
+  const isCloudToBlame =
+    cloudy.length >= hoursWhere(day, isFoggy).length && isMuchOf(cloudy, hoursWhere(day, isMurky));
+  if (cloudy.length > 0 && isCloudToBlame) return inCloudClause(day);
   const murk = murkClause(day);
   if (murk || lacks(day, 'visibility')) return murk;
   return { what: 'hazy', effect: ', with no distant views', covers: ['visibility'] };
