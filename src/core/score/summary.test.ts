@@ -79,6 +79,7 @@ describe('one weakness is graded by what it means on foot', () =>
     ],
     [[{ wind: 0, tempC: 1 }], 'Chilly when you stop, feeling like 1 °C.'],
     [[{ wind: 0, tempC: 0.4 }], 'Cold on top, feeling like 0 °C.'],
+    [[{ wind: 0, tempC: 3 }, at(9, { tempC: 1 })], 'Chilly when you stop, feeling like 1 °C.'],
     [[{ tempC: 24.5 }], 'Hot work on the climb, feeling like 25 °C.'],
     [[at(0, { precipMm: 4.9 })], 'Damp underfoot after recent rain.'],
     [[at(0, { precipMm: 5 })], 'Wet underfoot after recent rain.'],
@@ -211,6 +212,22 @@ describe('it says what is missing, and claims nothing about it', () =>
     [
       [at(12, { weatherCode: 95 }), at(13, { weatherCode: null })],
       'Thunder by 12:00 makes the tops dangerous; thunder data missing.',
+    ],
+    [
+      [{ weatherCode: 95 }, at(3, { precipMm: null }), at(12, { visibilityM: null })],
+      'Thunder all day makes the tops dangerous; visibility and rainfall data missing.',
+    ],
+    [
+      [during(10, 11, { visibilityM: 500 }), at(12, { visibilityM: null })],
+      'Visibility under 1 km by 10:00 will test your navigation; visibility data missing.',
+    ],
+    [
+      [during(10, 11, { visibilityM: 2000 }), at(12, { visibilityM: null })],
+      'Poor visibility by 10:00, down to 2 km; visibility data missing.',
+    ],
+    [
+      [during(10, 11, { precipMm: 1 }), at(12, { precipMm: null })],
+      'Rain by 10:00, wet underfoot; rainfall data missing.',
     ],
     [[{ wind925hPaKmh: null }], 'Dry, with clear skies and light winds; summit wind estimated.'],
     [
