@@ -223,7 +223,7 @@ describe('it says what is missing, and claims nothing about it', () =>
     ],
     [
       [during(10, 11, { visibilityM: 2000 }), at(12, { visibilityM: null })],
-      'Poor visibility by 10:00, down to 2 km; visibility data missing.',
+      'Dry, with light winds; poor visibility by 10:00, down to 2 km; visibility data missing.',
     ],
     [
       [during(10, 11, { precipMm: 1 }), at(12, { precipMm: null })],
