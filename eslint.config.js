@@ -27,7 +27,18 @@ const MISSING_FROM_HERMES = [
 module.exports = [
   { ignores: ['dist/', '.expo/', 'android/', 'ios/', 'test-results/'] },
   ...expo,
-  { settings: { 'import/resolver': { typescript: true } } },
+  {
+    settings: { 'import/resolver': { typescript: true }, 'import/internal-regex': '^@/' },
+    rules: {
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', 'internal', 'parent', 'sibling'],
+          alphabetize: { order: 'asc', caseInsensitive: true },
+        },
+      ],
+    },
+  },
   {
     files: ['*.js', 'tools/**/*.mjs', 'phone-tests/**/*.js'],
     languageOptions: { globals: { __dirname: 'readonly', jest: 'readonly' } },

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
-import { enclose, expect, test } from './support/fixtures';
 import { DIST_DIR, serve } from '../server/testing/own-server';
+import { enclose, expect, test } from './support/fixtures';
 import { BEN_NEVIS, button, launch, openTab, rowIds, shown, star } from './support/steps';
 
 const SCAFELL_PIKE = { id: '2359', name: 'Scafell Pike' };

@@ -2,7 +2,7 @@ import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-librar
 import { createStandIn } from '../../tools/stand-in/stand-in';
 import { fixedWeather } from '../../tools/stand-in/weather';
 
-const standIn = createStandIn({
+export const standIn = createStandIn({
   weather: fixedWeather({ gust10mKmh: 85 }),
   nowMs: () => Date.now(),
 });

@@ -7,6 +7,7 @@ import { AppFrame } from '@/features/shell/app-frame';
 import { useAppSelector } from '@/hooks/use-store';
 import { useScreenTracking } from '@/hooks/use-telemetry';
 import { startApp } from '@/shared/runtime';
+import { Appearance } from '@/shared/ui/appearance';
 
 export { CrashScreen as ErrorBoundary } from '@/features/usage-data/crash-screen';
 
@@ -22,11 +23,13 @@ function Screens(): ReactElement {
 export default function RootLayout(): ReactElement {
   return (
     <Provider store={store}>
-      <AppFrame>
-        <LinkHost>
-          <Screens />
-        </LinkHost>
-      </AppFrame>
+      <Appearance>
+        <AppFrame>
+          <LinkHost>
+            <Screens />
+          </LinkHost>
+        </AppFrame>
+      </Appearance>
     </Provider>
   );
 }

@@ -3,10 +3,6 @@ import { MINUTE_MS, type UkDate, ukDateAt } from '@/core/calendar/uk-clock';
 import { onForegroundChange } from '@/shared/platform/app-state';
 import { systemClock } from '@/shared/platform/clock';
 
-const thisMinuteMs = (): number => Math.floor(systemClock.nowMs() / MINUTE_MS) * MINUTE_MS;
-
-const today = (): UkDate => ukDateAt(systemClock.nowMs());
-
 /** Timers stop while the app is away, so coming back counts as a tick. */
 function onEachMinute(listener: () => void): () => void {
   let cancelTimer: (() => void) | undefined;
@@ -23,7 +19,14 @@ function onEachMinute(listener: () => void): () => void {
   };
 }
 
-/** The time, to the minute. */
-export const useNowMs = (): number => useSyncExternalStore(onEachMinute, thisMinuteMs);
+/** Something read from the time, to the minute. The caller redraws only when that reading changes. */
+export const useClock = <Reading extends string | number>(
+  read: (nowMs: number) => Reading,
+): Reading =>
+  useSyncExternalStore(onEachMinute, () =>
+    read(Math.floor(systemClock.nowMs() / MINUTE_MS) * MINUTE_MS),
+  );
 
-export const useToday = (): UkDate => useSyncExternalStore(onEachMinute, today);
+export const useNowMs = (): number => useClock((nowMs) => nowMs);
+
+export const useToday = (): UkDate => useClock(ukDateAt);

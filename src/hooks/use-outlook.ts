@@ -4,7 +4,7 @@ import { missingScoreMessage } from '@/core/forecast/wording';
 import type { HillId } from '@/core/hills/hill';
 import { ageCaveats } from '@/core/picks/age-caveats';
 import { type Outlook, outlookFor } from '@/core/picks/outlook';
-import { useNowMs } from './use-clock';
+import { useClock } from './use-clock';
 import { useHillForecast } from './use-forecasts';
 import { useAppSelector } from './use-store';
 
@@ -13,8 +13,8 @@ export function useOutlook(
   hillId: HillId,
   dates: ChosenDates,
 ): { outlook: Outlook; caveats: string[] } {
-  const nowMs = useNowMs();
   const forecast = useHillForecast(hillId);
+  const age = useClock((nowMs) => (forecast ? ageCaveats(forecast.fetchedAtMs, nowMs).join() : ''));
   const windUnit = useAppSelector((state) => state.settings.windUnit);
   const outlook = useMemo(
     () => forecast && outlookFor(forecast, dates, windUnit),
@@ -24,7 +24,7 @@ export function useOutlook(
     outlook ? '' : missingScoreMessage(problem, unavailable.includes(hillId)),
   );
 
-  if (!forecast || !outlook) {
+  if (!outlook) {
     return {
       outlook: { score: null, partial: false, hazardLabels: [], summaries: [whyMissing] },
       caveats: [],
@@ -32,6 +32,6 @@ export function useOutlook(
   }
   return {
     outlook,
-    caveats: [...(outlook.partial ? ['Partial'] : []), ...ageCaveats(forecast.fetchedAtMs, nowMs)],
+    caveats: [outlook.partial ? 'Partial' : '', ...age.split(',')].filter(Boolean),
   };
 }

@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
-import { distanceKm } from '@/core/hills/distance';
-import { HILLS } from '@/core/hills/catalogue';
 import { VARIABLES } from '@/core/forecast/open-meteo/variables';
+import { HILLS } from '@/core/hills/catalogue';
+import { distanceKm } from '@/core/hills/distance';
 import { modelHours } from './model';
 import { seededWeather } from './weather';
 

@@ -1,7 +1,8 @@
 /** A hill's week, held as the very row that is stored, so that a relaunch cannot change a score. */
 
+import { lruMemoize } from 'reselect';
 import { weekendFrom, weekFrom } from '@/core/calendar/day-choice';
-import { DAY_MS, type UkDate, ukDateAt } from '@/core/calendar/uk-clock';
+import { type UkDate, ukDateAt } from '@/core/calendar/uk-clock';
 import type { Hill, HillId } from '@/core/hills/hill';
 import { type DayScore, judgeDay } from '@/core/score/day-score';
 import type { ModelHours } from '@/core/score/model-hours';
@@ -12,6 +13,8 @@ import { indexRow, isIntact, type RowIndex, writeRow } from './row/row';
 export interface HillForecast extends Readonly<RowIndex> {
   readonly hillId: HillId;
   readonly row: string;
+  /** For each of `dates`. Every ranking reads these, so they alone are unpacked in advance. */
+  readonly scores: readonly (number | null)[];
 }
 
 /** Null is unknown. */
@@ -26,21 +29,20 @@ export interface ChartHour {
 
 function forecastOf(hillId: HillId, row: string): HillForecast | undefined {
   const index = indexRow(row);
-  return index && { hillId, row, ...index };
+  return (
+    index && { hillId, row, ...index, scores: index.dayStarts.map((at) => packedScore(row, at)) }
+  );
 }
 
-/** A whole batch shares its dates, and working them out is slow with no JIT. */
-let latest: { today: UkDate; dates: readonly [UkDate, ...UkDate[]] } | undefined;
-
-/** The week ahead; and on a Sunday, yesterday too, which the weekend still needs. */
-function datesToKeep(today: UkDate): readonly [UkDate, ...UkDate[]] {
-  if (latest?.today !== today) {
-    const [saturday] = weekendFrom(today);
-    const [, ...ahead] = weekFrom(today);
-    latest = { today, dates: saturday < today ? [saturday, today, ...ahead] : [today, ...ahead] };
-  }
-  return latest.dates;
-}
+/**
+ * The week ahead; and on a Sunday, yesterday too, which the weekend still needs. Remembered, since
+ * a whole batch shares them.
+ */
+const datesToKeep = lruMemoize((today: UkDate): readonly [UkDate, ...UkDate[]] => {
+  const [saturday] = weekendFrom(today);
+  const [, ...ahead] = weekFrom(today);
+  return saturday < today ? [saturday, today, ...ahead] : [today, ...ahead];
+});
 
 /** Undefined when the hours give no score and no hazard for any day from today. */
 export function buildForecast(
@@ -62,12 +64,10 @@ export function buildForecast(
 }
 
 const startOf = (forecast: HillForecast, date: UkDate): number | undefined =>
-  forecast.dayStarts[(Date.parse(date) - forecast.firstDateMs) / DAY_MS];
+  forecast.dayStarts[forecast.dates.indexOf(date)];
 
-export function scoreOn(forecast: HillForecast, date: UkDate): number | null {
-  const at = startOf(forecast, date);
-  return at === undefined ? null : packedScore(forecast.row, at);
-}
+export const scoreOn = (forecast: HillForecast, date: UkDate): number | null =>
+  forecast.scores[forecast.dates.indexOf(date)] ?? null;
 
 export function hasHazardOn(forecast: HillForecast, date: UkDate): boolean {
   const at = startOf(forecast, date);

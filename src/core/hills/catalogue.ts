@@ -12,7 +12,7 @@ export const CATALOGUE_VERSION: string = catalogue.version;
 
 export const AREA_RECORDS: readonly AreaRecord[] = catalogue.areas;
 
-/** Highest first. */
+/** Highest first, then by number: the order that settles a tie in a ranking. */
 export const HILLS: readonly Hill[] = catalogue.hills.map((record) => {
   const id = record[0];
   const terrain = catalogue.terrain[id];

@@ -1,5 +1,5 @@
-import type { ChosenDates } from '@/core/calendar/day-choice';
 import { shortWeekdayName } from '@/core/calendar/date-names';
+import type { ChosenDates } from '@/core/calendar/day-choice';
 import { dayOn, type HillForecast, scoreOn } from '@/core/forecast/hill-forecast';
 import { hazardLabel } from '@/core/score/hazard-words';
 import { HAZARD_KINDS } from '@/core/score/hazards';

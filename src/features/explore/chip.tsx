@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useTheme } from '@/shared/ui/appearance';
 import { Icon, type IconName } from '@/shared/ui/icon';
 import { Text } from '@/shared/ui/text';
 import { space } from '@/shared/ui/theme';
 import { Touchable } from '@/shared/ui/touchable';
-import { useTheme } from '@/shared/ui/use-theme';
 
 interface Props {
   label: string;

@@ -37,11 +37,13 @@ function Results(): ReactElement {
     if (hasRanking) dispatch(rankingShown());
   }, [hasRanking, dispatch]);
 
-  const PickView = mode === 'list' ? PickList : PickMap;
+  // A new question gets a new list, which starts at the top and draws one screenful first.
+  const view =
+    mode === 'list' ? <PickList key={picks.question} picks={picks} /> : <PickMap picks={picks} />;
   return (
     <>
       {picks.hills.length > 0 ? (
-        <PickView picks={picks} />
+        view
       ) : (
         <NoPicks scoresTooLow={picks.candidates.length > 0} stillChecking={!!footer.progress} />
       )}

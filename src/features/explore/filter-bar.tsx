@@ -9,11 +9,11 @@ import {
   hideTechnicalToggled,
   minScoreChosen,
 } from '@/shared/store/view-slice';
+import { useTheme } from '@/shared/ui/appearance';
 import { Icon } from '@/shared/ui/icon';
 import { Text } from '@/shared/ui/text';
 import { space } from '@/shared/ui/theme';
 import { Touchable } from '@/shared/ui/touchable';
-import { useTheme } from '@/shared/ui/use-theme';
 import { Chip } from './chip';
 import { AreaSheet, MinScoreSheet } from './filter-sheets';
 import { NearMeChip } from './near-me-chip';

@@ -1,4 +1,4 @@
-import { type ReactElement, useCallback, useEffect, useRef, useState } from 'react';
+import { type ReactElement, useCallback, useRef, useState } from 'react';
 import { FlatList, RefreshControl, StyleSheet, View, type ViewToken } from 'react-native';
 import type { Hill, HillId } from '@/core/hills/hill';
 import { useRefreshForecasts, useWantForecasts } from '@/hooks/use-forecasts';
@@ -12,8 +12,8 @@ import { useSteadyOrder } from './use-steady-order';
 const idOf = (hill: Hill): HillId => hill.id;
 
 export function PickList({ picks }: { picks: Picks }): ReactElement {
-  const { question, nearTo } = picks;
-  const { hills, outdated, listeners } = useSteadyOrder(picks.hills, question);
+  const { nearTo } = picks;
+  const { hills, outdated, listeners } = useSteadyOrder(picks.hills);
   const { height } = useHillRowLayout();
   const refresh = useRefreshForecasts();
 
@@ -27,7 +27,6 @@ export function PickList({ picks }: { picks: Picks }): ReactElement {
 
   const list = useRef<FlatList<Hill>>(null);
   const scrollToTop = (): void => list.current?.scrollToOffset({ offset: 0, animated: false });
-  useEffect(scrollToTop, [question]);
 
   return (
     <View style={styles.area}>

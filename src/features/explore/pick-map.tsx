@@ -6,7 +6,7 @@ import { scoreFor } from '@/core/picks/outlook';
 import { bandOf } from '@/core/score/bands';
 import { useWantForecasts } from '@/hooks/use-forecasts';
 import { useAppSelector } from '@/hooks/use-store';
-import { useTheme } from '@/shared/ui/use-theme';
+import { useTheme } from '@/shared/ui/appearance';
 import { HillMap } from './map/hill-map';
 import type { MapPin } from './map/types';
 import { PickRow } from './pick-row';

@@ -27,17 +27,15 @@ const sameOrder = (a: readonly Hill[], b: readonly Hill[]): boolean =>
  * Holds the order still while the list is touched or scrolled down, so that rows do not jump as
  * forecasts arrive. Their scores still change in place.
  */
-export function useSteadyOrder(latest: readonly Hill[], question: string): SteadyOrder {
+export function useSteadyOrder(latest: readonly Hill[]): SteadyOrder {
   const [touched, setTouched] = useState(false);
   const [scrolled, setScrolled] = useState(false);
-  const [shown, setShown] = useState({ hills: latest, question });
+  const [shown, setShown] = useState(latest);
   const release = useRef<ReturnType<typeof setTimeout>>(undefined);
   useEffect(() => () => clearTimeout(release.current), []);
 
-  const held = (touched || scrolled) && shown.question === question;
-  if (!held && (shown.hills !== latest || shown.question !== question)) {
-    setShown({ hills: latest, question });
-  }
+  const held = touched || scrolled;
+  if (!held && shown !== latest) setShown(latest);
 
   const press = (): void => {
     clearTimeout(release.current);
@@ -48,8 +46,8 @@ export function useSteadyOrder(latest: readonly Hill[], question: string): Stead
     release.current = setTimeout(setTouched, AFTER_TOUCH_MS, false);
   };
   return {
-    hills: held ? shown.hills : latest,
-    outdated: held && scrolled && !sameOrder(shown.hills, latest),
+    hills: held ? shown : latest,
+    outdated: scrolled && !sameOrder(shown, latest),
     listeners: {
       onScroll: ({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > AT_TOP_PX),
       onPointerDown: press,

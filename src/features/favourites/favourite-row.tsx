@@ -5,12 +5,12 @@ import Sortable from 'react-native-sortables';
 import type { Hill } from '@/core/hills/hill';
 import { useChosenDates } from '@/hooks/use-chosen-day';
 import { useOutlook } from '@/hooks/use-outlook';
+import { useTheme } from '@/shared/ui/appearance';
 import { IconButton } from '@/shared/ui/button';
 import { HillRow } from '@/shared/ui/hill-row';
 import { Icon } from '@/shared/ui/icon';
 import { Text } from '@/shared/ui/text';
 import { space, TOUCH_TARGET } from '@/shared/ui/theme';
-import { useTheme } from '@/shared/ui/use-theme';
 
 interface Props {
   hill: Hill;

@@ -4,9 +4,9 @@ import { bandOf } from '@/core/score/bands';
 import type { DayScore } from '@/core/score/day-score';
 import { explainDay } from '@/core/score/explain';
 import type { WindUnit } from '@/core/units';
+import { useTheme } from '@/shared/ui/appearance';
 import { Text } from '@/shared/ui/text';
 import { space } from '@/shared/ui/theme';
-import { useTheme } from '@/shared/ui/use-theme';
 
 /** Each factor's sub-score, weight and measured value, so that a walker can check the sum. */
 export function FactorList({ day, windUnit }: { day: DayScore; windUnit: WindUnit }): ReactElement {

@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { dayAndMonth, weekdayName } from '@/core/calendar/date-names';
@@ -10,11 +10,11 @@ import { useToday } from '@/hooks/use-clock';
 import { useForecastFooter } from '@/hooks/use-forecast-footer';
 import { useHillForecast, useWantForecasts } from '@/hooks/use-forecasts';
 import { useOutlook } from '@/hooks/use-outlook';
+import { useTheme } from '@/shared/ui/appearance';
 import { ForecastFooter } from '@/shared/ui/forecast-footer';
 import { Screen } from '@/shared/ui/screen';
 import { PINNED_MAX_SCALE, Text } from '@/shared/ui/text';
 import { space } from '@/shared/ui/theme';
-import { useTheme } from '@/shared/ui/use-theme';
 import { DayHazards, DayReport } from './day-report';
 import { FavouriteStar } from './favourite-star';
 import { HillFacts } from './hill-facts';
@@ -50,6 +50,8 @@ function HillDetail({ hill }: { hill: Hill }): ReactElement {
     useMemo(() => [hill], [hill]),
     dates,
   );
+  // The verdict and hazards show at once, and the working below them a moment later.
+  const showsWorking = useDeferredValue(true, false);
   const days = dates.map((date) => ({ hill, forecast, date, named: dates.length > 1 }));
 
   return (
@@ -62,10 +64,8 @@ function HillDetail({ hill }: { hill: Hill }): ReactElement {
           {days.map((day, index) => (
             <DayHazards key={index} {...day} />
           ))}
-          {days.map((day, index) => (
-            <DayReport key={index} {...day} />
-          ))}
-          <HillLinks hill={hill} />
+          {showsWorking && days.map((day, index) => <DayReport key={index} {...day} />)}
+          {showsWorking && <HillLinks hill={hill} />}
         </View>
       </ScrollView>
       <ForecastFooter {...footer} progress={undefined} />

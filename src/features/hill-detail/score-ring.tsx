@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import { NO_SCORE } from '@/core/picks/outlook';
 import { BAND_NAMES, bandOf } from '@/core/score/bands';
+import { useTheme } from '@/shared/ui/appearance';
 import { spokenScore } from '@/shared/ui/score-pill';
 import { Text } from '@/shared/ui/text';
-import { useTheme } from '@/shared/ui/use-theme';
 
 const SIZE = 104;
 const STROKE = 9;

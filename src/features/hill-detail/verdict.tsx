@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Outlook } from '@/core/picks/outlook';
+import { useFontScale } from '@/shared/ui/appearance';
 import { HazardBadge } from '@/shared/ui/badges';
-import { Text, useFontScale } from '@/shared/ui/text';
+import { Text } from '@/shared/ui/text';
 import { space } from '@/shared/ui/theme';
 import { ScoreRing } from './score-ring';
 

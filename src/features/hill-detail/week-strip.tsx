@@ -5,12 +5,12 @@ import { weekFrom } from '@/core/calendar/day-choice';
 import type { UkDate } from '@/core/calendar/uk-clock';
 import { dayOn, type HillForecast } from '@/core/forecast/hill-forecast';
 import { hazardLabel } from '@/core/score/hazard-words';
+import { useTheme } from '@/shared/ui/appearance';
 import { Icon } from '@/shared/ui/icon';
 import { ScorePill, spokenScore } from '@/shared/ui/score-pill';
 import { Text } from '@/shared/ui/text';
 import { space } from '@/shared/ui/theme';
 import { Touchable } from '@/shared/ui/touchable';
-import { useTheme } from '@/shared/ui/use-theme';
 
 interface Props {
   today: UkDate;

@@ -3,11 +3,11 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppDispatch } from '@/hooks/use-store';
 import { safetyAcknowledged } from '@/shared/store/settings-slice';
+import { useTheme } from '@/shared/ui/appearance';
 import { Button } from '@/shared/ui/button';
 import { Contours } from '@/shared/ui/contours';
 import { Text } from '@/shared/ui/text';
 import { space } from '@/shared/ui/theme';
-import { useTheme } from '@/shared/ui/use-theme';
 import { SafetyAdvice } from './safety-advice';
 
 export function FirstLaunchScreen(): ReactElement {

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Area } from '@/core/hills/areas';
+import { useTheme } from '@/shared/ui/appearance';
 import { Icon } from '@/shared/ui/icon';
 import { Text } from '@/shared/ui/text';
 import { space } from '@/shared/ui/theme';
 import { Touchable } from '@/shared/ui/touchable';
-import { useTheme } from '@/shared/ui/use-theme';
 import { useLineHeight } from './hill-link';
 
 interface Props {

@@ -2,11 +2,11 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Hill } from '@/core/hills/hill';
 import { openHill } from '@/shared/navigation';
+import { useFontScale, useTheme } from '@/shared/ui/appearance';
 import { HillPlace } from '@/shared/ui/hill-place';
-import { Text, useFontScale } from '@/shared/ui/text';
+import { Text } from '@/shared/ui/text';
 import { space, TYPE } from '@/shared/ui/theme';
 import { Touchable } from '@/shared/ui/touchable';
-import { useTheme } from '@/shared/ui/use-theme';
 
 /** Every line of the Search list is this high, so that the list need measure none of them. */
 export const useLineHeight = (): number =>

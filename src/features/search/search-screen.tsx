@@ -5,12 +5,12 @@ import { HILLS } from '@/core/hills/catalogue';
 import { createHillSearch, MAX_MATCHES, type SearchMatch } from '@/core/hills/search';
 import { useAppDispatch } from '@/hooks/use-store';
 import { searchMade } from '@/shared/store/activity';
+import { useTheme } from '@/shared/ui/appearance';
 import { EmptyState } from '@/shared/ui/empty-state';
 import { Screen } from '@/shared/ui/screen';
 import { Text } from '@/shared/ui/text';
 import { TextField } from '@/shared/ui/text-field';
 import { space } from '@/shared/ui/theme';
-import { useTheme } from '@/shared/ui/use-theme';
 import { AreaHeading } from './area-heading';
 import { HillLink, useLineHeight } from './hill-link';
 

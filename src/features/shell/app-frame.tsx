@@ -10,10 +10,10 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { useAppSelector } from '@/hooks/use-store';
 import { config } from '@/shared/platform/config';
 import { selectStorageLoaded, selectStorageProblem } from '@/shared/store/store';
+import { useTheme } from '@/shared/ui/appearance';
 import { Notice } from '@/shared/ui/notice';
 import { PINNED_MAX_SCALE, Text } from '@/shared/ui/text';
 import { MAX_CONTENT_WIDTH, space } from '@/shared/ui/theme';
-import { useTheme } from '@/shared/ui/use-theme';
 
 /** What surrounds every screen. Nothing shows until the fonts and the user's saved data are in. */
 export function AppFrame({ children }: { children: ReactNode }): ReactElement {

@@ -1,9 +1,9 @@
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTheme } from '@/shared/ui/appearance';
 import { Icon } from '@/shared/ui/icon';
 import { Text } from '@/shared/ui/text';
-import { useTheme } from '@/shared/ui/use-theme';
 
 const TABS = [
   { route: 'index', title: 'Explore', icon: 'mountain' },

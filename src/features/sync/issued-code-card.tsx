@@ -2,11 +2,11 @@ import { setStringAsync } from 'expo-clipboard';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { IssuedCode } from '@/core/sync/contract';
+import { useTheme } from '@/shared/ui/appearance';
 import { Button } from '@/shared/ui/button';
 import { Notice } from '@/shared/ui/notice';
 import { Text } from '@/shared/ui/text';
 import { space } from '@/shared/ui/theme';
-import { useTheme } from '@/shared/ui/use-theme';
 import { expiryLabel } from './wording';
 
 export function IssuedCodeCard({ code, expiresAt }: IssuedCode): ReactElement {

@@ -2,15 +2,23 @@ import type { ErrorBoundaryProps } from 'expo-router';
 import { type ReactElement, useEffect } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { telemetry } from '@/shared/telemetry/telemetry';
+import { Appearance, useTheme } from '@/shared/ui/appearance';
 import { Button } from '@/shared/ui/button';
 import { EmptyState } from '@/shared/ui/empty-state';
 import { space } from '@/shared/ui/theme';
-import { useTheme } from '@/shared/ui/use-theme';
 
 /** Takes the place of the whole app, so it can rely on none of its providers. */
 export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactElement {
-  const backgroundColor = useTheme().paper;
   useEffect(() => void telemetry.recordCrash(error, 'render'), [error]);
+  return (
+    <Appearance>
+      <Apology retry={retry} />
+    </Appearance>
+  );
+}
+
+function Apology({ retry }: Pick<ErrorBoundaryProps, 'retry'>): ReactElement {
+  const backgroundColor = useTheme().paper;
   return (
     <ScrollView role="alert" style={{ backgroundColor }} contentContainerStyle={styles.body}>
       <EmptyState

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Hill } from '@/core/hills/hill';
+import { useTheme } from './appearance';
 import { Icon } from './icon';
 import { Text } from './text';
 import { space } from './theme';
-import { useTheme } from './use-theme';
 
 export function HazardBadge({ label }: { label: string }): ReactElement {
   const { danger } = useTheme();

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { useTheme } from './appearance';
 import { Icon, type IconName } from './icon';
 import { Text, type Tone } from './text';
 import { space } from './theme';
 import { Touchable } from './touchable';
-import { useTheme } from './use-theme';
 
 interface ButtonProps {
   label: string;

@@ -2,7 +2,7 @@ import { curveCatmullRomClosed, line } from 'd3-shape';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { useTheme } from './use-theme';
+import { useTheme } from './appearance';
 
 const WIDTH = 420;
 const HEIGHT = 260;

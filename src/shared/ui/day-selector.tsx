@@ -3,10 +3,10 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { dayOfMonth, shortWeekdayName } from '@/core/calendar/date-names';
 import { type DayChoice, weekFrom } from '@/core/calendar/day-choice';
 import type { UkDate } from '@/core/calendar/uk-clock';
+import { useTheme } from './appearance';
 import { Text } from './text';
 import { space } from './theme';
 import { Touchable } from './touchable';
-import { useTheme } from './use-theme';
 
 export interface DaySelectorProps {
   today: UkDate;

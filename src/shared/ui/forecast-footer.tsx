@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useTheme } from './appearance';
 import { Icon } from './icon';
 import { Notice } from './notice';
 import { PINNED_MAX_SCALE, Text } from './text';
 import { space } from './theme';
 import { Touchable } from './touchable';
-import { useTheme } from './use-theme';
 
 export interface ForecastFooterProps {
   /** "Updated 07:10", once there is a forecast. */

@@ -4,13 +4,13 @@ import type { Hill } from '@/core/hills/hill';
 import type { Outlook } from '@/core/picks/outlook';
 import { formatKm, formatMetres } from '@/core/units';
 import { openHill } from '@/shared/navigation';
+import { useFontScale, useTheme } from './appearance';
 import { BADGE_BORDER, HazardBadge, HillBadges } from './badges';
 import { HillPlace } from './hill-place';
 import { PILL_MAX_SCALE, ScorePill, spokenScore } from './score-pill';
-import { Text, useFontScale } from './text';
+import { Text } from './text';
 import { space, TYPE } from './theme';
 import { Touchable } from './touchable';
-import { useTheme } from './use-theme';
 
 interface HillRowProps {
   hill: Hill;

@@ -24,8 +24,8 @@ import Star from 'lucide-react-native/icons/star';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
+import { useTheme } from './appearance';
 import type { Tone } from './text';
-import { useTheme } from './use-theme';
 
 const ICONS = {
   back: ArrowLeft,

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useTheme } from './appearance';
 import { Icon } from './icon';
 import { Text } from './text';
 import { space } from './theme';
 import { Touchable } from './touchable';
-import { useTheme } from './use-theme';
 
 interface Words {
   label: string;

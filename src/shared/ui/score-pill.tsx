@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { NO_SCORE } from '@/core/picks/outlook';
 import { BAND_NAMES, bandOf } from '@/core/score/bands';
+import { useTheme } from './appearance';
 import { Text } from './text';
 import { space } from './theme';
-import { useTheme } from './use-theme';
 
 export const PILL_MAX_SCALE = 1.3;
 

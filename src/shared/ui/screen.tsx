@@ -2,11 +2,11 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { goBack } from '@/shared/navigation';
+import { useTheme } from './appearance';
 import { IconButton } from './button';
 import { Contours } from './contours';
 import { PINNED_MAX_SCALE, Text } from './text';
 import { space } from './theme';
-import { useTheme } from './use-theme';
 
 interface ScreenProps {
   title: string;

@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useTheme } from './appearance';
 import { Text } from './text';
 import { space } from './theme';
-import { useTheme } from './use-theme';
 
 /** A ruled heading, as in a map's legend, over spaced content. */
 export function Section({ title, children }: { title: string; children: ReactNode }): ReactElement {

@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTheme } from './appearance';
 import { PINNED_MAX_SCALE, Text } from './text';
 import { MAX_CONTENT_WIDTH, space } from './theme';
 import { Touchable } from './touchable';
-import { useTheme } from './use-theme';
 
 interface Props {
   title: string;

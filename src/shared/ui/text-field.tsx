@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
-import { scaledType, Text, useFontScale } from './text';
+import { useFontScale, useTheme } from './appearance';
+import { scaledType, Text } from './text';
 import { space } from './theme';
-import { useTheme } from './use-theme';
 
 interface Props extends Omit<TextInputProps, 'style'> {
   label: string;

@@ -1,17 +1,12 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps, type TextStyle } from 'react-native';
-import { useSystemFontScale } from '@/shared/platform/font-scale';
+import { useFontScale, useTheme } from './appearance';
 import { TYPE, type TypeVariant } from './theme';
-import { useTheme } from './use-theme';
 
 export type Tone = 'ink' | 'muted' | 'action' | 'contour' | 'danger' | 'onFill';
 
-const MAX_FONT_SCALE = 2;
 /** Text that never scrolls away grows less, or a small phone would show nothing else. */
 export const PINNED_MAX_SCALE = 1.3;
-
-/** We scale text ourselves, so that lists can work out a row's height exactly. */
-export const useFontScale = (): number => Math.min(useSystemFontScale(), MAX_FONT_SCALE);
 
 export function scaledType(variant: TypeVariant, scale: number): TextStyle {
   const type = TYPE[variant];
@@ -28,7 +23,7 @@ interface Props extends TextProps {
 export function Text({
   variant = 'body',
   tone = 'ink',
-  maxScale = MAX_FONT_SCALE,
+  maxScale = Infinity,
   style,
   ...props
 }: Props): ReactElement {

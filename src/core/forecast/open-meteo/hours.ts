@@ -9,11 +9,10 @@ const HOUR_S = HOUR_MS / SECOND_MS;
 /** The service's longest answer is 109 days. */
 const MAX_HOURS = 109 * 24;
 
+const anyObject = z.custom<Record<string, unknown>>(z.util.isObject, 'Expected an object');
+
 /** The envelope only: zod would take many times longer over a batch's 180,000 values. */
-export const hourlySchema = z.object({
-  hourly_units: z.looseObject({}),
-  hourly: z.looseObject({}),
-});
+export const hourlySchema = z.object({ hourly_units: anyObject, hourly: anyObject });
 
 /** The first time, if the times are whole hours in unix seconds, one after another. */
 function startOfRegularHours(times: readonly unknown[]): number | undefined {

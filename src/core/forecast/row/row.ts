@@ -1,6 +1,7 @@
 /** A hill's stored row: `checksum version fetchedAtMs firstDate day day ...`, split by spaces. */
 
-import type { UkDate } from '@/core/calendar/uk-clock';
+import { weakMapMemoize } from 'reselect';
+import { addDays, type UkDate } from '@/core/calendar/uk-clock';
 import type { HillId } from '@/core/hills/hill';
 
 const VERSION = 'v1';
@@ -30,8 +31,7 @@ function checksum(hillId: HillId, body: string): string {
 
 export interface RowIndex {
   fetchedAtMs: number;
-  /** Midnight UTC on the first day's date. */
-  firstDateMs: number;
+  dates: readonly UkDate[];
   /** Where each day starts in the row. */
   dayStarts: readonly number[];
 }
@@ -49,11 +49,20 @@ export function writeRow(
 export const isIntact = (hillId: HillId, row: string): boolean =>
   row.startsWith(checksum(hillId, row.slice(CHECKSUM_LENGTH + 1)));
 
+/** Thousands of rows share a few runs of dates, and working one out is slow with no JIT. */
+const datesFrom = weakMapMemoize((first: UkDate, count: number): UkDate[] =>
+  Array.from({ length: count }, (_, days) => addDays(first, days)),
+);
+
 /** Undefined for a row of another version. */
 export function indexRow(row: string): RowIndex | undefined {
   const [header, fetchedAt, firstDate] = HEADER.exec(row) ?? [];
   if (!header || !firstDate) return undefined;
   const dayStarts: number[] = [];
   for (let at = header.length; at > 0; at = row.indexOf(' ', at) + 1) dayStarts.push(at);
-  return { fetchedAtMs: Number(fetchedAt), firstDateMs: Date.parse(firstDate), dayStarts };
+  return {
+    fetchedAtMs: Number(fetchedAt),
+    dates: datesFrom(firstDate, dayStarts.length),
+    dayStarts,
+  };
 }

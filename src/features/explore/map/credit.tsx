@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { useTheme } from '@/shared/ui/appearance';
 import { Text } from '@/shared/ui/text';
 import { space } from '@/shared/ui/theme';
-import { useTheme } from '@/shared/ui/use-theme';
 
 /** For the bundled coastline. Mapbox draws a credit of its own. */
 export function Credit({ note }: { note?: string }): ReactElement {

@@ -2,9 +2,9 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import { BAND_NAMES, BANDS } from '@/core/score/bands';
+import { useTheme } from '@/shared/ui/appearance';
 import { Text } from '@/shared/ui/text';
 import { space } from '@/shared/ui/theme';
-import { useTheme } from '@/shared/ui/use-theme';
 import { discsOf, type PinKind } from './pins';
 
 const KEYS: readonly (PinKind & { name: string })[] = [

@@ -9,9 +9,9 @@ import {
 import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 import type { Hill, Position } from '@/core/hills/hill';
 import { formatWhole } from '@/core/units';
+import { useTheme } from '@/shared/ui/appearance';
 import { useHillRowLayout } from '@/shared/ui/hill-row';
 import { space } from '@/shared/ui/theme';
-import { useTheme } from '@/shared/ui/use-theme';
 import { contains, dragged, extentInView, projector, type Size } from './camera';
 import { Legend } from './legend';
 import { pinAt, selectionDiscs, stackPins } from './pins';

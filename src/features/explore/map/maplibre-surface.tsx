@@ -1,7 +1,7 @@
 import { type GeoJSONSource, Map as MapLibre, setWorkerUrl } from 'maplibre-gl';
 import { type FC, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useTheme } from '@/shared/ui/appearance';
 import type { Theme } from '@/shared/ui/theme';
-import { useTheme } from '@/shared/ui/use-theme';
 import { MAX_ZOOM, MIN_ZOOM } from './camera';
 import { Credit } from './credit';
 import { placeLabels } from './labels';

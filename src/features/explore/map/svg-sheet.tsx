@@ -1,7 +1,7 @@
 import { memo, type ReactElement, useMemo } from 'react';
 import Svg, { G, Path, Text } from 'react-native-svg';
+import { useTheme } from '@/shared/ui/appearance';
 import { FONTS } from '@/shared/ui/theme';
-import { useTheme } from '@/shared/ui/use-theme';
 import { type Camera, contains, extentInView, projector, type Size } from './camera';
 import coastline from './coastline.generated.json';
 import { LABEL_FONT_SIZE, LABEL_HALO, placeLabels } from './labels';

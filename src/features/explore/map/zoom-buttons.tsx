@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useTheme } from '@/shared/ui/appearance';
 import { Icon } from '@/shared/ui/icon';
 import { space } from '@/shared/ui/theme';
 import { Touchable } from '@/shared/ui/touchable';
-import { useTheme } from '@/shared/ui/use-theme';
 import { type Camera, MAX_ZOOM, MIN_ZOOM, zoomed } from './camera';
 
 const BUTTONS = [

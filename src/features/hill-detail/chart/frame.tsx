@@ -2,9 +2,9 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Line, Rect, Text as SvgText } from 'react-native-svg';
 import { WINDOW } from '@/core/score/rules';
+import { useTheme } from '@/shared/ui/appearance';
 import { Text } from '@/shared/ui/text';
 import { FONTS, space } from '@/shared/ui/theme';
-import { useTheme } from '@/shared/ui/use-theme';
 
 /** The time axis that every panel of the chart shares. Hours may be fractions. */
 export interface TimeAxis {

@@ -5,9 +5,9 @@ import { hourName } from '@/core/calendar/date-names';
 import type { ChartHour } from '@/core/forecast/hill-forecast';
 import { WINDOW } from '@/core/score/rules';
 import { formatTemp, formatWind, type WindUnit } from '@/core/units';
+import { useTheme } from '@/shared/ui/appearance';
 import { Text } from '@/shared/ui/text';
 import { space } from '@/shared/ui/theme';
-import { useTheme } from '@/shared/ui/use-theme';
 import { Label, type TimeAxis } from './frame';
 import { CloudPanel, PrecipPanel, TempPanel, WindPanel } from './panels';
 

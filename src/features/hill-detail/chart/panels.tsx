@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { G, Line, Rect } from 'react-native-svg';
 import type { ChartHour } from '@/core/forecast/hill-forecast';
 import { WIND_UNIT_NAMES, windIn, type WindUnit } from '@/core/units';
+import { useTheme } from '@/shared/ui/appearance';
 import { Text } from '@/shared/ui/text';
-import { useTheme } from '@/shared/ui/use-theme';
 import { Label, Panel, type TimeAxis } from './frame';
 import { knownValues, type Reading, Trace, verticalScale } from './trace';
 
