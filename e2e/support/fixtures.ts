@@ -48,7 +48,9 @@ export async function enclose(context: BrowserContext): Promise<World> {
     async setTime(timeMs) {
       const stepMs = Math.round(timeMs - nowMs());
       offsetMs += stepMs;
-      await (stepMs > 0 ? context.clock.fastForward(stepMs) : context.clock.setSystemTime(timeMs));
+      if (stepMs > 0) await context.clock.fastForward(stepMs);
+      // The browser's clock runs a little behind, so a step alone could fall short of a minute.
+      await context.clock.setSystemTime(timeMs);
     },
     async setOffline(offline) {
       isOffline = offline;

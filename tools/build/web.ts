@@ -13,6 +13,7 @@ const SOURCES = [
   'server/page-slots.ts',
   'app.config.ts',
   'babel.config.js',
+  'metro.config.js',
   'package-lock.json',
 ];
 const TEST_FILE = /\.test\.tsx?$|[\\/](testing|fixtures)[\\/]/;

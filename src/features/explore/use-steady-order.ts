@@ -4,6 +4,8 @@ import type { Hill } from '@/core/hills/hill';
 
 /** Long enough for a lifted finger to come down again on the row that it was going for. */
 const AFTER_TOUCH_MS = 1500;
+/** A mouse released outside the list tells us nothing, and must not freeze it for good. */
+const LONGEST_PRESS_MS = 10_000;
 const AT_TOP_PX = 4;
 
 interface SteadyOrder {
@@ -37,14 +39,13 @@ export function useSteadyOrder(latest: readonly Hill[]): SteadyOrder {
   const held = touched || scrolled;
   if (!held && shown !== latest) setShown(latest);
 
-  const press = (): void => {
-    clearTimeout(release.current);
+  const holdFor = (durationMs: number): void => {
     setTouched(true);
-  };
-  const lift = (): void => {
     clearTimeout(release.current);
-    release.current = setTimeout(setTouched, AFTER_TOUCH_MS, false);
+    release.current = setTimeout(setTouched, durationMs, false);
   };
+  const press = (): void => holdFor(LONGEST_PRESS_MS);
+  const lift = (): void => holdFor(AFTER_TOUCH_MS);
   return {
     hills: held ? shown : latest,
     outdated: scrolled && !sameOrder(shown, latest),
