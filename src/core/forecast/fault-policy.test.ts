@@ -158,7 +158,8 @@ describe('being offline', () => {
     app.setOnline(true);
     await world.clock.advance(SECOND_MS);
     expect(app.problem).toBeNull();
-    expect(world.asked()[1]).toHaveLength(50);
+    await world.clock.advance(5 * SECOND_MS);
+    expect(world.asked().slice(1).flat()).toHaveLength(50);
   });
 
   test('never blocks a request, since the system can be wrong', async () => {
@@ -265,4 +266,36 @@ describe('the open hill', () => {
 
     expect(app.forecasts.has(hill.id)).toBe(true);
   });
+});
+
+test('an answer with ice but no scores does not replace a stored storm', async () => {
+  const world = createWorld({ hills: BATCH, weather: fixedWeather({ gust10mKmh: 120 }) });
+  const app = launch(world, { favourites: BATCH });
+  await world.clock.advance(MINUTE_MS);
+  const midnightMs = Date.parse('2027-01-06T00:00Z');
+  world.standIn.setWeather(
+    fixedWeather((_, timeMs) => ({ tempC: -3, gust10mKmh: timeMs < midnightMs ? 15 : null })),
+  );
+  await world.clock.advance(2 * HOUR_MS);
+
+  expect(world.standIn.requests.length).toBeGreaterThan(1);
+  expect(BATCH.map(({ id }) => scoreOn(app.forecasts.get(id), '2027-01-06'))).toEqual(
+    BATCH.map(() => 30),
+  );
+});
+
+test('a signal that comes and goes leaves quota for when it holds', async () => {
+  const world = createWorld({ hills: SOME_HILLS });
+  let claimsOnline = true;
+  world.isOnline = false;
+  const app = launch(world, { filtered: SOME_HILLS, isOnline: () => claimsOnline });
+  for (let change = 0; change < 100; change++) {
+    await world.clock.advance(claimsOnline ? 25 * SECOND_MS : 5 * SECOND_MS);
+    claimsOnline = !claimsOnline;
+    app.setOnline(false);
+  }
+
+  app.setOnline(true);
+  await world.clock.advance(2 * MINUTE_MS);
+  expect(app.forecasts.size).toBe(SOME_HILLS.length);
 });

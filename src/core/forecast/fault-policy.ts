@@ -43,7 +43,7 @@ export interface FaultPolicy {
   endPause(): void;
   /** No hill is waiting, so an old failure is no longer anyone's problem. */
   nothingIsDue(): void;
-  /** Gives every hill another chance, and back-off a fresh start. */
+  /** Gives every hill another chance, and back-off a fresh start. Batches stay small until one works. */
   startAfresh(): void;
 }
 
@@ -165,7 +165,6 @@ export function createFaultPolicy(fullBatch: number, clock: Clock, random: Rando
     startAfresh() {
       endPause();
       failuresInARow = 0;
-      batchSize = fullBatch;
       for (const hill of setAside.values()) hill.untilMs = 0;
     },
   };

@@ -1,11 +1,11 @@
 /** One request from end to end: charged, sent, scored and kept, or its failure noted. */
 
-import { SECOND_MS } from '@/core/calendar/uk-clock';
+import { SECOND_MS, ukDateAt } from '@/core/calendar/uk-clock';
 import type { Hill } from '@/core/hills/hill';
 import type { Clock } from '@/core/ports';
 import type { FaultPolicy } from './fault-policy';
 import type { BatchResult, ForecastSource } from './forecast-source';
-import { buildForecast } from './hill-forecast';
+import { buildForecast, type HillForecast, scoreOn } from './hill-forecast';
 import type { Holdings } from './holdings';
 import { mapInTurns, nextTurn } from './pacing';
 import type { BatchOutcome } from './problem';
@@ -85,10 +85,18 @@ export async function fetchBatch(
 
   // Reading the answer, scoring it and redrawing the screen each get turns of their own.
   await nextTurn(clock);
+  const today = ukDateAt(askedAtMs);
+  const hasScores = (forecast?: HillForecast): boolean =>
+    !!forecast?.dates.some((date) => date >= today && scoreOn(forecast, date) !== null);
   const answers = hills.map((hill, index) => ({ hill, location: result.locations[index] }));
-  const built = await mapInTurns(clock, answers, HILLS_SCORED_A_TURN, ({ hill, location }) =>
-    location && 'hours' in location ? buildForecast(hill, location.hours, askedAtMs) : undefined,
-  );
+  const built = await mapInTurns(clock, answers, HILLS_SCORED_A_TURN, ({ hill, location }) => {
+    const forecast =
+      location && 'hours' in location && buildForecast(hill, location.hours, askedAtMs);
+    // Hazards alone are better than nothing, but worse than the scores that they would replace.
+    const isNoWorse =
+      forecast && (hasScores(forecast) || !hasScores(holdings.forecasts.get(hill.id)));
+    return isNoWorse ? forecast : undefined;
+  });
   await nextTurn(clock);
 
   const forecasts = built.filter((forecast) => forecast !== undefined);

@@ -36,7 +36,6 @@ export interface LoaderOptions {
   isInForeground(): boolean;
   events: {
     forecastsChanged(changed: readonly HillForecast[]): void;
-    cacheLoaded(): void;
     problemChanged(problem: ForecastProblem | null): void;
     unavailableChanged(hillIds: HillId[]): void;
     batchFinished(batch: { outcome: BatchOutcome; hillCount: number }): void;
@@ -79,7 +78,10 @@ export function startLoader(options: LoaderOptions): Loader {
   let cancelSettling: (() => void) | undefined;
 
   function report(): void {
-    reportProblem(isOffline ? { kind: 'offline' } : (faults.pause() ?? outOfQuota ?? null));
+    const pause = faults.pause();
+    // Once a pause has run out, it is the ledger that holds things up.
+    const cause = pause && pause.retryAtMs > clock.nowMs() ? pause : (outOfQuota ?? pause);
+    reportProblem(isOffline ? { kind: 'offline' } : (cause ?? null));
     reportUnavailable(faults.unavailable());
   }
 
@@ -143,10 +145,7 @@ export function startLoader(options: LoaderOptions): Loader {
   }
 
   const stored = Promise.all([holdings.load(hills), quota.sync()]);
-  const loaded = within(clock, STORAGE_WAIT_MS.atLaunch, stored).then(() => {
-    events.cacheLoaded();
-    return nextTurn(clock);
-  });
+  const loaded = within(clock, STORAGE_WAIT_MS.atLaunch, stored).then(() => nextTurn(clock));
 
   const wake = startWorkLoop(clock, async () => {
     await loaded;

@@ -1,28 +1,36 @@
 import type { ChosenDates } from '@/core/calendar/day-choice';
-import { coveringSinceMs } from '@/core/forecast/freshness';
+import { coveringSinceMs, MAX_AGE_MS } from '@/core/forecast/freshness';
 import type { HillForecast } from '@/core/forecast/hill-forecast';
+import { isStale } from '@/core/forecast/wording';
 import type { Hill, HillId } from '@/core/hills/hill';
 
-interface Coverage {
-  /** Hills with a forecast that reaches the dates, or for which the service has none. */
-  checked: number;
+interface Held {
+  byHillId: Readonly<Record<HillId, HillForecast>>;
+  unavailable: readonly HillId[];
+}
+
+export interface Coverage {
+  /** What "Updated" shows. */
   newestMs?: number;
+  /** An older forecast ends before the dates, or is stale under a label that says it is not. */
+  countsSinceMs: number;
+  /** Hills with a forecast that counts, or for which the service has none. */
+  checked: number;
 }
 
 export function coverageOf(
   hills: readonly Hill[],
-  forecasts: Readonly<Record<HillId, HillForecast>>,
-  unavailable: readonly HillId[],
+  { byHillId, unavailable }: Held,
   dates: ChosenDates,
+  nowMs: number,
 ): Coverage {
-  const sinceMs = coveringSinceMs(dates);
+  const fetchedAtMs = ({ id }: Hill): number => byHillId[id]?.fetchedAtMs ?? 0;
+  const newestMs = hills.reduce((newest, hill) => Math.max(newest, fetchedAtMs(hill)), 0);
+  const freshSinceMs = isStale(newestMs, nowMs) ? 0 : nowMs - MAX_AGE_MS.stale;
+  const countsSinceMs = Math.max(coveringSinceMs(dates), freshSinceMs);
   const givenUp = new Set(unavailable);
-  let checked = 0;
-  let newestMs = 0;
-  for (const { id } of hills) {
-    const fetchedAtMs = forecasts[id]?.fetchedAtMs ?? 0;
-    if (fetchedAtMs >= sinceMs || givenUp.has(id)) checked += 1;
-    if (fetchedAtMs > newestMs) newestMs = fetchedAtMs;
-  }
-  return { checked, newestMs: newestMs || undefined };
+  const checked = hills.filter(
+    (hill) => fetchedAtMs(hill) >= countsSinceMs || givenUp.has(hill.id),
+  );
+  return { newestMs: newestMs || undefined, countsSinceMs, checked: checked.length };
 }

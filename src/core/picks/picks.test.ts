@@ -71,11 +71,27 @@ describe('picks', () => {
     ]);
   });
 
-  test('count as checked only with a forecast that reaches the day, or with none to be had', () => {
-    const held = { ...forecasts, 2: forecast(stormy, {}, NOW_MS - 7 * 24 * HOUR_MS) };
-    expect(coverageOf(hills, held, [], TODAY)).toEqual({ checked: 1, newestMs: NOW_MS });
-    expect(coverageOf(hills, held, ['1'], TODAY).checked).toBe(2);
-    expect(coverageOf(hills, {}, [], TODAY)).toEqual({ checked: 0, newestMs: undefined });
+  const coverage = (stormyAgeHours, { unavailable = [], nowMs = NOW_MS } = {}) => {
+    const byHillId = { ...forecasts, 2: forecast(stormy, {}, NOW_MS - stormyAgeHours * HOUR_MS) };
+    return coverageOf(hills, { byHillId, unavailable }, TODAY, nowMs);
+  };
+
+  test('count as checked with a forecast, or with none to be had', () => {
+    expect(coverage(11)).toMatchObject({ checked: 2, newestMs: NOW_MS });
+    expect(coverage(11, { unavailable: ['1'] }).checked).toBe(3);
+    expect(coverageOf(hills, { byHillId: {}, unavailable: [] }, TODAY, NOW_MS)).toMatchObject({
+      checked: 0,
+      newestMs: undefined,
+    });
+  });
+
+  test('do not count with a stale forecast, unless the label itself says stale', () => {
+    expect(coverage(13).checked).toBe(1);
+    expect(coverage(13, { nowMs: NOW_MS + 13 * HOUR_MS }).checked).toBe(2);
+  });
+
+  test('never count with a forecast that ends before the day', () => {
+    expect(coverage(7 * 24, { nowMs: NOW_MS + 13 * HOUR_MS }).checked).toBe(1);
   });
 });
 

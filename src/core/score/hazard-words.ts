@@ -5,7 +5,7 @@ import type { DayScore } from './day-score';
 import { snowLies } from './factors';
 import { type Hazard, type HazardKind, isOutsideWindow } from './hazards';
 import type { HourReading } from './readings';
-import { STRONG_WIND_KMH } from './rules';
+import { FRESH_SNOW_MM, STRONG_WIND_KMH } from './rules';
 import { coldestFeelC, fallen, formatMm, highest } from './words/figures';
 import { hazardTiming, whiteoutChance } from './words/hazard-clauses';
 import { timingOutside } from './words/timing';
@@ -102,11 +102,13 @@ function windFigure(hours: readonly HourReading[], unit: WindUnit): string {
     : `a steady ${formatWind(windKmh, unit)}`;
 }
 
+/** The depth is an average over 9 km, so a summit's fresh snow can be more than all that it shows. */
 function snowFigure({ readings: { deepestSnowCm, snow48hMm } }: DayScore): string {
-  return deepestSnowCm !== null && snowLies(deepestSnowCm / 100)
-    ? `about ${deepestSnowCm} cm lying`
-    : // A millimetre of water makes about a centimetre of fresh snow.
-      `about ${Math.round(snow48hMm)} cm of fresh snow`;
+  // A millimetre of water makes about a centimetre of fresh snow.
+  const freshCm = Math.round(snow48hMm);
+  const lyingCm = deepestSnowCm ?? 0;
+  if (!snowLies(lyingCm / 100) || freshCm >= lyingCm) return `about ${freshCm} cm of fresh snow`;
+  return `about ${lyingCm} cm lying${freshCm >= FRESH_SNOW_MM.hazard ? `, ${freshCm} cm of it fresh` : ''}`;
 }
 
 /** The measurement behind a hazard, where there is one. */

@@ -53,6 +53,28 @@ describe('both sides of each limit', () => {
       [at(7, { gust: 80 }), during(17, 21, { gust: 80 })],
       ['gale', 'galeOutsideWindow'],
     ],
+    [
+      'a gale that grows a little after 17:00',
+      [at(17, { gust: 80 }), at(18, { gust: 94.9 })],
+      ['gale'],
+    ],
+    [
+      'a gale that grows much after 17:00',
+      [at(17, { gust: 80 }), at(18, { gust: 95 })],
+      ['gale', 'galeOutsideWindow'],
+    ],
+    [
+      'a storm that eases to a gale by 09:00',
+      [at(8, { gust: 150 }), at(9, { gust: 80 })],
+      ['gale', 'galeOutsideWindow'],
+    ],
+    [
+      'an evening storm with its gusts missing',
+      [at(18, { wind: 113, gust: null })],
+      ['galeOutsideWindow'],
+    ],
+    ['a gale with its mean wind missing', [at(12, { wind: null, gust: 80 })], ['gale']],
+    ['less than a gale with its mean wind missing', [at(12, { wind: null, gust: 79.9 })], []],
     ['wind 47.9', [{ wind: 47.9 }], []],
     ['wind 48', [at(12, { wind: 48 })], ['strongWind']],
     ['gale at 05:00 and 22:00', [atEach([5, 22], { gust: 90, weatherCode: 95 })], []],
@@ -211,6 +233,18 @@ test.each<[Pattern[], string, string, RegExp]>([
     'Snow and ice',
     'Snow and ice: about 12 cm of fresh snow',
     /crampons/,
+  ],
+  [
+    [at(0, { precipMm: 40, tempC: -3 }), { snowDepthM: 0.06 }],
+    'Snow and ice',
+    'Snow and ice: about 40 cm of fresh snow',
+    /avalanche/,
+  ],
+  [
+    [at(0, { precipMm: 12, tempC: -3 }), { snowDepthM: 0.5 }],
+    'Snow and ice',
+    'Snow and ice: about 50 cm lying, 12 cm of it fresh',
+    /avalanche/,
   ],
   [[{ tempC: -1 }], 'Icy ground', 'Icy ground', /spikes/],
   [

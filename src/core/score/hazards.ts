@@ -15,9 +15,11 @@ import {
   STORM_FORCE_GUST_KMH,
   STRONG_WIND_KMH,
   THUNDER_CODES,
+  WATCH,
   WHITEOUT,
   WINDOW,
   WINTER,
+  WORSENING_GUST_KMH,
 } from './rules';
 import type { SummitDay, SummitHour } from './summit';
 
@@ -126,12 +128,21 @@ const insideWindow = (hours: readonly number[]): number[] =>
   hours.filter((hour) => hour >= WINDOW.firstHour && hour <= WINDOW.lastHour);
 
 /** A morning or evening that only continues a spell in the window is no second hazard. */
-const outsideWindow = (hours: readonly number[]): number[] =>
-  hours.filter(
-    (hour) =>
-      (hour < WINDOW.firstHour && !hours.includes(WINDOW.firstHour)) ||
-      (hour > WINDOW.lastHour && !hours.includes(WINDOW.lastHour)),
-  );
+const standsApart = (hour: number, spell: readonly number[]): boolean =>
+  (hour < WINDOW.firstHour && !spell.includes(WINDOW.firstHour)) ||
+  (hour > WINDOW.lastHour && !spell.includes(WINDOW.lastHour));
+
+function galeOutsideWindow(
+  day: SummitDay,
+  window: readonly SummitHour[],
+  gale: number[],
+): number[] {
+  if (gale.length === 0) return gale;
+  const worseKmh = Math.max(...window.map(({ gustKmh }) => gustKmh ?? 0)) + WORSENING_GUST_KMH;
+  const isWorse = (hour: number): boolean =>
+    (day.hours[hour - WATCH.firstHour]?.gustKmh ?? 0) >= worseKmh;
+  return gale.filter((hour) => standsApart(hour, gale) || isWorse(hour));
+}
 
 /** Most serious first. */
 export function findHazards(day: SummitDay, window: readonly SummitHour[]): Hazard[] {
@@ -151,8 +162,11 @@ export function findHazards(day: SummitDay, window: readonly SummitHour[]): Haza
   raise('strongWind', spells.strongWind, gale.length + 1);
   raise('severeChill', spells.chill);
   if (heavy) hazards.push(heavy);
-  raise('galeOutsideWindow', outsideWindow(spells.gale));
-  raise('thunderOutsideWindow', outsideWindow(spells.thunder));
+  raise('galeOutsideWindow', galeOutsideWindow(day, window, spells.gale));
+  raise(
+    'thunderOutsideWindow',
+    spells.thunder.filter((hour) => standsApart(hour, spells.thunder)),
+  );
   raise('coldAndWet', spells.coldAndWet, COLD_AND_WET.hours);
   if (winter) hazards.push({ kind: winter, hours: [] });
   if (day.rain48hMm >= SPATE_RAIN_MM) hazards.push({ kind: 'riversInSpate', hours: [] });

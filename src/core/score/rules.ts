@@ -67,6 +67,8 @@ export const WEAK_BELOW = 80;
 // Hazards, which never change the score. A limit is met when it is reached, unless it says "over" or "under".
 
 export const STORM_FORCE_GUST_KMH = 113;
+/** A gale that runs on outside the window is a second hazard when its gusts grow by this much. */
+export const WORSENING_GUST_KMH = 15;
 export const THUNDER_CODES = { from: 95, to: 99 } as const;
 export const WHITEOUT = { hours: 2, visibilityUnderM: 1000, snowfallMm: 0.5 } as const;
 export const STRONG_WIND_KMH = { gust: 64, wind: 48, windIfTechnical: 40 } as const;

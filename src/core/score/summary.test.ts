@@ -70,7 +70,7 @@ describe('one weakness is graded by what it means on foot', () =>
     [[{ visibilityM: 2500 }, at(9, IN_CLOUD)], 'Poor visibility all day, down to 200 m.'],
     [
       [during(9, 12, { visibilityM: 2500 }), during(9, 10, IN_CLOUD)],
-      'Summit likely in cloud, clearing by 11:00.',
+      'Summit likely in cloud until 11:00.',
     ],
     [[{ visibilityM: 2500 }], 'Poor visibility all day, down to 2 km.'],
     [
@@ -293,4 +293,11 @@ test('for any weather, a summary is one whole, short sentence that its hours bea
     }),
     { ...SEEDED, numRuns: 2000 },
   );
+});
+
+test.each([
+  [20_000, /clearing by 14:00/],
+  [1100, /in cloud until 14:00/],
+])('cloud that lifts into a visibility of %i m reads as %s', (visibilityM, words) => {
+  expect(summarise(dayOf({ visibilityM }, during(9, 13, IN_CLOUD)), 'mph')).toMatch(words);
 });

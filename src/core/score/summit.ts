@@ -4,7 +4,7 @@ import { HOUR_MS, type UkDate, ukHourMs } from '@/core/calendar/uk-clock';
 import { exact, SLACK } from './arithmetic';
 import type { ModelHours } from './model-hours';
 import { type Soaking, soaking } from './precipitation';
-import { SUMMIT_CLOUD, SUMMIT_WIND, WATCH, WINDOW } from './rules';
+import { GALE, SUMMIT_CLOUD, SUMMIT_WIND, WATCH, WINDOW } from './rules';
 
 export interface Summit {
   heightM: number;
@@ -67,6 +67,17 @@ function summitWindKmh(
   return atSummit > at10m ? exact(atSummit) : at10m;
 }
 
+/**
+ * Unknown if either source is, except that a gale in one is a gale whatever the other would say.
+ * That never gives a scored hour its gust, so a day that lacks one still has no score.
+ */
+function summitGustKmh(hour: number, windKmh: number | null, at10m: number | null): number | null {
+  const atLeast = Math.max(at10m ?? 0, gustRatio * (windKmh ?? 0));
+  if (windKmh !== null && at10m !== null) return atLeast;
+  const wouldBeScored = windKmh !== null && hour >= WINDOW.firstHour && hour <= WINDOW.lastHour;
+  return atLeast >= GALE.gustKmh && !wouldBeScored ? atLeast : null;
+}
+
 function summitCloudBaseM(model: ModelHours, index: number, heightM: number): number | null {
   const aboveGroundM = model.cloudBaseM[index];
   if (aboveGroundM) return fineModelGround * heightM + aboveGroundM;
@@ -86,7 +97,6 @@ function summitHour(model: ModelHours, index: number, hour: number, heightM: num
   const at925 = model.wind925hPaKmh[index] ?? null;
   const at850 = model.wind850hPaKmh[index] ?? null;
   const windKmh = at10m === null ? null : summitWindKmh(heightM, at10m, at925, at850);
-  const gust10mKmh = model.gust10mKmh[index] ?? null;
 
   const cloudBaseM = summitCloudBaseM(model, index, heightM);
   const inCloud = cloudBaseM === null ? null : cloudBaseM - heightM < SLACK;
@@ -96,8 +106,7 @@ function summitHour(model: ModelHours, index: number, hour: number, heightM: num
     hour,
     windKmh,
     windEstimated: at925 === null || at850 === null,
-    gustKmh:
-      windKmh === null || gust10mKmh === null ? null : Math.max(gust10mKmh, gustRatio * windKmh),
+    gustKmh: summitGustKmh(hour, windKmh, model.gust10mKmh[index] ?? null),
     tempC: model.tempC[index] ?? null,
     // The model's figure is for its own ground, which may be under the cloud.
     visibilityM:

@@ -67,6 +67,7 @@ export function createSyncClient({
         method: 'POST',
         headers: { 'Content-Type': 'application/json', ...headers },
         body: JSON.stringify(body),
+        credentials: 'omit',
         signal,
       });
       return readAnswer(response, schema);

@@ -1,5 +1,6 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useEffectEvent } from 'react';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
+import { onForegroundChange } from '@/shared/platform/app-state';
 import { locate, openLocationSettings } from '@/shared/platform/location';
 import {
   nearMeAnswered,
@@ -29,6 +30,12 @@ export function NearMeChip(): ReactElement {
     // The user tapped the chip's own advice, and the phone will not ask them again.
     if (status === 'refused' && outcome.status === 'refused') openLocationSettings();
   }
+
+  // The app may have been away for a drive, after which the old distances would mislead.
+  const onReturn = useEffectEvent((inForeground: boolean) => {
+    if (inForeground && status === 'found') void ask();
+  });
+  useEffect(() => onForegroundChange((inForeground) => onReturn(inForeground)), []);
 
   return (
     <Chip

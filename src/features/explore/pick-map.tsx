@@ -4,6 +4,7 @@ import { hasHazardOn } from '@/core/forecast/hill-forecast';
 import type { HillId } from '@/core/hills/hill';
 import { scoreFor } from '@/core/picks/outlook';
 import { bandOf } from '@/core/score/bands';
+import { useCoverage } from '@/hooks/use-coverage';
 import { useWantForecasts } from '@/hooks/use-forecasts';
 import { useAppSelector } from '@/hooks/use-store';
 import { useTheme } from '@/shared/ui/appearance';
@@ -16,15 +17,18 @@ export function PickMap({ picks }: { picks: Picks }): ReactElement {
   const { candidates, hills, dates, nearTo } = picks;
   const { ink: borderColor, paper: backgroundColor } = useTheme();
   const forecasts = useAppSelector((state) => state.forecasts.byHillId);
+  const { countsSinceMs } = useCoverage(candidates, dates);
   const pins = useMemo(
     () =>
       hills.map((hill): MapPin => {
         const forecast = forecasts[hill.id];
-        const score = scoreFor(forecast, dates);
+        // A pin cannot give its own age, as a row does, so an old score leaves it grey.
+        const score =
+          forecast && forecast.fetchedAtMs >= countsSinceMs ? scoreFor(forecast, dates) : null;
         const hazard = !!forecast && dates.some((date) => hasHazardOn(forecast, date));
         return { hill, band: score === null ? 'none' : bandOf(score), hazard };
       }),
-    [hills, forecasts, dates],
+    [hills, forecasts, dates, countsSinceMs],
   );
 
   const [selectedId, setSelectedId] = useState<HillId | null>(null);

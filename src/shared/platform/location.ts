@@ -11,7 +11,11 @@ async function findPosition(): Promise<NearMeOutcome> {
   const { coords } =
     (await Location.getLastKnownPositionAsync({ maxAge: RECENT_FIX_MS })) ??
     // Android's lesser accuracies leave GPS off, and the hills have no Wi-Fi or masts to go by.
-    (await Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High }));
+    (await Location.getCurrentPositionAsync({
+      accuracy: Location.Accuracy.High,
+      // Declining Android's offer of network location would fail the call without trying GPS.
+      mayShowUserSettingsDialog: false,
+    }));
   return { status: 'found', position: { lat: coords.latitude, lon: coords.longitude } };
 }
 

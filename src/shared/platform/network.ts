@@ -2,9 +2,13 @@ import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from
 
 const listeners = new Set<(online: boolean) => void>();
 let online = true;
+let network: NetworkState['type'];
 
-function update({ isConnected = true }: NetworkState): void {
-  if (isConnected === online) return;
+function update({ isConnected = true, type }: NetworkState): void {
+  // A handover from Wi-Fi to mobile data stays connected, but brings a new address and quota.
+  const isHandover = network !== undefined && type !== network;
+  network = type;
+  if (isConnected === online && !isHandover) return;
   online = isConnected;
   listeners.forEach((listener) => listener(online));
 }

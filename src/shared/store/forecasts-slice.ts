@@ -11,7 +11,6 @@ interface Want {
 
 interface ForecastsState {
   byHillId: Record<HillId, HillForecast>;
-  cacheLoaded: boolean;
   problem: ForecastProblem | null;
   /** Hills for which the service's last answer was of no use. */
   unavailable: HillId[];
@@ -22,7 +21,6 @@ interface ForecastsState {
 
 const initialState: ForecastsState = {
   byHillId: {},
-  cacheLoaded: false,
   problem: null,
   unavailable: [],
   wants: {},
@@ -39,9 +37,6 @@ export const forecastsSlice = createSlice({
       const byHillId = { ...state.byHillId };
       for (const forecast of payload) byHillId[forecast.hillId] = forecast;
       return { ...state, byHillId: Object.freeze(byHillId) };
-    },
-    cacheLoaded(state) {
-      state.cacheLoaded = true;
     },
     problemChanged(state, { payload }: PayloadAction<ForecastProblem | null>) {
       state.problem = payload;
@@ -63,7 +58,6 @@ export const forecastsSlice = createSlice({
 
 export const {
   forecastsReceived,
-  cacheLoaded,
   problemChanged,
   unavailableChanged,
   hillsWanted,

@@ -71,7 +71,10 @@ const CLEARING = ', clearing by';
 export function inCloudClause(day: DayScore): Clause | undefined {
   const hours = hoursWhere(day, isInCloud);
   if (hours.length === 0) return undefined;
-  const timed = timing(hours, { hasGaps: lacks(day, 'cloud'), ending: CLEARING });
+  const isClearOtherwise =
+    hoursWhere(day, (hour) => !isInCloud(hour) && (isMurky(hour) || !hour.visibility)).length === 0;
+  const ending = isClearOtherwise ? CLEARING : undefined;
+  const timed = timing(hours, { hasGaps: lacks(day, 'cloud'), ending });
   const isLasting = hours.length >= LASTING_HOURS && !timed.startsWith(CLEARING);
   return {
     what: cloudChance(day) === 'likely' ? 'summit likely in cloud' : 'cloud possible on the summit',

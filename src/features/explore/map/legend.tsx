@@ -9,7 +9,7 @@ import { discsOf, type PinKind } from './pins';
 
 const KEYS: readonly (PinKind & { name: string })[] = [
   ...BANDS.map(({ band }) => ({ band, hazard: false, name: BAND_NAMES[band] })),
-  { band: 'none', hazard: false, name: 'No score' },
+  { band: 'none', hazard: false, name: 'Unknown' },
   { band: 'none', hazard: true, name: 'Hazard' },
 ];
 const DOT_RADIUS = 4;

@@ -49,7 +49,7 @@ test('with no token, the pins are drawn over the coast and Mapbox is never loade
 
 test('the legend names every kind of pin', async () => {
   await showMap({ pins });
-  for (const key of ['Great', 'Good', 'Fair', 'Poor', 'No score', 'Hazard']) {
+  for (const key of ['Great', 'Good', 'Fair', 'Poor', 'Unknown', 'Hazard']) {
     expect(screen.getByText(key)).toBeTruthy();
   }
 });
