@@ -175,3 +175,31 @@ test('km/h replaces mph everywhere', async ({ page, world }) => {
   await expect(page.getByTestId('factor-gust')).toContainText('70 km/h');
   await expect(shown(page, /mph/)).toHaveCount(0);
 });
+
+test.describe(() => {
+  test.use({ hasTouch: true });
+
+  test('a double tap on a row opens its hill on the chosen day, not the day under the finger', async ({
+    page,
+  }) => {
+    await launch(page);
+    await chooseArea(page, 'Arran');
+    await waitForScores(page);
+    await rows(page).first().click();
+    const { x, y } = await page.getByTestId('day-4').boundingBox();
+    await button(page, 'Back').click();
+
+    // However slow the machine, no time passes between the taps.
+    await page.clock.setFixedTime(START_MS + 600_000);
+    await page.touchscreen.tap(x + 20, y + 55);
+    await page.getByTestId('day-4').waitFor();
+    await page.touchscreen.tap(x + 20, y + 55);
+    await expect(page.getByTestId('day-1')).toBeChecked();
+  });
+});
+
+test('the space bar works a chip', async ({ page }) => {
+  await launch(page);
+  await chip(page, 'Munro').press('Space');
+  await expect(chip(page, 'Munro')).toBeChecked();
+});

@@ -1,7 +1,17 @@
 /** Detail, Search and Favourites, beyond the acceptance checks. */
 
+import { HILLS } from '../src/core/hills/catalogue';
 import { expect, test } from './support/fixtures';
-import { BEN_NEVIS, button, launch, openTab, rowIds, shown, star } from './support/steps';
+import {
+  BEN_NEVIS,
+  button,
+  launch,
+  openHillByName,
+  openTab,
+  rowIds,
+  shown,
+  star,
+} from './support/steps';
 
 const TRYFAN = '1977';
 const WATCH_CROFT = '2887';
@@ -77,4 +87,32 @@ test('favourites move and go without gestures, and a removal can be undone', asy
 
   await button(page, 'Undo').click();
   await expect.poll(() => rowIds(page)).toEqual([TRYFAN, BEN_NEVIS.id]);
+});
+
+test("the browser's Back button leaves no sheet over another screen", async ({ page }) => {
+  await launch(page, '/search');
+  await openHillByName(page, BEN_NEVIS.name);
+  await button(page, 'Route guide').click();
+  await page.getByRole('dialog').waitFor();
+  await page.evaluate(() => history.back());
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+});
+
+test('with every Munro starred, only the rows near the screen are drawn', async ({ page }) => {
+  const munros = HILLS.filter(({ classifications }) => classifications.includes('Munro'));
+  const items = munros.map(({ id }, sortIndex) => ({
+    hillId: id,
+    addedAt: '2027-01-01T00:00:00Z',
+    sortIndex,
+  }));
+  await page.addInitScript(
+    (text) => localStorage.setItem('persist:favourites:v1', text),
+    JSON.stringify({ items }),
+  );
+  await launch(page, '/favourites');
+  await expect(page.getByTestId(`hill-row-${BEN_NEVIS.id}`)).toBeInViewport();
+  expect((await rowIds(page)).length).toBeLessThan(20);
+
+  await page.getByTestId('favourites').evaluate((list) => (list.scrollTop = list.scrollHeight));
+  await expect(page.getByTestId(`hill-row-${munros.at(-1).id}`)).toBeInViewport();
 });

@@ -212,3 +212,14 @@ test('days-old scores turn grey once a fresh forecast arrives beside them', asyn
     .toBeGreaterThan(0);
   expect(await pixels(page, LIGHT.band.great.fill)).toEqual([]);
 });
+
+test('Near me closes in on the nearest hills', async ({ page, context }) => {
+  await context.grantPermissions(['geolocation']);
+  await context.setGeolocation({ latitude: 54.6, longitude: -3.13 });
+  await launch(page);
+  await choice(page, 'Map').click();
+  await expectPainted(page, LIGHT.map.sea);
+  await chip(page, 'Near me').click();
+  // No sea can be seen from Keswick.
+  await expect.poll(() => pixels(page, LIGHT.map.sea)).toEqual([]);
+});

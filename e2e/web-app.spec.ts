@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import type { Page } from '@playwright/test';
 import { DIST_DIR, serve } from '../server/testing/own-server';
 import { expect, test } from './support/fixtures';
-import { BEN_NEVIS, choice, launch, waitForScores } from './support/steps';
+import { BEN_NEVIS, choice, launch } from './support/steps';
 
 const DEMO_BANNER = /invented/i;
 

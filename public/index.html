@@ -17,11 +17,15 @@
       #root {
         display: flex;
       }
+      #loading {
+        margin: auto;
+        font: 1rem system-ui;
+      }
     </style>
     <script id="app-config" type="application/json"></script>
   </head>
   <body>
     <noscript>Hill Weather needs JavaScript.</noscript>
-    <div id="root"></div>
+    <div id="root"><p id="loading">Loading Hill Weather…</p></div>
   </body>
 </html>

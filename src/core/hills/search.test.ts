@@ -100,3 +100,8 @@ test('any text is safe to search for, and lists no hill twice', () => {
     { seed: 1, numRuns: 300 },
   );
 });
+
+test('a whole name typed without its space comes before names that hold those letters', () => {
+  const names = createHillSearch(HILLS)('cairngorm').map(({ matchedName }) => matchedName);
+  expect(names).toEqual(['Cairn Gorm', 'Derry Cairngorm']);
+});

@@ -91,16 +91,17 @@ export function createHillSearch(hills: readonly Hill[]): (query: string) => Sea
       }
     }
 
-    // "sca fell" finds Scafell, but one word does not run into the next: "ant" is not An Teallach.
-    const runTogether: [line: number, rank: Rank][] = [];
+    // "sca fell" finds Scafell and "cairngorm" Cairn Gorm, but "ant" is not An Teallach.
+    const runTogether: number[] = [];
     scan(unspaced, capitalise(letters), (line, at) => {
       const rank = unspaced.text[at + letters.length] === '\n' ? 'whole' : 'start';
-      if (words !== letters || foldedNames[line]?.startsWith(words)) take(line, rank);
-      else runTogether.push([line, rank]);
+      if (rank === 'whole' || words !== letters || foldedNames[line]?.startsWith(words))
+        take(line, rank);
+      else runTogether.push(line);
     });
     scan(spaced, words, (line, at) => take(line, text[at - 1] === ' ' ? 'word' : 'part'));
-    // What is in no name as it stands may be one typed without its spaces: "bennevis".
-    if (found.size === 0) runTogether.forEach(([line, rank]) => take(line, rank));
+    // What is in no name as it stands may be one typed without its spaces: "bennev".
+    if (found.size === 0) runTogether.forEach((line) => take(line, 'start'));
 
     return ranks.whole.concat(ranks.start, ranks.word, ranks.part);
   };

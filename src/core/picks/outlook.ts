@@ -45,7 +45,9 @@ export function outlookFor(
       .map(({ name, hazard }) => (isWeekend ? `${name}: ` : '') + hazardLabel(hazard)),
     summaries: days.map(({ name, day }) => {
       const summary = day ? summarise(day, windUnit) : 'No forecast yet.';
-      return isWeekend ? `${name} ${day?.score ?? NO_SCORE} · ${summary}` : summary;
+      // A bare number after a day's name would read as its date.
+      const score = typeof day?.score === 'number' ? ` ${day.score}/100` : '';
+      return isWeekend ? `${name}${score} · ${summary}` : summary;
     }),
   };
 }

@@ -12,7 +12,7 @@ interface PickRules {
   nearTo?: Position;
 }
 
-function nearestFirst(hills: readonly Hill[], position: Position): Hill[] {
+export function nearestFirst(hills: readonly Hill[], position: Position): Hill[] {
   return hills
     .map((hill) => ({ hill, km: distanceKm(position, hill) }))
     .sort((a, b) => a.km - b.km)

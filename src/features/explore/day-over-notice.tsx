@@ -1,14 +1,15 @@
 import type { ReactElement } from 'react';
 import { ukHourMs } from '@/core/calendar/uk-clock';
 import { WINDOW } from '@/core/score/rules';
-import { useDaySelector } from '@/hooks/use-chosen-day';
+import { useChosenDates, useDaySelector } from '@/hooks/use-chosen-day';
 import { useNowMs } from '@/hooks/use-clock';
 import { Notice } from '@/shared/ui/notice';
 
 export function DayOverNotice(): ReactElement | null {
   const nowMs = useNowMs();
-  const { today, choice, onChoose } = useDaySelector();
-  if (choice.day !== 'today' || nowMs < ukHourMs(today, WINDOW.lastHour)) return null;
+  const { today, onChoose } = useDaySelector();
+  const endsToday = useChosenDates().at(-1) === today;
+  if (!endsToday || nowMs < ukHourMs(today, WINDOW.lastHour)) return null;
   return (
     <Notice
       pinned

@@ -45,7 +45,11 @@ function Results(): ReactElement {
       {picks.hills.length > 0 ? (
         view
       ) : (
-        <NoPicks scoresTooLow={picks.candidates.length > 0} stillChecking={!!footer.progress} />
+        <NoPicks
+          candidates={picks.candidates.length}
+          hasForecasts={hasRanking}
+          stillChecking={!!footer.progress}
+        />
       )}
       <ForecastFooter {...footer} />
     </>

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { hasHazardOn } from '@/core/forecast/hill-forecast';
 import type { HillId } from '@/core/hills/hill';
 import { scoreFor } from '@/core/picks/outlook';
+import { nearestFirst } from '@/core/picks/picks';
 import { bandOf } from '@/core/score/bands';
 import { useCoverage } from '@/hooks/use-coverage';
 import { useWantForecasts } from '@/hooks/use-forecasts';
@@ -12,6 +13,8 @@ import { HillMap } from './map/hill-map';
 import type { MapPin } from './map/types';
 import { PickRow } from './pick-row';
 import type { Picks } from './use-picks';
+
+const NEAREST_IN_FRAME = 20;
 
 export function PickMap({ picks }: { picks: Picks }): ReactElement {
   const { candidates, hills, dates, nearTo } = picks;
@@ -31,6 +34,11 @@ export function PickMap({ picks }: { picks: Picks }): ReactElement {
     [hills, forecasts, dates, countsSinceMs],
   );
 
+  const inFrame = useMemo(
+    () => (nearTo ? nearestFirst(candidates, nearTo).slice(0, NEAREST_IN_FRAME) : candidates),
+    [candidates, nearTo],
+  );
+
   const [selectedId, setSelectedId] = useState<HillId | null>(null);
   const selected = hills.find(({ id }) => id === selectedId);
   const [visibleIds, setVisibleIds] = useState<HillId[]>([]);
@@ -41,7 +49,7 @@ export function PickMap({ picks }: { picks: Picks }): ReactElement {
     <View style={styles.area}>
       <HillMap
         pins={pins}
-        fitTo={candidates}
+        fitTo={inFrame}
         selectedId={selected?.id ?? null}
         onSelect={setSelectedId}
         onVisibleHills={setVisibleIds}

@@ -12,7 +12,7 @@ import { Icon } from '@/shared/ui/icon';
 import { Text } from '@/shared/ui/text';
 import { space, TOUCH_TARGET } from '@/shared/ui/theme';
 
-interface Props {
+export interface FavouriteRowProps {
   hill: Hill;
   onRemove: (hill: Hill) => void;
   /** Opens the same actions as buttons, for anyone who cannot swipe or drag. */
@@ -23,7 +23,7 @@ export const FavouriteRow = memo(function FavouriteRow({
   hill,
   onRemove,
   onOptions,
-}: Props): ReactElement {
+}: FavouriteRowProps): ReactElement {
   const { danger, hairline, paper } = useTheme();
   const outlook = useOutlook(hill.id, useChosenDates());
   // On the web, the mouse button coming up after a swipe would also click the row.

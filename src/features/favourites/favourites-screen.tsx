@@ -1,9 +1,7 @@
 import { router } from 'expo-router';
-import { type ReactElement, useCallback, useMemo, useState } from 'react';
-import Animated, { useAnimatedRef } from 'react-native-reanimated';
-import Sortable from 'react-native-sortables';
+import { type ComponentProps, type ReactElement, useCallback, useMemo, useState } from 'react';
 import { hillById } from '@/core/hills/catalogue';
-import type { Hill } from '@/core/hills/hill';
+import type { Hill, HillId } from '@/core/hills/hill';
 import { useChosenDates, useDaySelector } from '@/hooks/use-chosen-day';
 import { useForecastFooter } from '@/hooks/use-forecast-footer';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
@@ -18,7 +16,7 @@ import { EmptyState } from '@/shared/ui/empty-state';
 import { ForecastFooter } from '@/shared/ui/forecast-footer';
 import { Notice } from '@/shared/ui/notice';
 import { Screen } from '@/shared/ui/screen';
-import { FavouriteRow } from './favourite-row';
+import { FavouriteList } from './favourite-list';
 import { OptionsSheet } from './options-sheet';
 
 export function FavouritesScreen(): ReactElement {
@@ -27,28 +25,27 @@ export function FavouritesScreen(): ReactElement {
   // A sync code from a newer release may bring hills that this catalogue lacks.
   const hills = useMemo(() => items.flatMap(({ hillId }) => hillById(hillId) ?? []), [items]);
   const [optionsFor, setOptionsFor] = useState<Hill>();
-  const [removed, setRemoved] = useState<{ hill: Hill; from: Hill[] }>();
+  const [removed, setRemoved] = useState<{ hill: Hill; order: HillId[] }>();
 
   const reorder = (order: Hill[]): void =>
     void dispatch(favouritesReordered(order.map(({ id }) => id)));
   const remove = useCallback(
     (hill: Hill) => {
       setOptionsFor(undefined);
-      setRemoved({ hill, from: hills });
+      // Read here and not from the last render, so that a change to the list redraws no row.
+      const order = dispatch((_, getState) =>
+        getState().favourites.items.map(({ hillId }) => hillId),
+      );
+      setRemoved({ hill, order });
       dispatch(favouriteRemoved(hill.id));
     },
-    [hills, dispatch],
+    [dispatch],
   );
 
   return (
     <Screen title="Favourites">
       {hills.length > 0 ? (
-        <FavouriteList
-          hills={hills}
-          onReorder={reorder}
-          onRemove={remove}
-          onOptions={setOptionsFor}
-        />
+        <Favourites hills={hills} onReorder={reorder} onRemove={remove} onOptions={setOptionsFor} />
       ) : (
         <EmptyState icon="star" title="Star a hill to keep it here.">
           <Button label="Find a hill" onPress={() => router.navigate('/search')} />
@@ -63,7 +60,7 @@ export function FavouritesScreen(): ReactElement {
             label: 'Undo',
             onPress: () => {
               dispatch(favouriteAdded(removed.hill.id));
-              reorder(removed.from);
+              dispatch(favouritesReordered(removed.order));
               setRemoved(undefined);
             },
           }}
@@ -82,37 +79,12 @@ export function FavouritesScreen(): ReactElement {
   );
 }
 
-interface ListProps {
-  hills: Hill[];
-  onReorder: (hills: Hill[]) => void;
-  onRemove: (hill: Hill) => void;
-  onOptions: (hill: Hill) => void;
-}
-
-function FavouriteList({ hills, onReorder, onRemove, onOptions }: ListProps): ReactElement {
-  const scroller = useAnimatedRef<Animated.ScrollView>();
-  const renderRow = useCallback(
-    ({ item }: { item: Hill }) => (
-      <FavouriteRow hill={item} onRemove={onRemove} onOptions={onOptions} />
-    ),
-    [onRemove, onOptions],
-  );
+function Favourites(props: ComponentProps<typeof FavouriteList>): ReactElement {
   return (
     <>
       <DaySelector {...useDaySelector()} />
-      <Animated.ScrollView ref={scroller}>
-        <Sortable.Grid
-          data={hills}
-          renderItem={renderRow}
-          customHandle
-          dragActivationDelay={0}
-          activeItemScale={1}
-          overDrag="vertical"
-          scrollableRef={scroller}
-          onDragEnd={({ data }) => onReorder(data)}
-        />
-      </Animated.ScrollView>
-      <ForecastFooter {...useForecastFooter(hills, useChosenDates())} />
+      <FavouriteList {...props} />
+      <ForecastFooter {...useForecastFooter(props.hills, useChosenDates())} />
     </>
   );
 }

@@ -35,9 +35,12 @@ export function EnterCodeScreen(): ReactElement {
   const dispatch = useAppDispatch();
   const [typed, setTyped] = useState('');
   const { isWaiting, value: transfer, failureMessage, run } = useSyncCall<Transfer>();
+  const [tried, setTried] = useState('');
   const isBlank = bareCode(typed) === '';
   const submit = (): void => {
-    if (!isBlank) run(() => dispatch(redeemCode(typed)));
+    if (isBlank) return;
+    setTried(typed);
+    run(() => dispatch(redeemCode(typed)));
   };
 
   return (
@@ -58,7 +61,7 @@ export function EnterCodeScreen(): ReactElement {
               autoFocus
               returnKeyType="go"
               value={typed}
-              error={failureMessage}
+              error={typed === tried ? failureMessage : undefined}
               onChangeText={setTyped}
               onSubmitEditing={submit}
             />

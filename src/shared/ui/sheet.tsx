@@ -1,6 +1,7 @@
-import type { ReactElement, ReactNode } from 'react';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { onBrowserBack } from '@/shared/platform/browser-back';
 import { useTheme } from './appearance';
 import { PINNED_MAX_SCALE, Text } from './text';
 import { MAX_CONTENT_WIDTH, space } from './theme';
@@ -25,12 +26,13 @@ export function Sheet({
 }: Props): ReactElement {
   const theme = useTheme();
   const insets = useSafeAreaInsets();
+  useEffect(() => onBrowserBack(onClose), [onClose]);
   return (
     <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={onClose}>
       <View style={[styles.overlay, { backgroundColor: theme.scrim, paddingTop: insets.top }]}>
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={!full && styles.fill}>
+        <Touchable aria-hidden tabIndex={-1} onPress={onClose} style={!full && styles.fill}>
           <View style={styles.margin} />
-        </Pressable>
+        </Touchable>
         <View
           style={[
             styles.sheet,
