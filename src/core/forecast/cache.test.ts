@@ -51,10 +51,10 @@ test('hills wanted while a slow cache is still loading are not fetched', async (
   const app = launch(world, { storage: slowed(world, 6 * SECOND_MS) });
   app.want({ open: [FIRST], filtered: SOME_HILLS });
   await world.clock.advance(5 * SECOND_MS);
-  expect(app.forecasts.size).toBe(0);
+  expect(app.cacheLoaded).toBe(false);
 
   await world.clock.advance(MINUTE_MS);
-  expect(app.forecasts.size).toBe(SOME_HILLS.length);
+  expect(app.cacheLoaded).toBe(true);
   expect(app.forecasts).toEqual(before);
   expect(askedSince()).toEqual([]);
 });

@@ -14,7 +14,7 @@ const HEADROOM_CHARS = 256 * 1024;
 /** A row is replaced without a check for room, and is a day longer on Sundays. */
 const ROW_GROWTH_CHARS = 200;
 
-const ROWS_A_TURN = 200;
+const ROWS_A_TURN = 550;
 
 export interface ForecastCache {
   /** The forecasts that are stored, whole, for any of these hills. */

@@ -36,6 +36,7 @@ export interface LoaderOptions {
   isInForeground(): boolean;
   events: {
     forecastsChanged(changed: readonly HillForecast[]): void;
+    cacheLoaded(): void;
     problemChanged(problem: ForecastProblem | null): void;
     unavailableChanged(hillIds: HillId[]): void;
     batchFinished(batch: { outcome: BatchOutcome; hillCount: number }): void;
@@ -145,7 +146,10 @@ export function startLoader(options: LoaderOptions): Loader {
   }
 
   const stored = Promise.all([holdings.load(hills), quota.sync()]);
-  const loaded = within(clock, STORAGE_WAIT_MS.atLaunch, stored).then(() => nextTurn(clock));
+  const loaded = within(clock, STORAGE_WAIT_MS.atLaunch, stored).then(() => {
+    events.cacheLoaded();
+    return nextTurn(clock);
+  });
 
   const wake = startWorkLoop(clock, async () => {
     await loaded;

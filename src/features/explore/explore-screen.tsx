@@ -4,6 +4,7 @@ import { useForecastFooter } from '@/hooks/use-forecast-footer';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
 import { rankingShown } from '@/shared/store/activity';
 import { DaySelector } from '@/shared/ui/day-selector';
+import { EmptyState } from '@/shared/ui/empty-state';
 import { ForecastFooter } from '@/shared/ui/forecast-footer';
 import { Screen } from '@/shared/ui/screen';
 import { DayOverNotice } from './day-over-notice';
@@ -15,12 +16,14 @@ import { PickMap } from './pick-map';
 import { usePicks } from './use-picks';
 
 export function ExploreScreen(): ReactElement {
+  // Drawing hills with no scores, only to replace them a moment later, would slow every launch.
+  const cacheLoaded = useAppSelector((state) => state.forecasts.cacheLoaded);
   return (
     <Screen title="Explore" actions={<ModeToggle />}>
       <DaySelector {...useDaySelector()} />
       <FilterBar />
       <DayOverNotice />
-      <Results />
+      {cacheLoaded ? <Results /> : <EmptyState icon="forecast" title="Opening saved forecasts…" />}
     </Screen>
   );
 }

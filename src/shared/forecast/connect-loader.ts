@@ -5,6 +5,7 @@ import { type Loader, type LoaderOptions, startLoader } from '@/core/forecast/lo
 import type { HillId } from '@/core/hills/hill';
 import {
   batchFinished,
+  cacheLoaded,
   forecastsReceived,
   problemChanged,
   unavailableChanged,
@@ -39,6 +40,7 @@ export function connectLoader(
     demand: () => demandIn(store.getState(), ukDateAt(options.clock.nowMs())),
     events: {
       forecastsChanged: (changed) => store.dispatch(forecastsReceived(changed)),
+      cacheLoaded: () => store.dispatch(cacheLoaded()),
       problemChanged: (problem) => store.dispatch(problemChanged(problem)),
       unavailableChanged: (hillIds) => store.dispatch(unavailableChanged(hillIds)),
       batchFinished: (batch) => store.dispatch(batchFinished(batch)),

@@ -11,6 +11,7 @@ interface Want {
 
 interface ForecastsState {
   byHillId: Record<HillId, HillForecast>;
+  cacheLoaded: boolean;
   problem: ForecastProblem | null;
   /** Hills for which the service's last answer was of no use. */
   unavailable: HillId[];
@@ -21,6 +22,7 @@ interface ForecastsState {
 
 const initialState: ForecastsState = {
   byHillId: {},
+  cacheLoaded: false,
   problem: null,
   unavailable: [],
   wants: {},
@@ -37,6 +39,9 @@ export const forecastsSlice = createSlice({
       const byHillId = { ...state.byHillId };
       for (const forecast of payload) byHillId[forecast.hillId] = forecast;
       return { ...state, byHillId: Object.freeze(byHillId) };
+    },
+    cacheLoaded(state) {
+      state.cacheLoaded = true;
     },
     problemChanged(state, { payload }: PayloadAction<ForecastProblem | null>) {
       state.problem = payload;
@@ -58,6 +63,7 @@ export const forecastsSlice = createSlice({
 
 export const {
   forecastsReceived,
+  cacheLoaded,
   problemChanged,
   unavailableChanged,
   hillsWanted,

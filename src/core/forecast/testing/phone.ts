@@ -103,6 +103,7 @@ export interface App {
   forecasts: Map<HillId, HillForecast>;
   problem: ForecastProblem | null;
   unavailable: HillId[];
+  cacheLoaded: boolean;
   mostInFlight: number;
   demand(): Demand;
   /** Changes the parts of the demand that are named. */
@@ -149,6 +150,7 @@ export function launch(world: World, options: LaunchOptions = {}): App {
     forecasts: new Map(),
     problem: null,
     unavailable: [],
+    cacheLoaded: false,
     mostInFlight: 0,
     demand: () => ({
       open: idsOf(wants.open ?? []),
@@ -191,6 +193,7 @@ export function launch(world: World, options: LaunchOptions = {}): App {
         for (const forecast of changed) app.forecasts.set(forecast.hillId, forecast);
         options.onForecasts?.(changed);
       },
+      cacheLoaded: () => (app.cacheLoaded = true),
       problemChanged: (problem) => (app.problem = problem),
       unavailableChanged: (hillIds) => (app.unavailable = hillIds),
       batchFinished: () => undefined,
