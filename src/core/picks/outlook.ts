@@ -25,6 +25,9 @@ export interface Outlook {
   summaries: string[];
 }
 
+/** A line must not break between a figure and its unit. */
+const unitsUnbroken = (text: string): string => text.replace(/(\d) (?=°C|mph|km|m\b)/g, '$1\u00A0');
+
 /** Undefined when the forecast reaches none of the dates. */
 export function outlookFor(
   forecast: HillForecast,
@@ -44,7 +47,7 @@ export function outlookFor(
       .sort((a, b) => HAZARD_KINDS.indexOf(a.hazard.kind) - HAZARD_KINDS.indexOf(b.hazard.kind))
       .map(({ name, hazard }) => (isWeekend ? `${name}: ` : '') + hazardLabel(hazard)),
     summaries: days.map(({ name, day }) => {
-      const summary = day ? summarise(day, windUnit) : 'No forecast yet.';
+      const summary = day ? unitsUnbroken(summarise(day, windUnit)) : 'No forecast yet.';
       // A bare number after a day's name would read as its date.
       const score = typeof day?.score === 'number' ? ` ${day.score}/100` : '';
       return isWeekend ? `${name}${score} · ${summary}` : summary;

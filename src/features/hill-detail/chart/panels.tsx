@@ -27,7 +27,7 @@ export function WindPanel({ hours, axis, unit }: Props & { unit: WindUnit }): Re
   const y = verticalScale(0, max, HEIGHTS.wind);
   const title = (
     <>
-      <Text variant="tag">Gusts</Text> above{' '}
+      <Text variant="tag">Gusts</Text> (upper line) and{' '}
       <Text variant="tag" tone="action">
         mean wind
       </Text>
