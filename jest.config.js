@@ -30,4 +30,8 @@ const project = (platform) => ({
 });
 
 // The first render of the router compiles the whole app.
-module.exports = { projects: [project('ios'), project('android')], testTimeout: 120_000 };
+module.exports = {
+  projects: [project('ios'), project('android')],
+  testTimeout: 120_000,
+  maxWorkers: '100%',
+};
