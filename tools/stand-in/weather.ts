@@ -15,7 +15,7 @@ export type WeatherHour = Record<Exclude<keyof ModelHours, 'startMs'>, number | 
 export type Weather = (place: Place) => (timeMs: number) => WeatherHour;
 
 /** Scores 100 on any hill: a summit wind of 10 km/h, gusting 15, under a clear sky. */
-const CALM_HOUR: WeatherHour = {
+export const CALM_HOUR: WeatherHour = {
   tempC: 12,
   wind10mKmh: 10,
   gust10mKmh: 15,

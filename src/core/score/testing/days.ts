@@ -1,5 +1,6 @@
 import * as fc from 'fast-check';
 import { HOUR_MS, ukHourMs } from '@/core/calendar/uk-clock';
+import { CALM_HOUR, type WeatherHour as Values } from '../../../../tools/stand-in/weather';
 import { scoreDay } from '../day-score';
 import type { ModelHours } from '../model-hours';
 import { summitDay } from '../summit';
@@ -7,28 +8,10 @@ import { summitDay } from '../summit';
 export const DATE = '2027-01-09';
 export const SUMMIT = { heightM: 1000, technical: false };
 
-type Values = Record<Exclude<keyof ModelHours, 'startMs'>, number | null>;
 /** `wind` sets every level, so that it is also the wind at the summit. */
 export type Changes = Partial<Values> & { wind?: number | null; gust?: number | null };
 /** Given the hour since the day's midnight, so yesterday's are negative. */
 export type Pattern = Changes | ((hour: number) => Changes);
-
-const BASE: Values = {
-  tempC: 12,
-  wind10mKmh: 10,
-  gust10mKmh: 15,
-  wind925hPaKmh: 10,
-  wind850hPaKmh: 10,
-  visibilityM: 20_000,
-  cloudCoverPct: 0,
-  lowCloudCoverPct: 0,
-  cloudBaseM: 0,
-  humidityPct: 60,
-  precipMm: 0,
-  snowDepthM: 0,
-  freezingLevelM: 3000,
-  weatherCode: 0,
-};
 
 export const OVERCAST = { cloudCoverPct: 100, lowCloudCoverPct: 100, cloudBaseM: 1000 };
 export const IN_CLOUD = { ...OVERCAST, cloudBaseM: 0 };
@@ -46,7 +29,7 @@ function valuesAt(hour: number, patterns: Pattern[]): Values {
     const winds =
       wind === undefined ? {} : { wind10mKmh: wind, wind925hPaKmh: wind, wind850hPaKmh: wind };
     return { ...values, ...winds, ...(gust === undefined ? {} : { gust10mKmh: gust }), ...rest };
-  }, BASE);
+  }, CALM_HOUR);
 }
 
 /** A perfect spell from three days before `date`, altered by each pattern in turn. */
@@ -54,7 +37,7 @@ export function modelHours(patterns: Pattern[], date = DATE, hoursAhead = 24): M
   const rows = Array.from({ length: 72 + hoursAhead }, (_, index) =>
     valuesAt(index - 72, patterns),
   );
-  const series = Object.keys(BASE).map((name) => [
+  const series = Object.keys(CALM_HOUR).map((name) => [
     name,
     rows.map((row) => row[name as keyof Values]),
   ]);
@@ -94,7 +77,7 @@ const spells = (changes: fc.Arbitrary<Changes>, maxLength: number) =>
     maxLength,
   });
 
-const gap = fc.constantFrom(...Object.keys(BASE)).map((name): Changes => ({ [name]: null }));
+const gap = fc.constantFrom(...Object.keys(CALM_HOUR)).map((name): Changes => ({ [name]: null }));
 
 /** Overlapping spells of any weather, with gaps in some, as patterns for `dayOf`. */
 export const anyPatterns = fc
