@@ -4,6 +4,7 @@ import type { DayScore } from '@/core/score/day-score';
 import { explainDay } from '@/core/score/explain';
 import { describeHazard } from '@/core/score/hazard-words';
 import { summarise } from '@/core/score/summary';
+import { WINDOW_NAME } from '@/core/score/words/timing';
 import { formatMetres, type WindUnit } from '@/core/units';
 
 export function jsonReport(day: DayScore, unit: WindUnit): string {
@@ -39,7 +40,7 @@ export function textReport(day: DayScore, heightM: number, unit: WindUnit): stri
   const sections = [
     [`${date} at ${formatMetres(heightM)}: ${verdict(day)}`, summarise(day, unit)],
     hazards,
-    table.length > 0 ? [tableRow('Factor', 'Score', 'Weight', '09:00 to 17:00'), ...table] : [],
+    table.length > 0 ? [tableRow('Factor', 'Score', 'Weight', WINDOW_NAME), ...table] : [],
     notes,
   ];
   return sections

@@ -7,6 +7,7 @@ import { uniformFloat64 } from 'pure-rand/distribution/uniformFloat64';
 import { mersenne } from 'pure-rand/generator/mersenne';
 import { createNoise3D } from 'simplex-noise';
 import { DAY_MS, HOUR_MS } from '@/core/calendar/uk-clock';
+import { clamp } from '@/core/score/arithmetic';
 import type { Place, Weather, WeatherHour } from './weather';
 
 const KM_PER_DEGREE = { north: 111, east: 62 };
@@ -48,9 +49,6 @@ interface Drivers {
   exposure: number;
   showers: number;
 }
-
-const clamp = (value: number, min: number, max: number): number =>
-  Math.min(max, Math.max(min, value));
 
 /** 0 at `from`, rising to 1 at `to`. */
 const ramp = (value: number, from: number, to: number): number =>

@@ -19,6 +19,7 @@ import {
   lacks,
 } from './words/figures';
 import { gapName } from './words/gap-words';
+import { WINDOW_NAME } from './words/timing';
 
 interface FactorExplanation {
   factor: Factor;
@@ -147,7 +148,7 @@ function noScoreNote(day: DayScore): string {
   const names = (['wind', 'gust', 'temp'] as const).flatMap((gap) =>
     lacks(day, gap) ? gapName(gap, day) : [],
   );
-  return `No score: ${listed(names)} data is missing for some or all of 09:00 to 17:00.`;
+  return `No score: ${listed(names)} data is missing for some or all of ${WINDOW_NAME}.`;
 }
 
 export function explainDay(day: DayScore, unit: WindUnit): DayExplanation {

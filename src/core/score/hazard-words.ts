@@ -8,7 +8,7 @@ import type { HourReading } from './readings';
 import { FRESH_SNOW_MM, STRONG_WIND_KMH } from './rules';
 import { coldestFeelC, fallen, formatMm, highest } from './words/figures';
 import { hazardTiming, whiteoutChance } from './words/hazard-clauses';
-import { timingOutside } from './words/timing';
+import { timingOutside, WINDOW_NAME } from './words/timing';
 
 const AVALANCHE = 'check the avalanche forecast where there is one';
 
@@ -54,8 +54,7 @@ const WORDS: Record<HazardKind, { name: string; advice: string }> = {
   },
   galeOutsideWindow: {
     name: 'Gale',
-    advice:
-      'The score covers only 09:00 to 17:00, and gales can come early or linger. Be off high ground, with time in hand.',
+    advice: `The score covers only ${WINDOW_NAME}, and gales can come early or linger. Be off high ground, with time in hand.`,
   },
   thunderOutsideWindow: {
     name: 'Thunder',

@@ -1,4 +1,4 @@
-import { memo, type ReactElement, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { CLASSIFICATIONS } from '@/core/hills/hill';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
@@ -18,7 +18,7 @@ import { Chip } from './chip';
 import { AreaSheet, MinScoreSheet } from './filter-sheets';
 import { NearMeChip } from './near-me-chip';
 
-export const FilterBar = memo(function FilterBar(): ReactElement {
+export function FilterBar(): ReactElement {
   const dispatch = useAppDispatch();
   const borderColor = useTheme().hairline;
   const { classifications, area, minScore, hideTechnical } = useAppSelector((state) => state.view);
@@ -95,7 +95,7 @@ export const FilterBar = memo(function FilterBar(): ReactElement {
       )}
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', borderBottomWidth: 1 },

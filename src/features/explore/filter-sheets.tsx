@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { AREAS } from '@/core/hills/areas';
+import { COUNTRIES } from '@/core/hills/catalogue-format';
 import { BAND_NAMES, BANDS } from '@/core/score/bands';
 import { ChoiceRow } from '@/shared/ui/menu-row';
 import { Section } from '@/shared/ui/section';
@@ -10,8 +11,6 @@ interface Props<Value> {
   onChoose: (value: Value) => void;
   onClose: () => void;
 }
-
-const COUNTRIES = [...new Set(AREAS.map(({ country }) => country))];
 
 export function AreaSheet({ chosen, onChoose, onClose }: Props<string | null>): ReactElement {
   const row = (label: string, area: string | null): ReactElement => (

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { CODE_LIFETIME_DAYS } from '@/core/sync/contract';
 import { EVENTS } from '@/core/telemetry/events';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
 import { useUsageLog } from '@/hooks/use-telemetry';
@@ -75,7 +76,7 @@ function NetworkUses(): ReactElement {
       />
       <Entry
         title="Sync codes"
-        text="Making a code puts your favourites and status on our server, which erases them after the code is used, or after 30 days."
+        text={`Making a code puts your favourites and status on our server, which erases them after the code is used, or after ${CODE_LIFETIME_DAYS} days.`}
       />
       <Entry
         title="Links"

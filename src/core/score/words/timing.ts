@@ -3,6 +3,9 @@
 import { hourName } from '@/core/calendar/date-names';
 import { WINDOW } from '../rules';
 
+/** "09:00 to 17:00" */
+export const WINDOW_NAME = `${hourName(WINDOW.firstHour)} to ${hourName(WINDOW.lastHour)}`;
+
 const MIDDAY = 12;
 const WINDOW_HOURS = WINDOW.lastHour - WINDOW.firstHour + 1;
 const MOST_HOURS = 7;

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 import { hourName } from '@/core/calendar/date-names';
 import type { ChartHour } from '@/core/forecast/hill-forecast';
-import { WINDOW } from '@/core/score/rules';
+import { WINDOW_NAME } from '@/core/score/words/timing';
 import { formatTemp, formatWind, type WindUnit } from '@/core/units';
 import { useTheme } from '@/shared/ui/appearance';
 import { Text } from '@/shared/ui/text';
@@ -73,7 +73,7 @@ export function HourlyChart({ hours, windUnit, ...sun }: Props): ReactElement {
         {hourLabels}
       </View>
       <Text variant="small" tone="muted">
-        {`Dotted lines mark the scored hours, ${hourName(WINDOW.firstHour)} to ${hourName(WINDOW.lastHour)}. In the shaded hours the sun is down.`}
+        {`Dotted lines mark the scored hours, ${WINDOW_NAME}. In the shaded hours the sun is down.`}
       </Text>
     </>
   );
