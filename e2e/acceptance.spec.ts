@@ -1,6 +1,6 @@
 /** The product's acceptance checks. Check 11 is in sync.spec.ts. */
 
-import { fixedWeather } from '../tools/stand-in/weather';
+import { fixedWeather } from '@/core/stand-in/weather';
 import { expect, START_MS, test } from './support/fixtures';
 import {
   BEN_NEVIS,

@@ -1,4 +1,4 @@
-import { fixedWeather } from '../tools/stand-in/weather';
+import { fixedWeather } from '@/core/stand-in/weather';
 import { expect, START_MS, test } from './support/fixtures';
 import {
   BEN_NEVIS,

@@ -1,8 +1,8 @@
 /** What the user sees while forecasts are late, old or not coming. */
 
+import { fixedWeather } from '@/core/stand-in/weather';
 import { HOUR_MS, MINUTE_MS } from '../src/core/calendar/uk-clock';
 import { hillById, HILLS } from '../src/core/hills/catalogue';
-import { fixedWeather } from '../tools/stand-in/weather';
 import { expect, START_MS, test } from './support/fixtures';
 import {
   BEN_NEVIS,

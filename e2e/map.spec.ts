@@ -1,8 +1,8 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
+import { fixedWeather } from '@/core/stand-in/weather';
 import { HILLS } from '../src/core/hills/catalogue';
 import { DARK, LIGHT } from '../src/shared/ui/theme';
-import { fixedWeather } from '../tools/stand-in/weather';
 import { expect, START_MS, test } from './support/fixtures';
 import { button, chip, choice, chooseArea, drag, launch, shown } from './support/steps';
 

@@ -3,8 +3,8 @@ import { Hono } from 'hono';
 import { compress } from 'hono/compress';
 import { secureHeaders } from 'hono/secure-headers';
 import type { AppConfig } from '@/core/config';
-import { seededWeather } from '../tools/stand-in/seeded-weather';
-import { createStandIn } from '../tools/stand-in/stand-in';
+import { seededWeather } from '@/core/stand-in/seeded-weather';
+import { createStandIn } from '@/core/stand-in/stand-in';
 import { createWebApp } from './web-app';
 
 const WEB_FOLDER = fileURLToPath(new URL('web', import.meta.url));

@@ -1,6 +1,6 @@
 import { test as base, type BrowserContext, expect } from '@playwright/test';
-import { createStandIn, type StandIn } from '../../tools/stand-in/stand-in';
-import { seededWeather } from '../../tools/stand-in/weather';
+import { seededWeather } from '@/core/stand-in/seeded-weather';
+import { createStandIn, type StandIn } from '@/core/stand-in/stand-in';
 
 /** A Wednesday morning. Every browser test starts here, with the clock running. */
 export const START_MS = Date.parse('2027-01-06T08:00Z');

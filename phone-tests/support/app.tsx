@@ -1,6 +1,6 @@
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
-import { createStandIn } from '../../tools/stand-in/stand-in';
-import { fixedWeather } from '../../tools/stand-in/weather';
+import { createStandIn } from '@/core/stand-in/stand-in';
+import { fixedWeather } from '@/core/stand-in/weather';
 
 export const standIn = createStandIn({
   weather: fixedWeather({ gust10mKmh: 85 }),

@@ -1,7 +1,7 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useId } from 'react';
-import type { Tier } from '@/core/forecast/demand';
 import type { HillForecast } from '@/core/forecast/hill-forecast';
+import type { Tier } from '@/core/forecast/loader/demand';
 import type { HillId } from '@/core/hills/hill';
 import { hillsReleased, hillsWanted, refreshAsked } from '@/shared/store/forecasts-slice';
 import { useAppDispatch, useAppSelector } from './use-store';

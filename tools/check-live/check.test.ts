@@ -2,9 +2,10 @@ import { execFile } from 'node:child_process';
 import { createServer } from 'node:http';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { createOpenMeteoSource } from '@/core/forecast/open-meteo/source';
+import { seededWeather } from '@/core/stand-in/seeded-weather';
+import { createStandIn } from '@/core/stand-in/stand-in';
+import { fixedWeather } from '@/core/stand-in/weather';
 import { createFakeClock } from '@/core/testing/fake-clock';
-import { createStandIn } from '../stand-in/stand-in';
-import { fixedWeather, seededWeather } from '../stand-in/weather';
 import { checkSource } from './check';
 
 function check({

@@ -4,7 +4,7 @@ import { FORECAST_DAYS } from '@/core/calendar/day-choice';
 import { addDays, HOUR_MS, ukDateAt, ukHourMs } from '@/core/calendar/uk-clock';
 import { SERIES_NAMES, type SeriesName, VARIABLES } from '@/core/forecast/open-meteo/variables';
 import type { ModelHours } from '@/core/score/model-hours';
-import { WINDOW } from '@/core/score/rules';
+import { WINDOW } from '@/core/score/rules/limits';
 
 /** The Met Office's 2 km model gives these, and reaches between 36 and 60 hours ahead. */
 const SHORT_RANGE: readonly SeriesName[] = ['cloudBaseM', 'freezingLevelM'];

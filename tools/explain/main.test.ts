@@ -5,8 +5,8 @@ import { join } from 'node:path';
 import { buildSync } from 'esbuild';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { forecastUrl } from '@/core/forecast/open-meteo/request';
-import { createStandIn } from '../stand-in/stand-in';
-import { fixedWeather } from '../stand-in/weather';
+import { createStandIn } from '@/core/stand-in/stand-in';
+import { fixedWeather } from '@/core/stand-in/weather';
 
 const folder = mkdtempSync(join(tmpdir(), 'explain-'));
 const program = join(folder, 'explain.cjs');

@@ -4,9 +4,9 @@ import { InvalidArgumentError, Option, program } from 'commander';
 import { z } from 'zod';
 import { HOUR_MS, type UkDate, ukDateAt } from '@/core/calendar/uk-clock';
 import { readSavedResponse } from '@/core/forecast/open-meteo/response';
-import { scoreDay } from '@/core/score/day-score';
 import type { ModelHours } from '@/core/score/model-hours';
-import { summitDay } from '@/core/score/summit';
+import { scoreDay } from '@/core/score/rules/day-score';
+import { summitDay } from '@/core/score/rules/summit';
 import { WIND_UNITS, type WindUnit } from '@/core/units';
 import { jsonReport, textReport } from './report';
 

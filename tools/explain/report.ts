@@ -1,9 +1,9 @@
 import { dayAndMonth, weekdayName } from '@/core/calendar/date-names';
-import { BAND_NAMES, bandOf } from '@/core/score/bands';
-import type { DayScore } from '@/core/score/day-score';
-import { explainDay } from '@/core/score/explain';
-import { describeHazard } from '@/core/score/hazard-words';
-import { summarise } from '@/core/score/summary';
+import { BAND_NAMES, bandOf } from '@/core/score/rules/bands';
+import type { DayScore } from '@/core/score/rules/day-score';
+import { explainDay } from '@/core/score/words/explain';
+import { describeHazard } from '@/core/score/words/hazard-words';
+import { summarise } from '@/core/score/words/summary';
 import { WINDOW_NAME } from '@/core/score/words/timing';
 import { formatMetres, type WindUnit } from '@/core/units';
 

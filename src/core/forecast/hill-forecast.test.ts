@@ -3,9 +3,8 @@ import * as fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { weekFrom } from '@/core/calendar/day-choice';
 import { ukHourMs } from '@/core/calendar/uk-clock';
-import { scoreDay } from '@/core/score/day-score';
-import { summarise } from '@/core/score/summary';
-import { summitDay } from '@/core/score/summit';
+import { scoreDay } from '@/core/score/rules/day-score';
+import { summitDay } from '@/core/score/rules/summit';
 import {
   anyPatterns,
   at,
@@ -15,6 +14,7 @@ import {
   type Pattern,
   SEEDED,
 } from '@/core/score/testing/days';
+import { summarise } from '@/core/score/words/summary';
 import {
   buildForecast,
   chartOn,

@@ -4,9 +4,9 @@ import { lruMemoize } from 'reselect';
 import { weekendFrom, weekFrom } from '@/core/calendar/day-choice';
 import { type UkDate, ukDateAt } from '@/core/calendar/uk-clock';
 import type { Hill, HillId } from '@/core/hills/hill';
-import { type DayScore, judgeDay } from '@/core/score/day-score';
 import type { ModelHours } from '@/core/score/model-hours';
-import { summitDay } from '@/core/score/summit';
+import { type DayScore, judgeDay } from '@/core/score/rules/day-score';
+import { summitDay } from '@/core/score/rules/summit';
 import { packDay, packedHasHazard, packedScore, unpackDay } from './row/packed-day';
 import { indexRow, isIntact, type RowIndex, writeRow } from './row/row';
 

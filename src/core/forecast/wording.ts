@@ -2,7 +2,7 @@ import { dayAndMonth, shortWeekdayName } from '@/core/calendar/date-names';
 import { daysBetween, MINUTE_MS, ukDateAt, ukTimeAt } from '@/core/calendar/uk-clock';
 import { formatWhole } from '@/core/units';
 import { ageMs, MAX_AGE_MS } from './freshness';
-import type { ForecastProblem } from './problem';
+import type { ForecastProblem } from './loader/problem';
 
 const DAYS_IN_WEEK = 7;
 

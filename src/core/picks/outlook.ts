@@ -1,19 +1,13 @@
 import { shortWeekdayName } from '@/core/calendar/date-names';
 import type { ChosenDates } from '@/core/calendar/day-choice';
-import { dayOn, type HillForecast, scoreOn } from '@/core/forecast/hill-forecast';
-import { hazardLabel } from '@/core/score/hazard-words';
-import { HAZARD_KINDS } from '@/core/score/hazards';
-import { weekendScore } from '@/core/score/ranking';
-import { summarise } from '@/core/score/summary';
+import { dayOn, type HillForecast } from '@/core/forecast/hill-forecast';
+import { scoreFor } from '@/core/forecast/ranking';
+import { HAZARD_KINDS } from '@/core/score/rules/hazards';
+import { hazardLabel } from '@/core/score/words/hazard-words';
+import { summarise } from '@/core/score/words/summary';
 import type { WindUnit } from '@/core/units';
 
 export const NO_SCORE = '—';
-
-export function scoreFor(forecast: HillForecast | undefined, dates: ChosenDates): number | null {
-  if (!forecast) return null;
-  const first = scoreOn(forecast, dates[0]);
-  return dates.length === 1 ? first : weekendScore(first, scoreOn(forecast, dates[1]));
-}
 
 /** What a row or a map card says about the chosen day, or both days of a weekend. */
 export interface Outlook {

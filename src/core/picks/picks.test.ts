@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { buildForecast } from '@/core/forecast/hill-forecast';
-import { modelHours } from '../../../tools/stand-in/model';
-import { fixedWeather } from '../../../tools/stand-in/weather';
+import { modelHours } from '@/core/stand-in/model';
+import { fixedWeather } from '@/core/stand-in/weather';
 import { ageCaveats } from './age-caveats';
 import { coverageOf } from './coverage';
 import { filterHills } from './filters';

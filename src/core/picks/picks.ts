@@ -1,9 +1,8 @@
 import type { ChosenDates } from '@/core/calendar/day-choice';
 import type { HillForecast } from '@/core/forecast/hill-forecast';
+import { rankByScore, scoreFor } from '@/core/forecast/ranking';
 import { distanceKm } from '@/core/hills/distance';
 import type { Hill, HillId, Position } from '@/core/hills/hill';
-import { rankByScore } from '@/core/score/ranking';
-import { scoreFor } from './outlook';
 
 interface PickRules {
   dates: ChosenDates;

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { ukHourMs } from '@/core/calendar/uk-clock';
-import { WINDOW } from '@/core/score/rules';
+import { WINDOW } from '@/core/score/rules/limits';
 import { useChosenDates, useDaySelector } from '@/hooks/use-chosen-day';
 import { useNowMs } from '@/hooks/use-clock';
 import { Notice } from '@/shared/ui/notice';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { AREAS } from '@/core/hills/areas';
 import { COUNTRIES } from '@/core/hills/catalogue-format';
-import { BAND_NAMES, BANDS } from '@/core/score/bands';
+import { BAND_NAMES, BANDS } from '@/core/score/rules/bands';
 import { ChoiceRow } from '@/shared/ui/menu-row';
 import { Section } from '@/shared/ui/section';
 import { Sheet } from '@/shared/ui/sheet';

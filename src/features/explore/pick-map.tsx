@@ -1,10 +1,10 @@
 import { type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { hasHazardOn } from '@/core/forecast/hill-forecast';
+import { scoreFor } from '@/core/forecast/ranking';
 import type { HillId } from '@/core/hills/hill';
-import { scoreFor } from '@/core/picks/outlook';
 import { nearestFirst } from '@/core/picks/picks';
-import { bandOf } from '@/core/score/bands';
+import { bandOf } from '@/core/score/rules/bands';
 import { useCoverage } from '@/hooks/use-coverage';
 import { useWantForecasts } from '@/hooks/use-forecasts';
 import { useAppSelector } from '@/hooks/use-store';

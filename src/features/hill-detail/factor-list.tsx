@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { bandOf } from '@/core/score/bands';
-import type { DayScore } from '@/core/score/day-score';
-import { explainDay } from '@/core/score/explain';
+import { bandOf } from '@/core/score/rules/bands';
+import type { DayScore } from '@/core/score/rules/day-score';
+import { explainDay } from '@/core/score/words/explain';
 import type { WindUnit } from '@/core/units';
 import { useTheme } from '@/shared/ui/appearance';
 import { Text } from '@/shared/ui/text';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import { NO_SCORE } from '@/core/picks/outlook';
-import { BAND_NAMES, bandOf } from '@/core/score/bands';
+import { BAND_NAMES, bandOf } from '@/core/score/rules/bands';
 import { useTheme } from '@/shared/ui/appearance';
 import { spokenScore } from '@/shared/ui/score-pill';
 import { Text } from '@/shared/ui/text';

@@ -4,7 +4,7 @@ import { dayAndMonth, dayOfMonth, shortWeekdayName, weekdayName } from '@/core/c
 import { weekFrom } from '@/core/calendar/day-choice';
 import type { UkDate } from '@/core/calendar/uk-clock';
 import { dayOn, type HillForecast } from '@/core/forecast/hill-forecast';
-import { hazardLabel } from '@/core/score/hazard-words';
+import { hazardLabel } from '@/core/score/words/hazard-words';
 import { useTheme } from '@/shared/ui/appearance';
 import { Icon } from '@/shared/ui/icon';
 import { ScorePill, spokenScore } from '@/shared/ui/score-pill';

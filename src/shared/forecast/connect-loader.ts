@@ -1,7 +1,7 @@
 import { datesOf } from '@/core/calendar/day-choice';
 import { type UkDate, ukDateAt } from '@/core/calendar/uk-clock';
-import type { Demand, Tier } from '@/core/forecast/demand';
-import { type Loader, type LoaderOptions, startLoader } from '@/core/forecast/loader';
+import type { Demand, Tier } from '@/core/forecast/loader/demand';
+import { type Loader, type LoaderOptions, startLoader } from '@/core/forecast/loader/loader';
 import type { HillId } from '@/core/hills/hill';
 import {
   batchFinished,

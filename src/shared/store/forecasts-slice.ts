@@ -1,7 +1,7 @@
 import { createAction, createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
-import type { Tier } from '@/core/forecast/demand';
 import type { HillForecast } from '@/core/forecast/hill-forecast';
-import type { BatchOutcome, ForecastProblem } from '@/core/forecast/problem';
+import type { Tier } from '@/core/forecast/loader/demand';
+import type { BatchOutcome, ForecastProblem } from '@/core/forecast/loader/problem';
 import type { HillId } from '@/core/hills/hill';
 
 interface Want {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { NO_SCORE } from '@/core/picks/outlook';
-import { BAND_NAMES, bandOf } from '@/core/score/bands';
+import { BAND_NAMES, bandOf } from '@/core/score/rules/bands';
 import { useTheme } from './appearance';
 import { Text } from './text';
 import { space } from './theme';

@@ -1,6 +1,6 @@
 /** Every colour, size and typeface in the app. LOOK.md says what each is for. */
 
-import type { Band } from '@/core/score/bands';
+import type { Band } from '@/core/score/rules/bands';
 
 interface Swatch {
   fill: string;

@@ -2,11 +2,12 @@ import { createServer } from 'node:http';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { weekFrom } from '@/core/calendar/day-choice';
 import { HILLS } from '@/core/hills/catalogue';
+import { FAULTS } from '@/core/stand-in/faults';
+import { modelHours } from '@/core/stand-in/model';
+import { seededWeather } from '@/core/stand-in/seeded-weather';
+import { createStandIn } from '@/core/stand-in/stand-in';
+import { fixedWeather } from '@/core/stand-in/weather';
 import { createFakeClock } from '@/core/testing/fake-clock';
-import { FAULTS } from '../../../../tools/stand-in/faults';
-import { modelHours } from '../../../../tools/stand-in/model';
-import { createStandIn } from '../../../../tools/stand-in/stand-in';
-import { fixedWeather, seededWeather } from '../../../../tools/stand-in/weather';
 import { buildForecast, scoreOn } from '../hill-forecast';
 import { createOpenMeteoSource } from './source';
 

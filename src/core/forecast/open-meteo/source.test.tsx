@@ -1,8 +1,8 @@
 import { HILLS } from '@/core/hills/catalogue';
+import { modelHours } from '@/core/stand-in/model';
+import { seededWeather } from '@/core/stand-in/seeded-weather';
+import { createStandIn } from '@/core/stand-in/stand-in';
 import { createFakeClock } from '@/core/testing/fake-clock';
-import { modelHours } from '../../../../tools/stand-in/model';
-import { createStandIn } from '../../../../tools/stand-in/stand-in';
-import { seededWeather } from '../../../../tools/stand-in/weather';
 import { createOpenMeteoSource } from './source';
 
 test("the adapter and the stand-in work with React Native's globals", async () => {

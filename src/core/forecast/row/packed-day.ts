@@ -5,9 +5,15 @@
  */
 
 import type { UkDate } from '@/core/calendar/uk-clock';
-import { type DayScore, GAPS, type Verdict } from '@/core/score/day-score';
-import type { Factors } from '@/core/score/factors';
-import { type Hazard, HAZARD_KINDS, type HazardKind, isOutsideWindow } from '@/core/score/hazards';
+import { type DayScore, GAPS, type Verdict } from '@/core/score/rules/day-score';
+import type { Factors } from '@/core/score/rules/factors';
+import {
+  type Hazard,
+  HAZARD_KINDS,
+  type HazardKind,
+  isOutsideWindow,
+} from '@/core/score/rules/hazards';
+import { FACTORS } from '@/core/score/rules/limits';
 import {
   cloudGrade,
   type DayReadings,
@@ -18,9 +24,8 @@ import {
   tenthsUp,
   VISIBILITIES,
   visibilityGrade,
-} from '@/core/score/readings';
-import { FACTORS } from '@/core/score/rules';
-import { type SummitHour, WATCHED_HOURS, windowOf } from '@/core/score/summit';
+} from '@/core/score/rules/readings';
+import { type SummitHour, WATCHED_HOURS, windowOf } from '@/core/score/rules/summit';
 import {
   cell,
   CELL_LENGTH,

@@ -7,19 +7,19 @@ import { SECOND_MS, ukDateAt } from '@/core/calendar/uk-clock';
 import { HILLS } from '@/core/hills/catalogue';
 import type { Hill, HillId } from '@/core/hills/hill';
 import type { Clock, Fetch, KeyValueStorage, Random } from '@/core/ports';
+import { modelHours } from '@/core/stand-in/model';
+import { FREE_LIMITS } from '@/core/stand-in/quota';
+import { createStandIn, type StandIn } from '@/core/stand-in/stand-in';
+import { fixedWeather, type Weather } from '@/core/stand-in/weather';
 import { createFakeClock, type FakeClock } from '@/core/testing/fake-clock';
 import { createMemoryStorage } from '@/core/testing/memory-storage';
-import { modelHours } from '../../../../tools/stand-in/model';
-import { FREE_LIMITS } from '../../../../tools/stand-in/quota';
-import { createStandIn, type StandIn } from '../../../../tools/stand-in/stand-in';
-import { fixedWeather, type Weather } from '../../../../tools/stand-in/weather';
-import type { Demand } from '../demand';
 import type { ForecastSource } from '../forecast-source';
 import { buildForecast, type HillForecast } from '../hill-forecast';
-import { startLoader } from '../loader';
+import type { Demand } from '../loader/demand';
+import { startLoader } from '../loader/loader';
+import type { ForecastProblem } from '../loader/problem';
+import type { Limits } from '../loader/quota';
 import { createOpenMeteoSource } from '../open-meteo/source';
-import type { ForecastProblem } from '../problem';
-import type { Limits } from '../quota';
 
 const WEDNESDAY_MS = Date.parse('2027-01-06T08:00Z');
 

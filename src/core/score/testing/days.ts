@@ -1,9 +1,9 @@
 import * as fc from 'fast-check';
 import { HOUR_MS, ukHourMs } from '@/core/calendar/uk-clock';
-import { CALM_HOUR, type WeatherHour as Values } from '../../../../tools/stand-in/weather';
-import { scoreDay } from '../day-score';
+import { CALM_HOUR, type WeatherHour as Values } from '@/core/stand-in/weather';
 import type { ModelHours } from '../model-hours';
-import { summitDay } from '../summit';
+import { scoreDay } from '../rules/day-score';
+import { summitDay } from '../rules/summit';
 
 export const DATE = '2027-01-09';
 export const SUMMIT = { heightM: 1000, technical: false };

@@ -1,4 +1,4 @@
-import type { Factor } from '../rules';
+import type { Factor } from '../rules/limits';
 
 /** A factor, or the rain and snow that fall in the window. */
 type Topic = Factor | 'falling';

@@ -1,9 +1,9 @@
 /** What each weak factor means on foot, graded by how bad it is. */
 
 import { formatTemp, formatWind, type WindUnit } from '@/core/units';
-import type { DayScore } from '../day-score';
-import type { HourReading } from '../readings';
-import { type Factor, FEELS_LIKE } from '../rules';
+import type { DayScore } from '../rules/day-score';
+import { type Factor, FEELS_LIKE } from '../rules/limits';
+import type { HourReading } from '../rules/readings';
 import type { Clause } from './clause';
 import {
   cloudChance,

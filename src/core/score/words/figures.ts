@@ -2,12 +2,12 @@
 
 import { formatMetres } from '@/core/units';
 import { sum } from '../arithmetic';
-import type { DayScore, Gap } from '../day-score';
-import { feelsLikePoints } from '../factors';
-import { feelsLikeC } from '../feels-like';
-import { fallsAsSnow } from '../precipitation';
-import type { HourReading } from '../readings';
-import { windowOf } from '../summit';
+import type { DayScore, Gap } from '../rules/day-score';
+import { feelsLikePoints } from '../rules/factors';
+import { feelsLikeC } from '../rules/feels-like';
+import { fallsAsSnow } from '../rules/precipitation';
+import type { HourReading } from '../rules/readings';
+import { windowOf } from '../rules/summit';
 
 type Quantity = 'windKmh' | 'gustKmh' | 'tempC' | 'precipMm';
 

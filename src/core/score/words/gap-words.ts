@@ -1,5 +1,5 @@
-import type { DayScore, Gap } from '../day-score';
-import { fallsAsSnow } from '../precipitation';
+import type { DayScore, Gap } from '../rules/day-score';
+import { fallsAsSnow } from '../rules/precipitation';
 import { listed } from './clause';
 import { known, lacks } from './figures';
 

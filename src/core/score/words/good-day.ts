@@ -1,5 +1,5 @@
-import type { DayScore } from '../day-score';
-import { HIGHEST_GUST_KMH, MEAN_WIND_KMH } from '../rules';
+import type { DayScore } from '../rules/day-score';
+import { HIGHEST_GUST_KMH, MEAN_WIND_KMH } from '../rules/limits';
 import { type Clause, listed } from './clause';
 import { GUST_GRADE_KMH, WIND_GRADE_KMH } from './factor-clauses';
 import { highest, hoursWhere, lacks } from './figures';

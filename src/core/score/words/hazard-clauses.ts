@@ -1,9 +1,9 @@
 /** How each hazard reads in a summary. */
 
 import { formatTemp, formatWind, type WindUnit } from '@/core/units';
-import type { DayScore, Gap } from '../day-score';
-import { type Hazard, type HazardKind, isOutsideWindow } from '../hazards';
-import { STORM_FORCE_GUST_KMH, STRONG_WIND_KMH } from '../rules';
+import type { DayScore, Gap } from '../rules/day-score';
+import { type Hazard, type HazardKind, isOutsideWindow } from '../rules/hazards';
+import { STORM_FORCE_GUST_KMH, STRONG_WIND_KMH } from '../rules/limits';
 import type { Clause } from './clause';
 import { winterClause } from './factor-clauses';
 import { cloudChance, coldestFeelC, highest, hoursWhere, lacksHours } from './figures';

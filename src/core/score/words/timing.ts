@@ -1,7 +1,7 @@
 /** When something happens, in a forecaster's words. */
 
 import { hourName } from '@/core/calendar/date-names';
-import { WINDOW } from '../rules';
+import { WINDOW } from '../rules/limits';
 
 /** "09:00 to 17:00" */
 export const WINDOW_NAME = `${hourName(WINDOW.firstHour)} to ${hourName(WINDOW.lastHour)}`;

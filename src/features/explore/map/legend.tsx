@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
-import { BAND_NAMES, BANDS } from '@/core/score/bands';
+import { BAND_NAMES, BANDS } from '@/core/score/rules/bands';
 import { useTheme } from '@/shared/ui/appearance';
 import { Text } from '@/shared/ui/text';
 import { space } from '@/shared/ui/theme';

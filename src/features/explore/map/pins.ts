@@ -2,7 +2,7 @@
 
 import type { FeatureCollection, MultiPoint } from 'geojson';
 import type { Hill, Position } from '@/core/hills/hill';
-import { BANDS } from '@/core/score/bands';
+import { BANDS } from '@/core/score/rules/bands';
 import { type Theme, TOUCH_TARGET } from '@/shared/ui/theme';
 import { projector } from './camera';
 import type { MapPin } from './types';

@@ -1,5 +1,5 @@
 import type { Hill, HillId, Position } from '@/core/hills/hill';
-import type { Band } from '@/core/score/bands';
+import type { Band } from '@/core/score/rules/bands';
 import type { Camera, Size } from './camera';
 import type { Discs } from './pins';
 

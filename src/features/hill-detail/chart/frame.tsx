@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Line, Rect, Text as SvgText } from 'react-native-svg';
-import { WINDOW } from '@/core/score/rules';
+import { WINDOW } from '@/core/score/rules/limits';
 import { useTheme } from '@/shared/ui/appearance';
 import { Text } from '@/shared/ui/text';
 import { FONTS, space } from '@/shared/ui/theme';

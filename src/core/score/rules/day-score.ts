@@ -1,0 +1,76 @@
+/** Step two of two: from a day's summit hours to its score, its hazards and the figures behind them. */
+
+import type { UkDate } from '@/core/calendar/uk-clock';
+import { type Factors, scoreFactors, weightedScore } from './factors';
+import { findHazards, hasGale, type Hazard } from './hazards';
+import { GALE } from './limits';
+import { type DayReadings, type HourReading, readDay, readHour } from './readings';
+import { type SummitDay, type SummitHour, windowOf } from './summit';
+
+/** What an hour of the window can lack. Without one of the first three, the day has no score. */
+export const GAPS = [
+  'wind',
+  'gust',
+  'temp',
+  'visibility',
+  'cloud',
+  'precip',
+  'thunder',
+  'upperWind',
+] as const;
+export type Gap = (typeof GAPS)[number];
+
+export interface Verdict {
+  date: UkDate;
+  /** From 0 to 100, after the gust cap. Null when the forecast is incomplete. */
+  score: number | null;
+  factors: Factors | null;
+  /** There are gaps, which must be said wherever the score shows. */
+  partial: boolean;
+  gaps: readonly Gap[];
+  /** Most serious first. */
+  hazards: readonly Hazard[];
+  readings: DayReadings;
+}
+
+export interface DayScore extends Verdict {
+  /** 06:00 to 21:00. */
+  hours: readonly HourReading[];
+}
+
+function findGaps(day: SummitDay, window: readonly SummitHour[]): Gap[] {
+  const found = new Set<Gap>();
+  window.forEach((hour) => {
+    if (hour.windKmh === null) found.add('wind');
+    else if (hour.windEstimated) found.add('upperWind');
+    if (hour.gustKmh === null) found.add('gust');
+    if (hour.tempC === null) found.add('temp');
+    if (hour.visibilityM === null) found.add('visibility');
+    if (hour.inCloud === null || (!hour.inCloud && hour.cloudCoverPct === null)) found.add('cloud');
+    if (hour.weatherCode === null) found.add('thunder');
+  });
+  if (day.precip48hMm.includes(null)) found.add('precip');
+  return found.size === 0 ? [] : GAPS.filter((gap) => found.has(gap));
+}
+
+export function judgeDay(day: SummitDay): Verdict {
+  const window = windowOf(day.hours);
+  const factors = scoreFactors(day, window);
+  const hazards = findHazards(day, window);
+  const gaps = findGaps(day, window);
+  const cap = hasGale(hazards) ? GALE.scoreCap : Infinity;
+  return {
+    date: day.date,
+    score: factors && Math.min(weightedScore(factors), cap),
+    factors,
+    partial: gaps.length > 0,
+    gaps,
+    hazards,
+    readings: readDay(day, window),
+  };
+}
+
+export const scoreDay = (day: SummitDay): DayScore => ({
+  ...judgeDay(day),
+  hours: day.hours.map(readHour),
+});

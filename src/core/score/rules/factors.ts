@@ -1,0 +1,88 @@
+/** The six factors and the score that they add up to. */
+
+import { clamp, roundHalfUp } from '../arithmetic';
+import { feelsLikeC } from './feels-like';
+import {
+  CLOUD,
+  type Factor,
+  FACTORS,
+  FEELS_LIKE,
+  GROUND,
+  HIGHEST_GUST_KMH,
+  MEAN_WIND_KMH,
+  VISIBILITY_M,
+  WEIGHT_PCT,
+  WINTER,
+} from './limits';
+import type { SummitDay, SummitHour } from './summit';
+
+export type Factors = Record<Factor, number>;
+
+const ramp = (value: number, { best, worst }: { best: number; worst: number }): number =>
+  clamp((100 * (worst - value)) / (worst - best), 0, 100);
+
+function visibilityPoints({ visibilityM }: SummitHour): number {
+  const { best, worst } = VISIBILITY_M;
+  if (visibilityM === null || visibilityM <= worst) return 0;
+  return visibilityM >= best ? 100 : (100 * Math.log(visibilityM / worst)) / Math.log(best / worst);
+}
+
+function cloudPoints({ inCloud, cloudCoverPct }: SummitHour): number {
+  if (inCloud) return CLOUD.inCloud;
+  if (inCloud === null || cloudCoverPct === null) return 0;
+  return 100 - CLOUD.lossPerCoverPct * cloudCoverPct;
+}
+
+export function feelsLikePoints(feelC: number): number {
+  const { fromC, toC, lossPerColdC, lossPerHotC } = FEELS_LIKE;
+  if (feelC >= fromC && feelC <= toC) return 100;
+  const loss = feelC < fromC ? lossPerColdC * (fromC - feelC) : lossPerHotC * (feelC - toC);
+  return loss < 100 ? 100 - loss : 0;
+}
+
+function drynessPoints(precip48hMm: number | null): number {
+  if (precip48hMm === null) return GROUND.wettest;
+  return Math.max(GROUND.wettest, 100 - GROUND.lossPerMm * precip48hMm);
+}
+
+export const snowLies = (snowDepthM: number | null): boolean =>
+  snowDepthM !== null && snowDepthM > WINTER.snowLiesOverM;
+
+/** The temperature counts too, because the freezing level is given for only two days. */
+export const isWintry = (hour: SummitHour, heightM: number): boolean =>
+  snowLies(hour.snowDepthM) ||
+  (hour.freezingLevelM !== null && hour.freezingLevelM < heightM) ||
+  (hour.tempC !== null && hour.tempC < WINTER.freezesBelowC);
+
+/** Null when an hour lacks its wind, gust or temperature: such a day cannot be scored. */
+export function scoreFactors(day: SummitDay, window: readonly SummitHour[]): Factors | null {
+  let totalWindKmh = 0;
+  let highestGustKmh = 0;
+  let visibility = 0;
+  let cloud = 0;
+  let temp = 0;
+  let wintry = false;
+  for (const hour of window) {
+    if (hour.windKmh === null || hour.gustKmh === null || hour.tempC === null) return null;
+    totalWindKmh += hour.windKmh;
+    if (hour.gustKmh > highestGustKmh) highestGustKmh = hour.gustKmh;
+    visibility += visibilityPoints(hour);
+    cloud += cloudPoints(hour);
+    temp += feelsLikePoints(feelsLikeC(hour.tempC, hour.windKmh));
+    wintry ||= isWintry(hour, day.heightM);
+  }
+  const dryness = day.precip48hMm.reduce<number>((total, mm) => total + drynessPoints(mm), 0);
+  const hours = window.length;
+  return {
+    wind: roundHalfUp(ramp(totalWindKmh / hours, MEAN_WIND_KMH)),
+    gust: roundHalfUp(ramp(highestGustKmh, HIGHEST_GUST_KMH)),
+    visibility: roundHalfUp(visibility / hours),
+    cloud: roundHalfUp(cloud / hours),
+    ground: roundHalfUp(dryness / hours) - (wintry ? GROUND.wintryLoss : 0),
+    temp: roundHalfUp(temp / hours),
+  };
+}
+
+/** From the rounded factors, so that a walker can check it from the screen. */
+export const weightedScore = (factors: Factors): number =>
+  roundHalfUp(FACTORS.reduce((total, name) => total + factors[name] * WEIGHT_PCT[name], 0) / 100);

@@ -1,0 +1,43 @@
+import { exact } from '../arithmetic';
+import type { ModelHours } from '../model-hours';
+import { GROUND, WINTER } from './limits';
+
+const { snowFallsUpToC } = WINTER;
+
+/** The model never turns rain into snow for a colder summit, so the temperature decides. */
+export const fallsAsSnow = (tempC: number | null | undefined): boolean =>
+  (tempC ?? Infinity) <= snowFallsUpToC;
+
+/** All in millimetres of water. */
+export interface Soaking {
+  /** For each hour of the window, the 48 hours that end with it; unknown if any of them is. */
+  precip48hMm: readonly (number | null)[];
+  /** What is known to fall in the 48 hours to the end of the window. */
+  rain48hMm: number;
+  snow48hMm: number;
+}
+
+/** `first` and `last` are the window's indexes in the model's hours. */
+export function soaking({ precipMm, tempC }: ModelHours, first: number, last: number): Soaking {
+  const { soakHours } = GROUND;
+  let totalMm = 0;
+  let snowMm = 0;
+  let lastUnknown = -Infinity;
+
+  // One running total serves all nine hours.
+  const precip48hMm: (number | null)[] = [];
+  const snowFrom = last - soakHours + 1;
+  for (let index = first - soakHours + 1; index <= last; index++) {
+    const fallMm = precipMm[index];
+    if (fallMm) {
+      totalMm += fallMm;
+      if (index >= snowFrom && fallsAsSnow(tempC[index])) snowMm += fallMm;
+    } else if (fallMm !== 0) {
+      lastUnknown = index;
+    }
+    if (index < first) continue;
+    if (index > first) totalMm -= precipMm[index - soakHours] ?? 0;
+    precip48hMm.push(index - lastUnknown >= soakHours ? totalMm : null);
+  }
+  return { precip48hMm, rain48hMm: exact(totalMm - snowMm), snow48hMm: exact(snowMm) };
+}
