@@ -6,6 +6,7 @@ import { type UkDate, ukDateAt } from '@/core/calendar/uk-clock';
 import type { Hill, HillId } from '@/core/hills/hill';
 import type { ModelHours } from '@/core/score/model-hours';
 import { type DayScore, judgeDay } from '@/core/score/rules/day-score';
+import { type HazardLevel, LEVEL_OF, worstLevel } from '@/core/score/rules/hazard-levels';
 import { summitDay } from '@/core/score/rules/summit';
 import { packDay, packedHasHazard, packedScore, unpackDay } from './row/packed-day';
 import { indexRow, isIntact, type RowIndex, writeRow } from './row/row';
@@ -73,6 +74,12 @@ export function hasHazardOn(forecast: HillForecast, date: UkDate): boolean {
   const at = startOf(forecast, date);
   return at !== undefined && packedHasHazard(forecast.row, at);
 }
+
+/** The level of the day's worst hazard. */
+export const hazardLevelOn = (forecast: HillForecast, date: UkDate): HazardLevel | null =>
+  hasHazardOn(forecast, date)
+    ? worstLevel(dayOn(forecast, date)?.hazards.map(({ kind }) => LEVEL_OF[kind]) ?? [])
+    : null;
 
 /** Undefined for a date that the forecast does not reach. */
 export function dayOn(forecast: HillForecast, date: UkDate): DayScore | undefined {

@@ -1,7 +1,7 @@
 import type { ChosenDates } from '@/core/calendar/day-choice';
-import type { Hill } from '@/core/hills/hill';
+import type { Hill, HillId } from '@/core/hills/hill';
 import { roundHalfUp } from '@/core/score/arithmetic';
-import { type HillForecast, scoreOn } from './hill-forecast';
+import { hazardLevelOn, type HillForecast, scoreOn } from './hill-forecast';
 
 export const weekendScore = (saturday: number | null, sunday: number | null): number | null =>
   saturday === null || sunday === null ? null : roundHalfUp((saturday + sunday) / 2);
@@ -25,4 +25,36 @@ export function rankByScore(
   const piles = Array.from({ length: BEST_SCORE + 2 }, (): Hill[] => []);
   hills.forEach((hill) => piles[BEST_SCORE - (scoreOf(hill) ?? -1)]?.push(hill));
   return ([] as Hill[]).concat(...piles);
+}
+
+export const hasSeriousHazard = (forecast: HillForecast | undefined, dates: ChosenDates): boolean =>
+  !!forecast && dates.some((date) => hazardLevelOn(forecast, date) === 'serious');
+
+/** In the order listed. Only the first are recommended. */
+export const STANDINGS = ['pick', 'dangerous', 'outOfDate', 'unscored'] as const;
+export type Standing = (typeof STANDINGS)[number];
+export type Ranking = Record<Standing, Hill[]>;
+
+export interface RankingBasis {
+  forecasts: Readonly<Record<HillId, HillForecast>>;
+  dates: ChosenDates;
+  /** Newer forecasts nearby contradict this hill's own. */
+  isOutOfDate(hillId: HillId): boolean;
+}
+
+export function standingOf(
+  { id }: Hill,
+  { forecasts, dates, isOutOfDate }: RankingBasis,
+): Standing {
+  if (hasSeriousHazard(forecasts[id], dates)) return 'dangerous';
+  if (scoreFor(forecasts[id], dates) === null) return 'unscored';
+  return isOutOfDate(id) ? 'outOfDate' : 'pick';
+}
+
+/** The one ranking, which the list shows and the loader keeps true. */
+export function rankHills(hills: readonly Hill[], basis: RankingBasis): Ranking {
+  const ranking: Ranking = { pick: [], dangerous: [], outOfDate: [], unscored: [] };
+  const byScore = rankByScore(hills, ({ id }) => scoreFor(basis.forecasts[id], basis.dates));
+  for (const hill of byScore) ranking[standingOf(hill, basis)].push(hill);
+  return ranking;
 }

@@ -1,0 +1,27 @@
+import type { HazardKind } from './hazards';
+
+/** Worst first. A serious day is no pick, a caution is flagged, and the ground is only mentioned. */
+export const HAZARD_LEVELS = ['serious', 'caution', 'underfoot'] as const;
+export type HazardLevel = (typeof HAZARD_LEVELS)[number];
+
+export const LEVEL_OF: Record<HazardKind, HazardLevel> = {
+  stormForceGale: 'serious',
+  gale: 'serious',
+  thunder: 'serious',
+  whiteout: 'serious',
+  heavySnow: 'serious',
+  heavyRainOrSnow: 'serious',
+  heavyRain: 'serious',
+  strongWind: 'caution',
+  severeChill: 'caution',
+  galeOutsideWindow: 'caution',
+  thunderOutsideWindow: 'caution',
+  coldAndWet: 'caution',
+  riversInSpate: 'caution',
+  heat: 'caution',
+  snowAndIce: 'underfoot',
+  icyGround: 'underfoot',
+};
+
+export const worstLevel = (levels: readonly (HazardLevel | null)[]): HazardLevel | null =>
+  HAZARD_LEVELS.find((level) => levels.includes(level)) ?? null;
