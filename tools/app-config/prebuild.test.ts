@@ -22,9 +22,9 @@ const captures = (text, pattern) => [...text.matchAll(pattern)].map((match) => m
 
 /** The text of each file called `name` in a package that the app names and phones link. */
 function filesOfNativePackages(folder, name) {
-  const { devDependencies } = JSON.parse(readFileSync('package.json', 'utf8'));
+  const { dependencies } = JSON.parse(readFileSync('package.json', 'utf8'));
   // Expo itself links the file system module.
-  return [...Object.keys(devDependencies), 'expo-file-system']
+  return [...Object.keys(dependencies), 'expo-file-system']
     .map((dependency) => join('node_modules', dependency))
     .filter((root) => readdirSync(root).some((file) => /^(ios|android)$|\.podspec$/.test(file)))
     .flatMap((root) =>
