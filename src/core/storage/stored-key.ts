@@ -11,6 +11,8 @@ export interface StoredKey {
   read(): Promise<string | null | undefined>;
   /** False if it failed. It is then tried again until it succeeds or a later write replaces it. */
   write(text: string | null): Promise<boolean>;
+  /** Whether the newest write has landed. One that failed is tried again now. */
+  flush(): Promise<boolean>;
   /** No write will replace the key until `text` has been saved under a key of its own. */
   keepCopy(text: string): void;
 }
@@ -73,6 +75,10 @@ export function createStoredKey({ key, storage, clock, onWrite }: Options): Stor
         wanted = text;
         attemptWrite();
       }
+      return lastWrite;
+    },
+    flush() {
+      if (cancelRetry) attemptWrite();
       return lastWrite;
     },
     keepCopy(text) {

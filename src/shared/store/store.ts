@@ -8,6 +8,7 @@ import {
 import { persistStore } from 'redux-persist';
 import { SECOND_MS } from '@/core/calendar/uk-clock';
 import type { Entitlement } from '@/core/entitlement/entitlement';
+import { within } from '@/core/pacing';
 import type { Clock, KeyValueStorage } from '@/core/ports';
 import { systemClock } from '@/shared/platform/clock';
 import { onChangeInOtherTab } from '@/shared/platform/other-tabs';
@@ -37,11 +38,20 @@ export interface RootState {
   forecasts: ReturnType<typeof forecastsSlice.reducer>;
   storage: ReturnType<typeof storageSlice.reducer>;
 }
-export type AppDispatch = ThunkDispatch<RootState, undefined, UnknownAction>;
+
+/** A thunk's third argument. */
+export interface Saving {
+  /** For the user's own data that is no slice's. */
+  storage: KeyValueStorage;
+  /** Whether these slices, as they are now, would survive a restart. It never rejects or hangs. */
+  whenStored(...slices: SavedSlice[]): Promise<boolean>;
+}
+export type AppDispatch = ThunkDispatch<RootState, Saving, UnknownAction>;
 export type AppStore = EnhancedStore<RootState> & { dispatch: AppDispatch };
 
 const SAVED_SLICES: readonly SavedSlice[] = ['view', 'favourites', 'settings', 'entitlement'];
 const LONGEST_WAIT_MS = 3 * SECOND_MS;
+const LONGEST_WRITE_MS = 10 * SECOND_MS;
 
 export function createAppStore(storage: KeyValueStorage, clock: Clock = systemClock): AppStore {
   const context = { storage, clock, dispatch: (action: UnknownAction) => store.dispatch(action) };
@@ -49,6 +59,14 @@ export function createAppStore(storage: KeyValueStorage, clock: Clock = systemCl
   const favourites = persistSlice(favouritesSlice, FAVOURITES_FORMAT, context);
   const settings = persistSlice(settingsSlice, SETTINGS_FORMAT, context);
   const entitlement = persistSlice(entitlementSlice, ENTITLEMENT_FORMAT, context);
+  const saved = { view, favourites, settings, entitlement };
+
+  async function whenStored(...slices: SavedSlice[]): Promise<boolean> {
+    if (!slices.every((slice) => selectIsRead(store.getState(), slice))) return false;
+    const writes = Promise.all(slices.map((slice) => saved[slice].flush()));
+    return (await within(clock, LONGEST_WRITE_MS, writes))?.every(Boolean) ?? false;
+  }
+  const saving: Saving = { storage, whenStored };
 
   const listeners = createListenerMiddleware<RootState>();
   const store: AppStore = configureStore({
@@ -63,7 +81,11 @@ export function createAppStore(storage: KeyValueStorage, clock: Clock = systemCl
     },
     // These two development checks would walk every hill's forecast on each action.
     middleware: (defaults) =>
-      defaults({ immutableCheck: false, serializableCheck: false }).prepend(listeners.middleware),
+      defaults({
+        thunk: { extraArgument: saving },
+        immutableCheck: false,
+        serializableCheck: false,
+      }).prepend(listeners.middleware),
     devTools: false,
   });
 

@@ -30,6 +30,8 @@ interface PersistedSlice<State> {
   reducer: Reducer<Persisted<State>>;
   /** Takes up whatever another browser tab has saved. */
   reload(): Promise<void>;
+  /** Whether the newest change has been stored. */
+  flush(): Promise<boolean>;
 }
 
 /**
@@ -93,6 +95,7 @@ export function persistSlice<State extends object>(
       // A flush returns a copy of the state, which would render every screen again.
       return state && action.type === FLUSH ? state : next;
     },
+    flush: stored.flush,
     async reload() {
       const payload = await read();
       if (payload) dispatch({ type: REHYDRATE, key, payload });

@@ -245,6 +245,31 @@ describe('full storage', () => {
   });
 });
 
+describe('knowing that a change has been stored', () => {
+  const whenStored = (app, ...slices) =>
+    app.dispatch((_dispatch, _getState, saving) => saving.whenStored(...slices));
+
+  test('a failed write says no, and is tried again on the next asking', async () => {
+    const storage = sampleStorage();
+    storage.capacity = storage.size();
+    const app = await launch(storage);
+    app.dispatch(favouriteAdded('1'));
+    expect(await whenStored(app, 'entitlement')).toBe(true);
+    expect(await whenStored(app, 'entitlement', 'favourites')).toBe(false);
+    storage.capacity = Infinity;
+    expect(await whenStored(app, 'entitlement', 'favourites')).toBe(true);
+    expect((await launch(storage)).hills()).toEqual([...SAVED_HILLS, '1']);
+  });
+
+  test.each(['getItem', 'setItem'])('so does a %s that never answers', async (call) => {
+    const app = await launch({ ...sampleStorage(), [call]: () => new Promise(() => {}) });
+    app.dispatch(favouriteAdded('1'));
+    const answer = whenStored(app, 'favourites');
+    await app.clock.advance(10_000);
+    expect(await answer).toBe(false);
+  });
+});
+
 describe('two browser tabs', () => {
   test("each builds on the other's favourites, settings and status, and keeps its own view", async () => {
     const storage = createMemoryStorage();
