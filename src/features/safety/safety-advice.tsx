@@ -18,7 +18,7 @@ const ADVICE = [
   {
     icon: 'hazard',
     title: 'A high score is not a safe day',
-    text: 'Read the hazards beside it. Scores know nothing of avalanches, and a hill with no terrain warning may still be hard.',
+    text: 'Read the hazards beside it. No thunder badge does not mean no lightning. Scores know nothing of avalanches, and a hill with no terrain warning may still be hard.',
   },
 ] as const;
 
