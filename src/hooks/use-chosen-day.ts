@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { type ChosenDates, currentChoice, datesOf } from '@/core/calendar/day-choice';
+import { type ChosenDates, currentChoice, datedChoice, datesOf } from '@/core/calendar/day-choice';
 import { dayChosen } from '@/shared/store/view-slice';
 import type { DaySelectorProps } from '@/shared/ui/day-selector';
 import { useToday } from './use-clock';
@@ -19,6 +19,6 @@ export function useDaySelector(): DaySelectorProps {
   return {
     today,
     choice: currentChoice(saved, today),
-    onChoose: (choice) => dispatch(dayChosen(choice)),
+    onChoose: (choice) => dispatch(dayChosen(datedChoice(choice, today))),
   };
 }

@@ -1,6 +1,8 @@
 import type { ChosenDates } from '@/core/calendar/day-choice';
-import { isStale, problemMessage, progressLabel, updatedLabel } from '@/core/forecast/wording';
+import { isStale } from '@/core/forecast/freshness';
+import { problemMessage } from '@/core/forecast/wording';
 import type { Hill } from '@/core/hills/hill';
+import { progressLabel, updatedLabel } from '@/core/picks/age-words';
 import type { ForecastFooterProps } from '@/shared/ui/forecast-footer';
 import { useNowMs } from './use-clock';
 import { useCoverage } from './use-coverage';

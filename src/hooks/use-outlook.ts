@@ -2,8 +2,9 @@ import { useMemo } from 'react';
 import type { ChosenDates } from '@/core/calendar/day-choice';
 import { missingScoreMessage } from '@/core/forecast/wording';
 import type { HillId } from '@/core/hills/hill';
-import { ageCaveats } from '@/core/picks/age-caveats';
+import { ageCaveats } from '@/core/picks/age-words';
 import { type Outlook, outlookFor } from '@/core/picks/outlook';
+import { type ScoreLook, scoreLook } from '@/core/picks/score-look';
 import { useClock } from './use-clock';
 import { useHillForecast } from './use-forecasts';
 import { useAppSelector } from './use-store';
@@ -12,7 +13,7 @@ import { useAppSelector } from './use-store';
 export function useOutlook(
   hillId: HillId,
   dates: ChosenDates,
-): { outlook: Outlook; caveats: string[] } {
+): { outlook: Outlook; look: ScoreLook; caveats: string[] } {
   const forecast = useHillForecast(hillId);
   const age = useClock((nowMs) => (forecast ? ageCaveats(forecast.fetchedAtMs, nowMs).join() : ''));
   const windUnit = useAppSelector((state) => state.settings.windUnit);
@@ -23,15 +24,18 @@ export function useOutlook(
   const whyMissing = useAppSelector(({ forecasts: { problem, unavailable } }) =>
     outlook ? '' : missingScoreMessage(problem, unavailable.includes(hillId)),
   );
+  const look = scoreLook(forecast, dates);
 
   if (!outlook) {
     return {
-      outlook: { score: null, partial: false, hazardLabels: [], summaries: [whyMissing] },
+      outlook: { score: null, partial: false, hazards: [], summaries: [whyMissing] },
+      look,
       caveats: [],
     };
   }
   return {
     outlook,
+    look,
     caveats: [outlook.partial ? 'Partial' : '', ...age.split(',')].filter(Boolean),
   };
 }

@@ -2,7 +2,11 @@ import { addDays, type UkDate, weekdayOf } from './uk-clock';
 
 export const FORECAST_DAYS = 7;
 
-export type DayChoice = { day: 'today' | 'tomorrow' | 'weekend' } | { day: 'date'; date: UkDate };
+/** Tomorrow is saved with its date. Without one, it is the day after whenever it is read. */
+export type DayChoice =
+  | { day: 'today' | 'weekend'; date?: undefined }
+  | { day: 'tomorrow'; date?: UkDate }
+  | { day: 'date'; date: UkDate };
 
 /** One date, or Saturday and Sunday. */
 export type ChosenDates = readonly [UkDate] | readonly [UkDate, UkDate];
@@ -16,12 +20,16 @@ export function weekendFrom(today: UkDate): readonly [UkDate, UkDate] {
   return [addDays(sunday, -1), sunday];
 }
 
+/** Fixes Tomorrow to its date, so that what was chosen on Friday night is Today on Saturday. */
+export const datedChoice = (choice: DayChoice, today: UkDate): DayChoice =>
+  choice.day === 'tomorrow' ? { day: 'tomorrow', date: addDays(today, 1) } : choice;
+
 /** Restates a saved date as it stands today. One that has passed, or is out of reach, is Today. */
 export function currentChoice(choice: DayChoice, today: UkDate): DayChoice {
-  if (choice.day !== 'date') return choice;
+  if (choice.date === undefined) return choice;
   const daysAhead = weekFrom(today).indexOf(choice.date);
   if (daysAhead <= 0) return { day: 'today' };
-  return daysAhead === 1 ? { day: 'tomorrow' } : choice;
+  return daysAhead === 1 ? { day: 'tomorrow' } : { day: 'date', date: choice.date };
 }
 
 export function datesOf(choice: DayChoice, today: UkDate): ChosenDates {

@@ -1,37 +1,7 @@
 import { expect, test } from 'vitest';
-import {
-  isStale,
-  missingScoreMessage,
-  problemMessage,
-  progressLabel,
-  updatedLabel,
-} from './wording';
+import { missingScoreMessage, problemMessage } from './wording';
 
 const at = Date.parse;
-
-test.each([
-  ['2027-01-06T07:10Z', '2027-01-06T23:59Z', 'Updated 07:10'],
-  ['2027-01-05T23:00Z', '2027-01-06T07:00Z', 'Updated Tue 23:00'],
-  ['2027-07-06T23:30Z', '2027-07-07T06:00Z', 'Updated 00:30'],
-  ['2027-07-06T22:30Z', '2027-07-06T23:01Z', 'Updated Tue 23:30'],
-  ['2026-12-30T09:00Z', '2027-01-06T08:00Z', 'Updated 30 Dec 09:00'],
-  ['2027-01-08T09:00Z', '2027-01-06T08:00Z', 'Updated 8 Jan 09:00'],
-])('fetched at %s and seen at %s reads "%s"', (fetchedAt, now, label) => {
-  expect(updatedLabel(at(fetchedAt), at(now))).toBe(label);
-});
-
-test.each([
-  ['2027-01-06T20:00Z', false],
-  ['2027-01-06T20:01Z', true],
-  ['2027-01-06T07:59Z', false],
-  ['2027-01-06T07:00Z', true],
-])('at %s, a forecast from 08:00 is stale: %s', (now, stale) => {
-  expect(isStale(at('2027-01-06T08:00Z'), at(now))).toBe(stale);
-});
-
-test('progress is counted in hills', () => {
-  expect(progressLabel(350, 2177)).toBe('Checked 350 of 2,177 hills, likeliest first');
-});
 
 test('each problem has its own words, and says when the next try is', () => {
   const nowMs = at('2027-07-06T12:00Z');

@@ -1,28 +1,5 @@
-import { dayAndMonth, shortWeekdayName } from '@/core/calendar/date-names';
-import { daysBetween, MINUTE_MS, ukDateAt, ukTimeAt } from '@/core/calendar/uk-clock';
-import { formatWhole } from '@/core/units';
-import { ageMs, MAX_AGE_MS } from './freshness';
+import { MINUTE_MS, ukTimeAt } from '@/core/calendar/uk-clock';
 import type { ForecastProblem } from './loader/problem';
-
-const DAYS_IN_WEEK = 7;
-
-/** "07:10" today, "Tue 23:00" in the past week, and "29 Dec 23:00" where a weekday would mislead. */
-function pastTimeName(timeMs: number, nowMs: number): string {
-  const date = ukDateAt(timeMs);
-  const daysAgo = daysBetween(date, ukDateAt(nowMs));
-  if (daysAgo === 0) return ukTimeAt(timeMs);
-  const day = daysAgo > 0 && daysAgo < DAYS_IN_WEEK ? shortWeekdayName(date) : dayAndMonth(date);
-  return `${day} ${ukTimeAt(timeMs)}`;
-}
-
-export const updatedLabel = (fetchedAtMs: number, nowMs: number): string =>
-  `Updated ${pastTimeName(fetchedAtMs, nowMs)}`;
-
-export const isStale = (fetchedAtMs: number, nowMs: number): boolean =>
-  ageMs(fetchedAtMs, nowMs) > MAX_AGE_MS.stale;
-
-export const progressLabel = (checked: number, total: number): string =>
-  `Checked ${formatWhole(checked)} of ${formatWhole(total)} hills, likeliest first`;
 
 const LIMIT_CAUSES: Record<Extract<ForecastProblem, { kind: 'limit' }>['window'], string> = {
   minute: 'The forecast limit for this minute has been reached on your network.',
@@ -61,3 +38,5 @@ export function missingScoreMessage(
   if (problem) return MISSING_BECAUSE[problem.kind];
   return isUnavailable ? 'No forecast for this hill' : 'Waiting for forecast';
 }
+
+export { isStale } from './freshness';

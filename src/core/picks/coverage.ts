@@ -1,7 +1,6 @@
 import type { ChosenDates } from '@/core/calendar/day-choice';
-import { coveringSinceMs, MAX_AGE_MS } from '@/core/forecast/freshness';
+import { coveringSinceMs, isStale, MAX_AGE_MS } from '@/core/forecast/freshness';
 import type { HillForecast } from '@/core/forecast/hill-forecast';
-import { isStale } from '@/core/forecast/wording';
 import type { Hill, HillId } from '@/core/hills/hill';
 
 interface Held {

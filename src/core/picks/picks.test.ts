@@ -2,7 +2,7 @@ import { describe, expect, test } from 'vitest';
 import { buildForecast } from '@/core/forecast/hill-forecast';
 import { modelHours } from '@/core/stand-in/model';
 import { fixedWeather } from '@/core/stand-in/weather';
-import { ageCaveats } from './age-caveats';
+import { ageCaveats } from './age-words';
 import { coverageOf } from './coverage';
 import { filterHills } from './filters';
 import { outlookFor } from './outlook';
@@ -34,7 +34,7 @@ describe('filters', () => {
     hill('2', { classifications: ['Corbett', 'Marilyn'] }),
     hill('3', { classifications: ['Fiona'], area: 'Arran' }),
   ];
-  const none = { classifications: [], area: null, hideTechnical: false };
+  const none = { classifications: [], area: null, height: 'any', hideTechnical: false };
 
   test.each([
     [{}, ['1', '2', '3']],
@@ -104,7 +104,7 @@ describe('a weekend', () => {
       '2027-01-10T12': { gust10mKmh: 85 },
     });
     expect(outlook.score).toBe(65);
-    expect(outlook.hazardLabels).toEqual(['Sun: Gale', 'Sat: Thunder']);
+    expect(outlook.hazards.map(({ label }) => label)).toEqual(['Sun: Gale', 'Sat: Thunder']);
     expect(outlook.summaries).toEqual([
       expect.stringMatching(/^Sat 100\/100 /),
       expect.stringMatching(/^Sun 30\/100 /),

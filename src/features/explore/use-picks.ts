@@ -28,7 +28,7 @@ export function usePicks(): Picks {
   );
 
   const candidates = useMemo(
-    () => filterHills(HILLS, { classifications, area, hideTechnical }),
+    () => filterHills(HILLS, { classifications, area, height: 'any', hideTechnical }),
     [classifications, area, hideTechnical],
   );
   const hills = useMemo(

@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
-import { NO_SCORE } from '@/core/picks/outlook';
-import { BAND_NAMES, bandOf } from '@/core/score/rules/bands';
+import { NO_SCORE, type ScoreLook } from '@/core/picks/score-look';
 import { useTheme } from '@/shared/ui/appearance';
-import { spokenScore } from '@/shared/ui/score-pill';
+import { Icon } from '@/shared/ui/icon';
 import { Text } from '@/shared/ui/text';
 
 const SIZE = 104;
@@ -13,17 +12,18 @@ const CENTRE = SIZE / 2;
 const RADIUS = CENTRE - STROKE / 2;
 const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
 
-export function ScoreRing({ score }: { score: number | null }): ReactElement {
+export function ScoreRing({ look }: { look: ScoreLook }): ReactElement {
+  const { score, style, word, spoken } = look;
   const theme = useTheme();
   const circle = { cx: CENTRE, cy: CENTRE, r: RADIUS, strokeWidth: STROKE, fill: 'none' };
   return (
-    <View accessible role="img" aria-label={spokenScore(score)} style={styles.ring}>
+    <View accessible role="img" aria-label={spoken} style={styles.ring}>
       <Svg width={SIZE} height={SIZE} style={styles.arc}>
         <Circle {...circle} stroke={theme.hairline} />
         {score !== null && (
           <Circle
             {...circle}
-            stroke={theme.band[bandOf(score)].fill}
+            stroke={theme.band[style].fill}
             strokeDasharray={`${(CIRCUMFERENCE * score) / 100} ${CIRCUMFERENCE}`}
             transform={`rotate(-90 ${CENTRE} ${CENTRE})`}
           />
@@ -32,9 +32,10 @@ export function ScoreRing({ score }: { score: number | null }): ReactElement {
       <Text testID="detail-score" variant="figure" maxScale={1}>
         {score ?? NO_SCORE}
       </Text>
-      {score !== null && (
+      {word === null && <Icon name="hazard" tone="danger" />}
+      {!!word && (
         <Text testID="detail-band" variant="control" maxScale={1} style={styles.band}>
-          {BAND_NAMES[bandOf(score)]}
+          {word}
         </Text>
       )}
     </View>

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Outlook } from '@/core/picks/outlook';
+import type { ScoreLook } from '@/core/picks/score-look';
 import { useFontScale } from '@/shared/ui/appearance';
 import { HazardBadge } from '@/shared/ui/badges';
 import { Text } from '@/shared/ui/text';
@@ -10,21 +11,22 @@ import { ScoreRing } from './score-ring';
 interface Props {
   heading: string;
   outlook: Outlook;
+  look: ScoreLook;
   caveats: string[];
 }
 
 /** The score, never without its hazard and the sentence that says what it means. */
-export function Verdict({ heading, outlook, caveats }: Props): ReactElement {
+export function Verdict({ heading, outlook, look, caveats }: Props): ReactElement {
   const flexBasis = 150 * useFontScale();
   return (
     <View style={styles.verdict}>
-      <ScoreRing score={outlook.score} />
+      <ScoreRing look={look} />
       <View style={[styles.words, { flexBasis }]}>
         <Text role="heading" aria-level={2} variant="legend" tone="muted">
           {heading}
         </Text>
-        {outlook.hazardLabels.map((label) => (
-          <HazardBadge key={label} label={label} />
+        {outlook.hazards.slice(0, 1).map((hazard) => (
+          <HazardBadge key={hazard.label} {...hazard} />
         ))}
         {outlook.summaries.map((summary) => (
           <Text key={summary} variant={outlook.summaries.length > 1 ? 'body' : 'lead'}>

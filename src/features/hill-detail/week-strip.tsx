@@ -4,10 +4,11 @@ import { dayAndMonth, dayOfMonth, shortWeekdayName, weekdayName } from '@/core/c
 import { weekFrom } from '@/core/calendar/day-choice';
 import type { UkDate } from '@/core/calendar/uk-clock';
 import { dayOn, type HillForecast } from '@/core/forecast/hill-forecast';
+import { scoreLook } from '@/core/picks/score-look';
 import { hazardLabel } from '@/core/score/words/hazard-words';
 import { useTheme } from '@/shared/ui/appearance';
 import { Icon } from '@/shared/ui/icon';
-import { ScorePill, spokenScore } from '@/shared/ui/score-pill';
+import { ScorePill } from '@/shared/ui/score-pill';
 import { Text } from '@/shared/ui/text';
 import { space } from '@/shared/ui/theme';
 import { Touchable } from '@/shared/ui/touchable';
@@ -29,15 +30,12 @@ export function WeekStrip({ today, forecast, chosen, onChoose }: Props): ReactEl
         style={[styles.strip, { borderColor: theme.hairline }]}
       >
         {weekFrom(today).map((date, index) => {
-          const {
-            score = null,
-            hazards = [],
-            partial = false,
-          } = (forecast && dayOn(forecast, date)) ?? {};
+          const { hazards = [], partial = false } = (forecast && dayOn(forecast, date)) ?? {};
+          const look = scoreLook(forecast, [date]);
           const on = chosen.includes(date);
           const spoken = [
             `${weekdayName(date)} ${dayAndMonth(date)}`,
-            spokenScore(score),
+            look.spoken,
             ...hazards.map(hazardLabel),
             ...(partial ? ['Partial'] : []),
           ];
@@ -57,7 +55,7 @@ export function WeekStrip({ today, forecast, chosen, onChoose }: Props): ReactEl
               <Text variant="tag" tone={on ? 'action' : 'muted'} maxScale={1} numberOfLines={1}>
                 {`${shortWeekdayName(date)} ${dayOfMonth(date)}`}
               </Text>
-              <ScorePill compact score={score} />
+              <ScorePill compact look={look} />
               <View style={[styles.flags, hazards.length > 0 && { backgroundColor: theme.danger }]}>
                 {hazards.length > 0 && <Icon name="hazard" tone="onFill" size={12} />}
                 {partial && (

@@ -1,6 +1,8 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { DayChoice } from '@/core/calendar/day-choice';
 import type { Classification } from '@/core/hills/hill';
+import type { HeightFilter } from '@/core/picks/filters';
+import { nearMeAnswered } from './near-me-slice';
 
 export const VIEW_MODES = ['list', 'map'] as const;
 export type ViewMode = (typeof VIEW_MODES)[number];
@@ -11,13 +13,35 @@ export interface ViewState {
   /** Any of these, or every hill when empty. */
   classifications: Classification[];
   area: string | null;
+  /** "starting" is over 600 m, until the user says in some other way which hills they want. */
+  height: HeightFilter | 'starting';
   minScore: number;
   hideTechnical: boolean;
   mode: ViewMode;
 }
 
-const NO_FILTERS = { classifications: [], area: null, minScore: 0, hideTechnical: false };
-const initialState: ViewState = { dayChoice: { day: 'today' }, mode: 'list', ...NO_FILTERS };
+const NO_FILTERS: Omit<ViewState, 'dayChoice' | 'mode'> = {
+  classifications: [],
+  area: null,
+  height: 'any',
+  minScore: 0,
+  hideTechnical: false,
+};
+
+// Low hills have the kindest weather, so among all heights the first Munro ranks about 1,000th.
+const initialState: ViewState = {
+  dayChoice: { day: 'today' },
+  mode: 'list',
+  ...NO_FILTERS,
+  height: 'starting',
+};
+
+export const heightFilterOf = ({ height }: ViewState): HeightFilter =>
+  height === 'starting' ? 'over' : height;
+
+function dropStartingHeight(view: ViewState): void {
+  if (view.height === 'starting') view.height = 'any';
+}
 
 export const viewSlice = createSlice({
   name: 'view',
@@ -30,9 +54,14 @@ export const viewSlice = createSlice({
       view.classifications = view.classifications.includes(payload)
         ? view.classifications.filter((chosen) => chosen !== payload)
         : [...view.classifications, payload];
+      dropStartingHeight(view);
     },
     areaChosen(view, { payload }: PayloadAction<string | null>) {
       view.area = payload;
+      if (payload !== null) dropStartingHeight(view);
+    },
+    heightChosen(view, { payload }: PayloadAction<HeightFilter>) {
+      view.height = payload;
     },
     minScoreChosen(view, { payload }: PayloadAction<number>) {
       view.minScore = payload;
@@ -45,12 +74,17 @@ export const viewSlice = createSlice({
       view.mode = payload;
     },
   },
+  extraReducers: (builder) =>
+    builder.addCase(nearMeAnswered, (view, { payload }) => {
+      if (payload.status === 'found') dropStartingHeight(view);
+    }),
 });
 
 export const {
   dayChosen,
   classificationToggled,
   areaChosen,
+  heightChosen,
   minScoreChosen,
   hideTechnicalToggled,
   filtersCleared,

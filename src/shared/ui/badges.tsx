@@ -1,17 +1,18 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Hill } from '@/core/hills/hill';
+import type { NamedHazard } from '@/core/picks/outlook';
 import { useTheme } from './appearance';
 import { Icon } from './icon';
 import { Text } from './text';
 import { space } from './theme';
 
-export function HazardBadge({ label }: { label: string }): ReactElement {
-  const { danger } = useTheme();
+export function HazardBadge({ label, level }: NamedHazard): ReactElement {
+  const { fill, text: color } = useTheme().hazard[level];
   return (
-    <View style={[styles.badge, { backgroundColor: danger, borderColor: danger }]}>
-      <Icon name="hazard" tone="onFill" size={12} />
-      <Text variant="tag" tone="onFill" numberOfLines={1} style={styles.label}>
+    <View style={[styles.badge, { backgroundColor: fill, borderColor: fill }]}>
+      {level !== 'underfoot' && <Icon name="hazard" color={color} size={12} />}
+      <Text variant="tag" numberOfLines={1} style={[styles.label, { color }]}>
         {label}
       </Text>
     </View>

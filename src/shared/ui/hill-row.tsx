@@ -2,12 +2,13 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Hill } from '@/core/hills/hill';
 import type { Outlook } from '@/core/picks/outlook';
+import type { ScoreLook } from '@/core/picks/score-look';
 import { formatKm, formatMetres } from '@/core/units';
 import { openHill } from '@/shared/navigation';
 import { useFontScale, useTheme } from './appearance';
 import { BADGE_BORDER, HazardBadge, HillBadges } from './badges';
 import { HillPlace } from './hill-place';
-import { PILL_MAX_SCALE, ScorePill, spokenScore } from './score-pill';
+import { PILL_MAX_SCALE, ScorePill } from './score-pill';
 import { Text } from './text';
 import { space, TYPE } from './theme';
 import { Touchable } from './touchable';
@@ -15,6 +16,7 @@ import { Touchable } from './touchable';
 interface HillRowProps {
   hill: Hill;
   outlook: Outlook;
+  look: ScoreLook;
   /** Reasons to trust the score less, in a word or two each. */
   caveats: string[];
   distanceKm?: number;
@@ -48,11 +50,11 @@ export function useHillRowLayout(): RowLayout {
   };
 }
 
-const spoken = ({ hill, outlook, caveats, distanceKm }: HillRowProps): string =>
+const spoken = ({ hill, outlook, look, caveats, distanceKm }: HillRowProps): string =>
   [
     hill.name,
-    spokenScore(outlook.score),
-    ...outlook.hazardLabels,
+    look.spoken,
+    ...outlook.hazards.map(({ label }) => label),
     ...caveats,
     ...outlook.summaries,
     hill.technical && 'Technical',
@@ -65,7 +67,7 @@ const spoken = ({ hill, outlook, caveats, distanceKm }: HillRowProps): string =>
     .join('; ');
 
 export function HillRow(props: HillRowProps): ReactElement {
-  const { hill, outlook, caveats, distanceKm, disabled } = props;
+  const { hill, outlook, look, caveats, distanceKm, disabled } = props;
   const { hairline, paper } = useTheme();
   const { height, badgesHeight, pillWidth, summaryLines } = useHillRowLayout();
   const linesEach = Math.floor(summaryLines / outlook.summaries.length);
@@ -78,7 +80,7 @@ export function HillRow(props: HillRowProps): ReactElement {
       style={[styles.row, { height, borderColor: hairline, backgroundColor: paper }]}
     >
       <View style={[styles.score, { width: pillWidth }]}>
-        <ScorePill score={outlook.score} testID={`score-${hill.id}`} />
+        <ScorePill look={look} testID={`score-${hill.id}`} />
         {caveats.map((caveat) => (
           <Text
             key={caveat}
@@ -100,8 +102,8 @@ export function HillRow(props: HillRowProps): ReactElement {
         </View>
         <HillPlace hill={hill} />
         <View style={[styles.badges, { height: badgesHeight }]}>
-          {outlook.hazardLabels.map((label) => (
-            <HazardBadge key={label} label={label} />
+          {outlook.hazards.slice(0, 1).map((hazard) => (
+            <HazardBadge key={hazard.label} {...hazard} />
           ))}
           <HillBadges hill={hill} />
         </View>

@@ -58,12 +58,15 @@ export type IconName = keyof typeof ICONS;
 interface Props {
   name: IconName;
   tone?: Tone;
+  /** In place of a tone, on a swatch that has its own ink. */
+  color?: string;
   size?: number;
   filled?: boolean;
 }
 
-export function Icon({ name, tone = 'ink', size = 20, filled = false }: Props): ReactElement {
+export function Icon(props: Props): ReactElement {
+  const theme = useTheme();
+  const { name, tone = 'ink', color = theme[tone], size = 20, filled = false } = props;
   const Glyph = ICONS[name];
-  const color = useTheme()[tone];
   return <Glyph size={size} color={color} fill={filled ? color : 'none'} />;
 }

@@ -9,6 +9,7 @@ import { Touchable } from './touchable';
 const KINDS = {
   info: { icon: 'info', tone: 'action', wash: 'actionWash' },
   terrain: { icon: 'mountain', tone: 'contour', wash: 'contourWash' },
+  caution: { icon: 'hazard', tone: 'caution', wash: 'cautionWash' },
   danger: { icon: 'hazard', tone: 'danger', wash: 'dangerWash' },
 } as const;
 

@@ -1,40 +1,49 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { NO_SCORE } from '@/core/picks/outlook';
-import { BAND_NAMES, bandOf } from '@/core/score/rules/bands';
-import { useTheme } from './appearance';
+import { NO_SCORE, type ScoreLook } from '@/core/picks/score-look';
+import { useFontScale, useTheme } from './appearance';
+import { Icon } from './icon';
 import { Text } from './text';
-import { space } from './theme';
+import { space, TYPE } from './theme';
 
 export const PILL_MAX_SCALE = 1.3;
-
-export const spokenScore = (score: number | null): string =>
-  score === null ? 'No score' : `${score}, ${BAND_NAMES[bandOf(score)]}`;
+const COMPACT_MAX_SCALE = 1.15;
 
 interface Props {
-  score: number | null;
+  look: ScoreLook;
   compact?: boolean;
   testID?: string;
 }
 
-/** The band's name goes with its colour, so nobody has to tell the colours apart. */
-export function ScorePill({ score, compact = false, testID }: Props): ReactElement {
-  const band = score === null ? undefined : bandOf(score);
-  const { fill, text: color } = useTheme().band[band ?? 'none'];
-  const maxScale = compact ? 1.15 : PILL_MAX_SCALE;
+/** A word or a sign goes with each colour, so nobody has to tell the colours apart. */
+export function ScorePill({ look, compact = false, testID }: Props): ReactElement {
+  const { fill, text: color } = useTheme().band[look.style];
+  const maxScale = compact ? COMPACT_MAX_SCALE : PILL_MAX_SCALE;
+  const wordHeight = TYPE.tag.lineHeight * Math.min(useFontScale(), maxScale);
   return (
     <View testID={testID} style={[styles.pill, { backgroundColor: fill }]}>
-      <Text variant={compact ? 'strong' : 'title'} maxScale={maxScale} style={{ color }}>
-        {score ?? NO_SCORE}
+      <Text
+        variant={compact ? 'strong' : 'title'}
+        maxScale={maxScale}
+        style={[{ color }, look.style === 'outOfDate' && styles.struck]}
+      >
+        {look.score ?? NO_SCORE}
       </Text>
-      <Text variant="tag" maxScale={maxScale} style={[styles.band, { color }]}>
-        {band ? BAND_NAMES[band] : '\u00A0'}
-      </Text>
+      {look.word === null ? (
+        <View style={styles.word}>
+          <Icon name="hazard" color={color} size={wordHeight} />
+        </View>
+      ) : (
+        <Text variant="tag" maxScale={maxScale} style={[styles.word, { color }]}>
+          {look.word || '\u00A0'}
+        </Text>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   pill: { alignSelf: 'stretch', alignItems: 'center', paddingVertical: space.xs },
-  band: { marginTop: -space.xxs },
+  struck: { textDecorationLine: 'line-through' },
+  word: { marginTop: -space.xxs },
 });

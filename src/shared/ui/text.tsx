@@ -3,7 +3,7 @@ import { Text as NativeText, type TextProps, type TextStyle } from 'react-native
 import { useFontScale, useTheme } from './appearance';
 import { TYPE, type TypeVariant } from './theme';
 
-export type Tone = 'ink' | 'muted' | 'action' | 'contour' | 'danger' | 'onFill';
+export type Tone = 'ink' | 'muted' | 'action' | 'contour' | 'danger' | 'caution' | 'onFill';
 
 /** Text that never scrolls away grows less, or a small phone would show nothing else. */
 export const PINNED_MAX_SCALE = 1.3;

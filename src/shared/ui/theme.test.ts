@@ -19,15 +19,16 @@ describe.each([
   ['light', LIGHT],
   ['dark', DARK],
 ])('the %s theme', (_, theme) => {
-  const inks = [theme.ink, theme.muted, theme.action, theme.contour, theme.danger];
-  const { paper, panel, actionWash, contourWash, dangerWash, chart } = theme;
-  const grounds = [paper, panel, actionWash, contourWash, dangerWash, chart.day, chart.night];
+  const inks = [theme.ink, theme.muted, theme.action, theme.contour, theme.danger, theme.caution];
+  const { paper, panel, actionWash, contourWash, dangerWash, cautionWash, chart } = theme;
+  const washes = [actionWash, contourWash, dangerWash, cautionWash];
+  const grounds = [paper, panel, ...washes, chart.day, chart.night];
 
   test('keeps all text at a contrast of 4.5', () => {
     const pairs = [
       ...inks.flatMap((ink) => grounds.map((ground) => [ink, ground])),
       ...inks.map((fill) => [theme.onFill, fill]),
-      ...Object.values(theme.band).map(({ text, fill }) => [text, fill]),
+      ...Object.values({ ...theme.band, ...theme.hazard }).map(({ text, fill }) => [text, fill]),
     ];
     expect(pairs.filter(([text, ground]) => contrast(text, ground) < 4.5)).toEqual([]);
   });

@@ -1,6 +1,8 @@
 /** Every colour, size and typeface in the app. LOOK.md says what each is for. */
 
+import type { ScoreStyle } from '@/core/picks/score-look';
 import type { Band } from '@/core/score/rules/bands';
+import type { HazardLevel } from '@/core/score/rules/hazard-levels';
 
 interface Swatch {
   fill: string;
@@ -21,10 +23,13 @@ export interface Theme {
   actionWash: string;
   danger: string;
   dangerWash: string;
+  caution: string;
+  cautionWash: string;
   /** Text on a fill of ink, action, contour or danger. */
   onFill: string;
   scrim: string;
-  band: Record<Band | 'none', Swatch>;
+  band: Record<ScoreStyle, Swatch>;
+  hazard: Record<HazardLevel, Swatch>;
   map: { sea: string; land: string; coast: string };
   chart: { day: string; night: string };
 }
@@ -36,6 +41,15 @@ const BANDS: Record<Band, Swatch> = {
   fair: { fill: '#F3BE4B', text: '#2A1E00' },
   poor: { fill: '#E26F3A', text: '#240C02' },
 };
+
+const AMBER: Swatch = { fill: '#FFB81F', text: '#2A1E00' };
+
+function signalColours(red: Swatch, grey: Swatch): Pick<Theme, 'band' | 'hazard'> {
+  return {
+    band: { ...BANDS, danger: red, outOfDate: grey, none: grey },
+    hazard: { serious: red, caution: AMBER, underfoot: grey },
+  };
+}
 
 export const LIGHT: Theme = {
   paper: '#F8F7F1',
@@ -50,9 +64,11 @@ export const LIGHT: Theme = {
   actionWash: '#E2EDF7',
   danger: '#B01E24',
   dangerWash: '#FBE7E4',
+  caution: '#775400',
+  cautionWash: '#FDF0C8',
   onFill: '#FFFFFF',
   scrim: 'rgba(20, 22, 20, 0.5)',
-  band: { ...BANDS, none: { fill: '#DDDDD6', text: '#434946' } },
+  ...signalColours({ fill: '#B01E24', text: '#FFFFFF' }, { fill: '#DDDDD6', text: '#434946' }),
   map: { sea: '#D6E7F0', land: '#FBFAF4', coast: '#5E96BF' },
   chart: { day: '#FFFFFF', night: '#E3E5E4' },
 };
@@ -70,9 +86,11 @@ export const DARK: Theme = {
   actionWash: '#1A2B3B',
   danger: '#FF9C92',
   dangerWash: '#3B1D1B',
+  caution: '#F5C451',
+  cautionWash: '#362C0E',
   onFill: '#121412',
   scrim: 'rgba(0, 0, 0, 0.65)',
-  band: { ...BANDS, none: { fill: '#444844', text: '#D5D8D0' } },
+  ...signalColours({ fill: '#C8262D', text: '#FFFFFF' }, { fill: '#444844', text: '#D5D8D0' }),
   map: { sea: '#101C25', land: '#262925', coast: '#4C7593' },
   chart: { day: '#2B2F2B', night: '#0B0C0B' },
 };

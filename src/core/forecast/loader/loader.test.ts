@@ -7,7 +7,7 @@ import { FAULTS } from '@/core/stand-in/faults';
 import { fixedWeather } from '@/core/stand-in/weather';
 import { fromRow, scoreOn } from '../hill-forecast';
 import { createWorld, launch, mostCallsWithin, SOME_HILLS, trueForecast } from '../testing/phone';
-import { isStale } from '../wording';
+import { isStale } from '../freshness';
 
 const HILLS = SOME_HILLS.slice(0, 90);
 

@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { type Entitlement, entitlementSchema } from '@/core/entitlement/entitlement';
 import { favouriteSchema, merged, numbered } from '@/core/favourites';
 import { CLASSIFICATIONS } from '@/core/hills/hill';
+import { HEIGHT_FILTERS } from '@/core/picks/filters';
 import { listOfValid } from '@/core/storage/parsing';
 import { WIND_UNITS } from '@/core/units';
 import type { FavouritesState } from '../favourites-slice';
@@ -32,12 +33,15 @@ export const VIEW_FORMAT: SliceFormat<ViewState> = {
   schema: z.object({
     dayChoice: z
       .union([
-        z.object({ day: z.enum(['today', 'tomorrow', 'weekend']) }),
+        z.object({ day: z.enum(['today', 'weekend']) }),
+        z.object({ day: z.literal('tomorrow'), date: z.iso.date().optional() }),
         z.object({ day: z.literal('date'), date: z.iso.date() }),
       ])
       .catch(VIEW.dayChoice),
     classifications: listOfValid(z.enum(CLASSIFICATIONS)).catch(VIEW.classifications),
     area: z.string().nullable().catch(VIEW.area),
+    // A view saved before there was a height filter showed every height, and still does.
+    height: z.enum([...HEIGHT_FILTERS, 'starting']).catch('any'),
     minScore: z.int().min(0).max(100).catch(VIEW.minScore),
     hideTechnical: z.boolean().catch(VIEW.hideTechnical),
     mode: z.enum(VIEW_MODES).catch(VIEW.mode),

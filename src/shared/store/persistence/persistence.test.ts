@@ -64,12 +64,15 @@ describe('sound storage', () => {
   test('neither defaults nor the position are ever stored', async () => {
     const storage = createMemoryStorage();
     const app = await launch(storage);
+    await app.clock.advance(60_000);
+    expect(contentsOf(storage)).toEqual({});
+
     await app.act(
       nearMeAsked(),
       nearMeAnswered({ status: 'found', position: { lat: 57, lon: 4 } }),
     );
     await app.clock.advance(60_000);
-    expect(contentsOf(storage)).toEqual({});
+    expect(JSON.stringify(contentsOf(storage))).not.toMatch(/57|4/);
   });
 
   test('a change is saved under its own key before any timer runs', async () => {
@@ -194,6 +197,7 @@ describe('damaged values', () => {
     ['view', 'dayChoice', { day: 'date', date: '2027-02-30' }, { day: 'today' }],
     ['view', 'classifications', ['Munro', 'Alp'], ['Munro']],
     ['view', 'area', 4, null],
+    ['view', 'height', 'tall', 'any'],
     ['view', 'minScore', 101, 0],
     ['view', 'hideTechnical', 'yes', false],
     ['view', 'mode', 'globe', 'list'],
