@@ -1,4 +1,4 @@
-import { describe, expect, test } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@/core/calendar/uk-clock';
 import { HILLS } from '@/core/hills/catalogue';
 import { seededWeather } from '@/core/stand-in/seeded-weather';
@@ -32,10 +32,11 @@ const slowed = ({ storage, clock }, delayMs) => {
   return { ...storage, getItem: slow(storage.getItem), multiGet: slow(storage.multiGet) };
 };
 
-test('every hill fits in 4 MB on a Sunday, and comes back the same where reads over 2 MB fail', async () => {
+test('every hill fits in 4 MB on a Sunday, and comes back in chunks where reads over 2 MB fail', async () => {
   const startMs = Date.parse('2027-01-10T08:00Z');
   const { world, before, askedSince } = await afterOneLaunch({ hills: HILLS, startMs });
   world.storage.longestRead = 2_000_000;
+  const multiGet = vi.spyOn(world.storage, 'multiGet');
   const app = launch(world, { filtered: HILLS, visible: HILLS.slice(0, 8), open: [FIRST] });
   await world.clock.advance(MINUTE_MS);
 
@@ -43,6 +44,7 @@ test('every hill fits in 4 MB on a Sunday, and comes back the same where reads o
   expect(world.storage.size()).toBeLessThan(4_000_000);
   expect(app.forecasts).toEqual(before);
   expect(scoreOn(app.forecasts.get(FIRST.id), '2027-01-09')).not.toBeNull();
+  expect(Math.max(...multiGet.mock.calls.map(([keys]) => keys.length))).toBeLessThanOrEqual(250);
   expect(askedSince()).toEqual([]);
 });
 

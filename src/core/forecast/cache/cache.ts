@@ -1,25 +1,24 @@
 /** Forecasts on disk, one row a hill. Nothing here rejects: a fault costs only persistence. */
 
 import type { Hill, HillId } from '@/core/hills/hill';
-import { mapInTurns } from '@/core/pacing';
+import { nextTurn } from '@/core/pacing';
 import type { Clock, KeyValueStorage } from '@/core/ports';
 import { fromRow, type HillForecast, toRow } from '../hill-forecast';
+import { hasRoomFor, HEADROOM_CHARS, removeProbe } from './probe';
 
 const ROW_KEY_PREFIX = 'forecast:';
-const PROBE_KEY = 'forecast-probe';
-
-/** Left free for the user's own data, however small the storage: enough to star every hill. */
-const HEADROOM_CHARS = 256 * 1024;
 
 /** A row is replaced without a check for room, and is a day longer on Sundays. */
 const ROW_GROWTH_CHARS = 200;
 
-const ROWS_A_TURN = 550;
+/** AsyncStorage's multiGet is quadratic in its keys, and merges the calls of one turn. */
+const ROWS_A_READ = 250;
 
 export interface ForecastCache {
   /** The forecasts that are stored, whole, for any of these hills. */
   read(hills: readonly Hill[]): Promise<HillForecast[]>;
   write(forecasts: readonly HillForecast[]): Promise<void>;
+  remove(hillIds: readonly HillId[]): Promise<void>;
 }
 
 export const olderBy = (forecast: HillForecast, ageingMs: number): HillForecast =>
@@ -42,7 +41,12 @@ export function createForecastCache(
     `${totalAgeingMs()} ${toRow(forecast)}`,
   ];
 
-  function decode([key, value]: Readonly<Entry>): HillForecast | undefined {
+  function decode([key, value]: readonly [string, string | null]): HillForecast | undefined {
+    if (value === null) {
+      // It may have given up its room since we last looked.
+      storedKeys.delete(key);
+      return undefined;
+    }
     storedKeys.add(key);
     const gap = value.indexOf(' ');
     const ageingMs = Math.abs(totalAgeingMs() - Number(value.slice(0, gap)));
@@ -60,36 +64,31 @@ export function createForecastCache(
         ),
       );
 
-  /** No storage says how much room it has, so the only test is to fill some. */
-  async function hasRoomFor(entries: readonly Entry[]): Promise<boolean> {
+  function mayAdd(entries: readonly Entry[]): Promise<boolean> {
     const chars = entries.reduce((sum, [key, value]) => sum + key.length + value.length, 0);
     const growthChars = (storedKeys.size + entries.length) * ROW_GROWTH_CHARS;
-    try {
-      await storage.setItem(PROBE_KEY, ' '.repeat(chars + growthChars + HEADROOM_CHARS));
-      return true;
-    } catch {
-      return false;
-    } finally {
-      await storage.removeItem(PROBE_KEY);
-    }
+    return hasRoomFor(storage, chars + growthChars + HEADROOM_CHARS);
   }
 
   async function writeEntries(entries: Entry[]): Promise<void> {
     const added = entries.filter(([key]) => !storedKeys.has(key));
-    const mayGrow = added.length === 0 || (await hasRoomFor(added));
+    const mayGrow = added.length === 0 || (await mayAdd(added));
     const fitting = mayGrow ? entries : entries.filter(([key]) => storedKeys.has(key));
     if (fitting.length > 0) await storage.multiSet(fitting);
     for (const [key] of fitting) storedKeys.add(key);
   }
 
   // A launch that ended in the middle of a probe left it behind.
-  storage.removeItem(PROBE_KEY).catch(() => undefined);
+  void removeProbe(storage);
 
   return {
     async read(hills) {
-      const entries = await readEntries(hills.map(({ id }) => keyOf(id)));
-      const stored = entries.filter((entry): entry is Readonly<Entry> => entry[1] !== null);
-      const forecasts = await mapInTurns(clock, stored, ROWS_A_TURN, decode);
+      const forecasts: (HillForecast | undefined)[] = [];
+      for (let start = 0; start < hills.length; start += ROWS_A_READ) {
+        if (start > 0) await nextTurn(clock);
+        const keys = hills.slice(start, start + ROWS_A_READ).map(({ id }) => keyOf(id));
+        forecasts.push(...(await readEntries(keys)).map(decode));
+      }
       return forecasts.filter((forecast) => forecast !== undefined);
     },
 
@@ -97,6 +96,10 @@ export function createForecastCache(
       const entries = forecasts.map(encode);
       lastWrite = lastWrite.then(() => writeEntries(entries)).catch(() => undefined);
       return lastWrite;
+    },
+
+    async remove(hillIds) {
+      await Promise.all(hillIds.map((id) => storage.removeItem(keyOf(id)).catch(() => undefined)));
     },
   };
 }
