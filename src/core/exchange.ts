@@ -1,6 +1,7 @@
+import { within } from './pacing';
 import type { Clock } from './ports';
 
-interface Limits {
+interface Options {
   clock: Clock;
   /** For the whole exchange, body included. */
   timeoutMs: number;
@@ -8,20 +9,17 @@ interface Limits {
 }
 
 /** One request and its answer, or undefined if it fails, times out or is cancelled. */
-export function exchange<Answer>(
-  { clock, timeoutMs, cancel }: Limits,
+export async function exchange<Answer>(
+  { clock, timeoutMs, cancel }: Options,
   run: (signal: AbortSignal) => Promise<Answer>,
 ): Promise<Answer | undefined> {
   const connection = new AbortController();
-  return new Promise((resolve) => {
-    // This settles the promise itself: on Android, Expo's text() never does after an abort.
-    const hangUp = (): void => {
-      stopTimer();
-      resolve(undefined);
-      connection.abort();
-    };
-    const stopTimer = clock.after(timeoutMs, hangUp);
-    cancel?.addEventListener('abort', hangUp);
-    run(connection.signal).then(resolve, hangUp).finally(stopTimer);
+  // An abort is not left to end the wait: on Android, Expo's text() never settles after one.
+  const ended = new Promise<Answer | undefined>((resolve) => {
+    cancel?.addEventListener('abort', () => resolve(undefined));
+    run(connection.signal).then(resolve, () => resolve(undefined));
   });
+  const answer = await within(clock, timeoutMs, ended);
+  if (answer === undefined) connection.abort();
+  return answer;
 }

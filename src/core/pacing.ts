@@ -8,9 +8,11 @@ export function within<T>(clock: Clock, limitMs: number, work: Promise<T>): Prom
   });
 }
 
+export const wait = (clock: Clock, delayMs: number): Promise<void> =>
+  new Promise((resolve) => void clock.after(delayMs, resolve));
+
 /** Lets the screen draw, and answer a touch, before the next piece of work. */
-export const nextTurn = (clock: Clock): Promise<void> =>
-  new Promise((resolve) => void clock.after(0, resolve));
+export const nextTurn = (clock: Clock): Promise<void> => wait(clock, 0);
 
 /** Maps `items`, giving up the thread after every `itemsATurn` of them. */
 export async function mapInTurns<T, U>(

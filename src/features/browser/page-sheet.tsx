@@ -1,5 +1,7 @@
 import { openBrowserAsync, WebBrowserPresentationStyle } from 'expo-web-browser';
 import { type FC, useEffect } from 'react';
+import { wait } from '@/core/pacing';
+import { systemClock } from '@/shared/platform/clock';
 import type { PageSheetProps } from './page-sheet-props';
 
 // On Android the call returns as the sheet starts to open, when a second tap could still land.
@@ -13,7 +15,7 @@ export const PageSheet: FC<PageSheetProps> = ({ url, onClose, onFail }) => {
         dismissButtonStyle: 'close',
         presentationStyle: WebBrowserPresentationStyle.PAGE_SHEET,
       }),
-      new Promise((resolve) => setTimeout(resolve, OPENING_MS)),
+      wait(systemClock, OPENING_MS),
     ]).then(onClose, onFail);
   }, [url, onClose, onFail]);
   return null;

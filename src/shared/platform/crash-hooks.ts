@@ -1,5 +1,7 @@
 import { SECOND_MS } from '@/core/calendar/uk-clock';
+import { within } from '@/core/pacing';
 import type { Telemetry } from '@/core/telemetry/telemetry';
+import { systemClock } from './clock';
 
 const LONGEST_WRITE_MS = 2 * SECOND_MS;
 
@@ -20,8 +22,7 @@ export function watchForCrashes(report: Telemetry['recordCrash']): void {
     const written = reportSafely(error, 'uncaught');
     if (!isFatal || __DEV__) return earlierHandler(error, isFatal);
     // The earlier handler ends the app, so the write gets a moment first.
-    const timeUp = new Promise((resolve) => setTimeout(resolve, LONGEST_WRITE_MS));
-    void Promise.race([written, timeUp]).then(() => earlierHandler(error, isFatal));
+    void within(systemClock, LONGEST_WRITE_MS, written).then(() => earlierHandler(error, isFatal));
   });
 
   // Hermes has room for one tracker. React Native sets it in development only, and keeps it there.

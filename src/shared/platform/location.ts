@@ -1,7 +1,9 @@
 import * as Location from 'expo-location';
 import { Linking, Platform } from 'react-native';
 import { MINUTE_MS, SECOND_MS } from '@/core/calendar/uk-clock';
+import { within } from '@/core/pacing';
 import type { NearMeOutcome } from '@/shared/store/near-me-slice';
+import { systemClock } from './clock';
 
 const FIX_TIMEOUT_MS = 8 * SECOND_MS;
 /** A walker covers a few hundred metres in this time, which changes no ranking by distance. */
@@ -19,15 +21,12 @@ async function findPosition(): Promise<NearMeOutcome> {
   return { status: 'found', position: { lat: coords.latitude, lon: coords.longitude } };
 }
 
-const giveUp = (): Promise<NearMeOutcome> =>
-  new Promise((resolve) => setTimeout(resolve, FIX_TIMEOUT_MS, { status: 'unavailable' }));
-
 /** Asks for permission, then for one position. It always settles, and never rejects. */
 export async function locate(): Promise<NearMeOutcome> {
   try {
     const { granted } = await Location.requestForegroundPermissionsAsync();
     if (!granted || !(await Location.hasServicesEnabledAsync())) return { status: 'refused' };
-    return await Promise.race([findPosition(), giveUp()]);
+    return (await within(systemClock, FIX_TIMEOUT_MS, findPosition())) ?? { status: 'unavailable' };
   } catch {
     return { status: 'unavailable' };
   }
