@@ -36,6 +36,7 @@ const config: ExpoConfig = {
     ],
   },
   web: { output: 'single', favicon: './assets/favicon.png' },
+  experiments: { reactCompiler: true },
   plugins: [
     'expo-router',
     'expo-font',

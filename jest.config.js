@@ -14,12 +14,22 @@ const UNCOMPILED_PACKAGES = [
   'suncalc',
 ];
 
+const APP_SOURCE = '/src/(?!.*(\\.test\\.|/testing/)).*\\.tsx?$';
+
+/** Metro reads `experiments.reactCompiler` from the app's config. jest-expo does not. */
+function withReactCompiler(platform) {
+  const [transformer, { caller }] = require(`jest-expo/${platform}/jest-preset`).transform[
+    '\\.[jt]sx?$'
+  ];
+  return [transformer, { caller: { ...caller, supportsReactCompiler: true } }];
+}
+
 const project = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/{src,phone-tests}/**/*.test.tsx'],
   setupFiles: ['<rootDir>/phone-tests/support/setup.js'],
-  transform: { '\\.mjs$': 'babel-jest' },
+  transform: { [APP_SOURCE]: withReactCompiler(platform), '\\.mjs$': 'babel-jest' },
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
   modulePathIgnorePatterns: ['<rootDir>/dist', '<rootDir>/.expo'],
   transformIgnorePatterns: [
