@@ -1,8 +1,8 @@
 import { FORECAST_DAYS } from '@/core/calendar/day-choice';
 import { addDays, HOUR_MS, MINUTE_MS, type UkDate, ukHourMs } from '@/core/calendar/uk-clock';
 
-/** The age at which a forecast is fetched again, or labelled stale. */
-export const MAX_AGE_MS = { watched: HOUR_MS, rest: 10 * HOUR_MS, stale: 12 * HOUR_MS } as const;
+/** How long a forecast is an answer, is good enough to keep for no signal, and is not called stale. */
+export const MAX_AGE_MS = { current: HOUR_MS, kept: 6 * HOUR_MS, stale: 12 * HOUR_MS } as const;
 
 /** Screens read the clock once a minute, so a new forecast can be a little ahead of them. */
 export const CLOCK_SLACK_MS = 2 * MINUTE_MS;

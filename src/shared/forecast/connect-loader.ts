@@ -8,11 +8,12 @@ import {
   cacheLoaded,
   forecastsReceived,
   problemChanged,
+  rankingStatusChanged,
   unavailableChanged,
 } from '@/shared/store/forecasts-slice';
 import type { AppStore, RootState } from '@/shared/store/store';
 
-function demandIn({ forecasts, favourites, view }: RootState, today: UkDate): Demand {
+function demandIn({ forecasts, favourites, view, nearMe }: RootState, today: UkDate): Demand {
   const wants = Object.values(forecasts.wants);
   const wanted = (tier: Tier): HillId[] =>
     wants.filter((want) => want.tier === tier).flatMap(({ hillIds }) => hillIds);
@@ -22,13 +23,16 @@ function demandIn({ forecasts, favourites, view }: RootState, today: UkDate): De
     filtered: wanted('filtered'),
     favourites: favourites.items.map(({ hillId }) => hillId),
     dates: datesOf(view.dayChoice, today),
+    minScore: view.minScore,
+    nearTo: 'position' in nearMe ? nearMe.position : undefined,
   };
 }
 
 const demandDiffers = (a: RootState, b: RootState): boolean =>
   a.forecasts.wants !== b.forecasts.wants ||
   a.favourites.items !== b.favourites.items ||
-  a.view.dayChoice !== b.view.dayChoice;
+  a.view !== b.view ||
+  a.nearMe !== b.nearMe;
 
 /** Starts a loader that takes its orders from the store, and puts what it finds there. */
 export function connectLoader(
@@ -41,6 +45,7 @@ export function connectLoader(
     events: {
       forecastsChanged: (changed) => store.dispatch(forecastsReceived(changed)),
       cacheLoaded: () => store.dispatch(cacheLoaded()),
+      rankingStatusChanged: (isCurrent) => store.dispatch(rankingStatusChanged(isCurrent)),
       problemChanged: (problem) => store.dispatch(problemChanged(problem)),
       unavailableChanged: (hillIds) => store.dispatch(unavailableChanged(hillIds)),
       batchFinished: (batch) => store.dispatch(batchFinished(batch)),

@@ -12,6 +12,8 @@ interface Want {
 interface ForecastsState {
   byHillId: Record<HillId, HillForecast>;
   cacheLoaded: boolean;
+  /** Nothing that is still to be fetched could change the head of the ranking last wanted. */
+  isRankingCurrent: boolean;
   problem: ForecastProblem | null;
   /** Hills for which the service's last answer was of no use. */
   unavailable: HillId[];
@@ -23,6 +25,7 @@ interface ForecastsState {
 const initialState: ForecastsState = {
   byHillId: {},
   cacheLoaded: false,
+  isRankingCurrent: false,
   problem: null,
   unavailable: [],
   wants: {},
@@ -42,6 +45,9 @@ export const forecastsSlice = createSlice({
     },
     cacheLoaded(state) {
       state.cacheLoaded = true;
+    },
+    rankingStatusChanged(state, { payload }: PayloadAction<boolean>) {
+      state.isRankingCurrent = payload;
     },
     problemChanged(state, { payload }: PayloadAction<ForecastProblem | null>) {
       state.problem = payload;
@@ -64,6 +70,7 @@ export const forecastsSlice = createSlice({
 export const {
   forecastsReceived,
   cacheLoaded,
+  rankingStatusChanged,
   problemChanged,
   unavailableChanged,
   hillsWanted,

@@ -60,7 +60,8 @@ async function send(
   stopWatching();
   const result = request.signal.aborted ? undefined : answer;
 
-  settleCharge(costOf(result, calls, wasOnline));
+  const wasRefused = !!result && 'failure' in result && result.failure.kind === 'limit';
+  settleCharge(costOf(result, calls, wasOnline), wasRefused);
   return result;
 }
 

@@ -1,26 +1,32 @@
+/** Which hills are due, and in what order. A first visit and a return take the same path. */
+
+import { lruMemoize } from 'reselect';
 import { weekFrom } from '@/core/calendar/day-choice';
-import { ukDateAt } from '@/core/calendar/uk-clock';
-import type { Hill, HillId } from '@/core/hills/hill';
+import { MINUTE_MS, ukDateAt } from '@/core/calendar/uk-clock';
+import { distanceKm } from '@/core/hills/distance';
+import type { Hill, HillId, Position } from '@/core/hills/hill';
 import { ageMs, coveringSinceMs, MAX_AGE_MS } from '../freshness';
 import type { HillForecast } from '../hill-forecast';
-import { rankByScore, scoreFor } from '../ranking';
+import { outOfDateOn } from '../out-of-date';
+import { hasSeriousHazard, rankHills, scoreFor } from '../ranking';
+import {
+  contendersByDistance,
+  contendersByScore,
+  likeliestFirst,
+  type Prospects,
+} from './contenders';
 import type { Demand } from './demand';
-import { createGuesser, type Guesser } from './guesser';
+import { guessAll } from './guesser';
 import type { Priority } from './quota';
 
-/** More hills than this in view is a zoomed-out map, which is served as a filter's result is. */
 const MOST_IN_VIEW = 100;
+const SECOND_CHOICE_KM = 15;
+const REFRESH_LASTS_MS = 10 * MINUTE_MS;
+export const DANGER = { share: 0.33 };
 
-/** The head of a ranking, which is kept as fresh as what is in view. */
-const TOP_COUNT = 50;
-
-const SCOUTS = { most: 100, shareOfResult: 0.2 };
-
-/** Hills that are due for the same reason. */
 export interface Queue {
   priority: Priority;
   length: number;
-  /** Ordering is the costly part, so it waits until there is quota. */
   inOrder(): Hill[];
 }
 
@@ -28,11 +34,14 @@ interface Situation {
   demand: Demand;
   forecasts: ReadonlyMap<HillId, HillForecast>;
   nowMs: number;
+  refreshAskedAtMs: number;
   isSetAside(hillId: HillId): boolean;
 }
 
-/** The queues that have a hill in them, most pressing first, each worked out only if it is reached. */
-export type FetchOrder = (situation: Situation) => Iterable<Queue>;
+export interface Plan {
+  queues: Iterable<Queue>;
+  isRankingCurrent?: () => boolean;
+}
 
 const asListed = (priority: Priority, hills: Hill[]): Queue => ({
   priority,
@@ -40,65 +49,118 @@ const asListed = (priority: Priority, hills: Hill[]): Queue => ({
   inOrder: () => hills,
 });
 
-export function createFetchOrder(hills: readonly Hill[]): FetchOrder {
+export function createFetchOrder(hills: readonly Hill[]): (situation: Situation) => Plan {
   const byId = new Map(hills.map((hill) => [hill.id, hill]));
   const hillsOf = (ids: readonly HillId[]): Hill[] =>
     [...new Set(ids)].map((id) => byId.get(id)).filter((hill) => hill !== undefined);
+  const lastOld = new Map<HillId, HillForecast>();
+  const anchors = new Set<Hill>();
+  const secondChoices = new Set<Hill>();
+  const outwardsFrom = lruMemoize((position: Position) =>
+    hills
+      .map((hill) => ({ hill, km: distanceKm(position, hill) }))
+      .sort((a, b) => a.km - b.km)
+      .map(({ hill }) => hill),
+  );
 
-  // A launch with a full cache never has to guess.
-  let madeGuesser: Guesser | undefined;
-  const guesser = (): Guesser => (madeGuesser ??= createGuesser(hills));
-
-  function* allQueues({ demand, forecasts, nowMs, isSetAside }: Situation): Generator<Queue> {
-    const scoreOf = ({ id }: Hill): number | null => scoreFor(forecasts.get(id), demand.dates);
-    const fetchedAtMs = ({ id }: Hill): number => forecasts.get(id)?.fetchedAtMs ?? -Infinity;
-    const chosenSinceMs = coveringSinceMs(demand.dates);
-
-    /** Those with no forecast, one that is too old, or one that ends before the dates wanted. */
-    const due = (among: readonly Hill[], maxAgeMs: number, sinceMs = chosenSinceMs): Hill[] =>
-      among.filter((hill) => {
-        const atMs = fetchedAtMs(hill);
-        return (atMs < sinceMs || ageMs(atMs, nowMs) > maxAgeMs) && !isSetAside(hill.id);
-      });
-
-    function* queuesFor(result: readonly Hill[], isShown: boolean): Generator<Queue> {
-      const checked = result.filter((hill) => fetchedAtMs(hill) >= chosenSinceMs);
-      // A result with too few scores to fill its head is what the minute's reserve is kept for.
-      const priority = isShown && checked.length < TOP_COUNT ? 'watched' : 'ranking';
-
-      if (isShown && due(checked, MAX_AGE_MS.watched).length > 0) {
-        const top = rankByScore(checked, scoreOf).slice(0, TOP_COUNT);
-        yield asListed(priority, due(top, MAX_AGE_MS.watched));
-      }
-
-      const missing = due(result, Infinity);
-      const scoutsWanted = Math.min(SCOUTS.most, result.length * SCOUTS.shareOfResult);
-      yield {
-        priority,
-        length: missing.length,
-        inOrder: () =>
-          checked.length < scoutsWanted
-            ? due(guesser().spreadOut(result), Infinity)
-            : guesser().likeliestFirst(missing, scoreOf),
-      };
-
-      const old = due(checked, MAX_AGE_MS.rest);
-      yield { priority: 'spare', length: old.length, inOrder: () => rankByScore(old, scoreOf) };
-    }
-
-    const wholeWeekSinceMs = coveringSinceMs(weekFrom(ukDateAt(nowMs)));
-    yield asListed('open', due(hillsOf(demand.open), MAX_AGE_MS.watched, wholeWeekSinceMs));
-
+  return ({ demand, forecasts, nowMs, refreshAskedAtMs, isSetAside }) => {
+    const { dates, nearTo } = demand;
+    const chosenSinceMs = coveringSinceMs(dates);
+    const isOver = ({ id }: Hill, maxAgeMs: number, sinceMs = chosenSinceMs): boolean => {
+      const atMs = forecasts.get(id)?.fetchedAtMs ?? -Infinity;
+      return atMs < sinceMs || ageMs(atMs, nowMs) > maxAgeMs;
+    };
+    const due = (among: readonly Hill[], maxAgeMs: number, sinceMs?: number): Hill[] =>
+      among.filter((hill) => isOver(hill, maxAgeMs, sinceMs) && !isSetAside(hill.id));
+    const merit = (forecast?: HillForecast): number | null => {
+      const score = scoreFor(forecast, dates);
+      return score !== null && hasSeriousHazard(forecast, dates) ? score * DANGER.share : score;
+    };
+    const currentMerit = (hill: Hill) =>
+      isOver(hill, MAX_AGE_MS.current) ? null : merit(forecasts.get(hill.id));
+    const guesses = lruMemoize(() =>
+      guessAll(hills, (hill) => ({ now: currentMerit(hill), before: merit(lastOld.get(hill.id)) })),
+    );
+    for (const forecast of forecasts.values())
+      if (ageMs(forecast.fetchedAtMs, nowMs) > MAX_AGE_MS.current)
+        lastOld.set(forecast.hillId, forecast);
+    const prospects: Prospects = {
+      isDue: (hill) => isOver(hill, MAX_AGE_MS.current) && !isSetAside(hill.id),
+      currentMerit,
+      guess: (hill) => guesses()(hill),
+    };
     const isZoomedOut = demand.visible.length > MOST_IN_VIEW;
-    const watched = hillsOf([...(isZoomedOut ? [] : demand.visible), ...demand.favourites]);
-    yield asListed('watched', due(watched, MAX_AGE_MS.watched));
+    const result = hillsOf(demand.filtered);
+    const outwards = (among: readonly Hill[], from: Position) => {
+      const set = new Set(among);
+      return outwardsFrom(from).filter((hill) => set.has(hill));
+    };
+    const byScore = (among: Hill[]): Hill[] => {
+      if (!among.some(prospects.isDue)) return [];
+      const record = Object.fromEntries(forecasts);
+      const days = dates.map((date) => outOfDateOn(hills, record, date));
+      const ranking = rankHills(among, {
+        forecasts: record,
+        dates,
+        isOutOfDate: (id) => days.some((day) => day.has(id)),
+      });
+      return contendersByScore(among, ranking, prospects);
+    };
+    const contenders = lruMemoize(() =>
+      nearTo
+        ? contendersByDistance(outwards(result, nearTo), demand.minScore, prospects)
+        : byScore(result),
+    );
+    const asked = lruMemoize(() =>
+      Math.abs(nowMs - refreshAskedAtMs) < REFRESH_LASTS_MS ? due(result, MAX_AGE_MS.current) : [],
+    );
+    const inTurn = (priority: Priority, among: Hill[]): Queue => ({
+      priority,
+      length: among.length,
+      inOrder: () => (nearTo ? outwards(among, nearTo) : likeliestFirst(among, prospects)),
+    });
 
-    if (isZoomedOut) yield* queuesFor(hillsOf(demand.visible), true);
-    yield* queuesFor(hillsOf(demand.filtered), true);
-    yield* queuesFor(hills, false);
-  }
-
-  return function* (situation) {
-    for (const queue of allQueues(situation)) if (queue.length > 0) yield queue;
+    function* all(): Generator<Queue> {
+      yield asListed(
+        'open',
+        due(hillsOf(demand.open), MAX_AGE_MS.current, coveringSinceMs(weekFrom(ukDateAt(nowMs)))),
+      );
+      yield asListed(
+        'watched',
+        due(
+          hillsOf([...(isZoomedOut ? [] : demand.visible), ...demand.favourites]),
+          MAX_AGE_MS.current,
+        ),
+      );
+      if (isZoomedOut && demand.visible.length < result.length)
+        yield asListed('ranking', byScore(hillsOf(demand.visible)));
+      const isBare =
+        nearTo || result.filter((hill) => !isOver(hill, MAX_AGE_MS.current)).length < 50;
+      yield asListed(isBare ? 'watched' : 'ranking', contenders());
+      for (const anchor of hillsOf([...demand.open, ...demand.favourites])) {
+        if (anchors.has(anchor)) continue;
+        anchors.add(anchor);
+        for (const hill of hills)
+          if (distanceKm(anchor, hill) <= SECOND_CHOICE_KM) secondChoices.add(hill);
+      }
+      yield asListed('saving', due([...secondChoices], MAX_AGE_MS.kept));
+      yield inTurn('saving', due(result, Infinity));
+      yield inTurn('saving', asked());
+      yield inTurn('spare', due(result, MAX_AGE_MS.kept));
+      yield inTurn('spare', due(hills, MAX_AGE_MS.stale));
+    }
+    for (const anchor of hillsOf(demand.open)) {
+      if (anchors.has(anchor)) continue;
+      anchors.add(anchor);
+      for (const hill of hills)
+        if (distanceKm(anchor, hill) <= SECOND_CHOICE_KM) secondChoices.add(hill);
+    }
+    return {
+      queues: (function* () {
+        for (const queue of all()) if (queue.length > 0) yield queue;
+      })(),
+      isRankingCurrent:
+        result.length === 0 ? undefined : () => contenders().length === 0 && asked().length === 0,
+    };
   };
 }

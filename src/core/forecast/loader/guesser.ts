@@ -1,121 +1,92 @@
-/** Guesses which unfetched hills will score best. A guess orders the queue, and is never shown. */
+/** Guesses what each hill would score if it were fetched now. A guess is never shown. */
 
 import type { Hill } from '@/core/hills/hill';
+import { type Dated, meetNewerNeighbours, POINTS_LOST_PER_M } from '../neighbours';
 
-const KM_PER_DEGREE = { north: 111, east: 64 };
+export const TUNE = { far: 1.5, spread: 0.5, moved: 8, slope: 1, steadyFar: 0.2 };
 
-/** Weather changes as much in this many metres of climb as in a kilometre across country. */
-const CLIMB_M_PER_KM = 8;
+export interface Known {
+  /** From a current forecast. */
+  now: number | null;
+  /** From the last forecast that is over an hour old, even if it has since been replaced. */
+  before: number | null;
+}
 
-/** In the same weather, a higher top is windier, colder and more often in cloud. */
-const POINTS_LOST_PER_M = 0.02;
-
-/** Points added to a guess for each unit of doubt, the root of the km to the nearest known hill. */
-const BONUS_FOR_DOUBT = 1.5;
-
-/**
- * Neighbours are found along Z-order curves, which keep near places near each other in a list, so
- * one sweep gives every hill its own. A curve has seams, so several are laid, each shifted.
- */
-const CURVE_SHIFTS_KM = [0, 205, 410, 615, 819];
-const CELL_KM = 2;
-const CELLS_ACROSS = 1024;
-
-/** Binary digits read as octal lie three bits apart, ready to be interleaved. */
-const SPREAD_BITS = Array.from({ length: CELLS_ACROSS }, (_, cell) =>
-  parseInt(cell.toString(2), 8),
-);
-
-/** Its multiples fill the unit interval evenly, however few of them are taken. */
-const GOLDEN_RATIO = (1 + Math.sqrt(5)) / 2;
-
-interface Site {
-  hill: Hill;
-  x: number;
-  y: number;
-  z: number;
-  score: number | null;
-  /** What the known hills beside it have said, in the current sweep. */
-  weightedScores: number;
-  weights: number;
+interface Tally extends Dated, Known {
   nearestKm2: number;
+  weight: number;
+  sum: number;
+  squares: number;
+  movedWeight: number;
+  movedSum: number;
+  movedSquares: number;
 }
 
-function siteOf(hill: Hill): Site {
+function hear(own: Tally, other: Tally, apartKm2: number): void {
+  const weight = 1 / apartKm2;
+  const now = other.now ?? 0;
+  const guess = now + TUNE.slope * POINTS_LOST_PER_M * (other.hill.heightM - own.hill.heightM);
+  if (apartKm2 < own.nearestKm2) own.nearestKm2 = apartKm2;
+  own.weight += weight;
+  own.sum += weight * guess;
+  own.squares += weight * guess * guess;
+  if (other.before === null) return;
+  const moved = now - other.before;
+  own.movedWeight += weight;
+  own.movedSum += weight * moved;
+  own.movedSquares += weight * moved * moved;
+}
+
+export interface Guess {
+  likely: number;
+  doubt: number;
+}
+
+const spreadOf = (squares: number, mean: number): number =>
+  Math.sqrt(Math.max(0, squares - mean * mean));
+
+function guessFrom(own: Tally): Guess {
+  if (own.weight === 0)
+    return { likely: own.before ?? 100 - POINTS_LOST_PER_M * own.hill.heightM, doubt: 0 };
+  const far = TUNE.far * own.nearestKm2 ** 0.25;
+  const around = own.sum / own.weight;
+  const aroundDoubt = far + TUNE.spread * spreadOf(own.squares / own.weight, around);
+  if (own.before === null) return { likely: around, doubt: aroundDoubt };
+
+  const moved = own.movedWeight ? own.movedSum / own.movedWeight : 0;
+  const movedSquares = own.movedWeight
+    ? own.movedSquares / own.movedWeight
+    : (around - own.before) ** 2;
+  const trust = 1 / (1 + movedSquares / TUNE.moved ** 2);
+  const movedDoubt = TUNE.steadyFar * far + TUNE.spread * spreadOf(movedSquares, moved);
   return {
-    hill,
-    x: (hill.lon + 180) * KM_PER_DEGREE.east,
-    y: (hill.lat + 90) * KM_PER_DEGREE.north,
-    z: hill.heightM / CLIMB_M_PER_KM,
-    score: null,
-    weightedScores: 0,
-    weights: 0,
-    nearestKm2: Infinity,
+    likely: trust * (own.before + moved) + (1 - trust) * around,
+    doubt: trust * movedDoubt + (1 - trust) * aroundDoubt,
   };
 }
 
-function alongCurve(sites: readonly Site[], shiftKm: number): Site[] {
-  const bits = (km: number): number =>
-    SPREAD_BITS[Math.floor((km + shiftKm) / CELL_KM) % CELLS_ACROSS] ?? 0;
-  return sites
-    .map((site) => ({ site, key: bits(site.y) * 4 + bits(site.x) * 2 + bits(site.z) }))
-    .sort((a, b) => a.key - b.key)
-    .map(({ site }) => site);
-}
-
-/** Each unknown hill hears from the last known one before it. */
-function sweep(curve: readonly Site[]): void {
-  let known: Site | undefined;
-  for (const site of curve) {
-    if (site.score !== null) known = site;
-    else if (known) {
-      const dx = site.x - known.x;
-      const dy = site.y - known.y;
-      const dz = site.z - known.z;
-      const km2 = dx * dx + dy * dy + dz * dz + 1;
-      const guess = (known.score ?? 0) - POINTS_LOST_PER_M * CLIMB_M_PER_KM * dz;
-      site.weightedScores += guess / km2;
-      site.weights += 1 / km2;
-      if (km2 < site.nearestKm2) site.nearestKm2 = km2;
-    }
-  }
-}
-
-const promiseOf = ({ weightedScores, weights, nearestKm2 }: Site): number =>
-  weights === 0 ? 0 : weightedScores / weights + BONUS_FOR_DOUBT * nearestKm2 ** 0.25;
-
-export interface Guesser {
-  /** In an order whose every beginning is spread over place and height. */
-  spreadOut(hills: readonly Hill[]): Hill[];
-  /** The most promising first, going by the hills that have a score. */
-  likeliestFirst(hills: readonly Hill[], scoreOf: (hill: Hill) => number | null): Hill[];
-}
-
-export function createGuesser(catalogue: readonly Hill[]): Guesser {
-  const sites = catalogue.map(siteOf);
-  const curves = CURVE_SHIFTS_KM.map((shiftKm) => alongCurve(sites, shiftKm));
-  const bothWays = curves.flatMap((curve) => [curve, [...curve].reverse()]);
-
-  function highestFirst(hills: readonly Hill[], keyOf: (site: Site, place: number) => number) {
-    const wanted = new Set(hills);
-    return (curves[0] ?? [])
-      .filter(({ hill }) => wanted.has(hill))
-      .map((site, place) => ({ hill: site.hill, key: keyOf(site, place) }))
-      .sort((a, b) => b.key - a.key)
-      .map(({ hill }) => hill);
-  }
-
-  return {
-    spreadOut: (hills) => highestFirst(hills, (_, place) => (place * GOLDEN_RATIO) % 1),
-
-    likeliestFirst(hills, scoreOf) {
-      for (const site of sites) {
-        site.score = scoreOf(site.hill);
-        site.weightedScores = site.weights = 0;
-        site.nearestKm2 = Infinity;
-      }
-      bothWays.forEach(sweep);
-      return highestFirst(hills, promiseOf);
-    },
-  };
+export function guessAll(
+  catalogue: readonly Hill[],
+  knownOf: (hill: Hill) => Known,
+): (hill: Hill) => Guess {
+  const tallies = catalogue.map((hill): Tally => {
+    const { now, before } = knownOf(hill);
+    const atMs = now === null ? 0 : 1;
+    return {
+      hill,
+      atMs,
+      now,
+      before,
+      nearestKm2: Infinity,
+      weight: 0,
+      sum: 0,
+      squares: 0,
+      movedWeight: 0,
+      movedSum: 0,
+      movedSquares: 0,
+    };
+  });
+  meetNewerNeighbours(catalogue, tallies, 0, hear);
+  const guesses = new Map(tallies.map((tally) => [tally.hill, guessFrom(tally)]));
+  return (hill) => guesses.get(hill) ?? { likely: 0, doubt: 0 };
 }

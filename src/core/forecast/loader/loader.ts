@@ -10,7 +10,8 @@ import type { HillForecast } from '../hill-forecast';
 import type { Demand } from './demand';
 import { createFaultPolicy } from './fault-policy';
 import { fetchBatch } from './fetch-batch';
-import { createFetchOrder, type Queue } from './fetch-order';
+import { createFetchOrder, type Plan } from './fetch-order';
+import { type Batch, nextBatch } from './next-batch';
 import type { BatchOutcome, ForecastProblem } from './problem';
 import { createQuota, type Limits } from './quota';
 import { startWorkLoop } from './work-loop';
@@ -20,9 +21,6 @@ const STORAGE_WAIT_MS = { atLaunch: 15 * SECOND_MS, beforeRequest: 250 };
 
 /** Rows flicking past, and filters tapped in a run, are not worth a request each. */
 const DEMAND_SETTLES_MS = 150;
-
-/** A long queue waits until the quota has room for this many, so as not to go out in dribs. */
-const FEWEST_WORTH_SENDING = 20;
 
 export interface LoaderOptions {
   hills: readonly Hill[];
@@ -37,6 +35,7 @@ export interface LoaderOptions {
   events: {
     forecastsChanged(changed: readonly HillForecast[]): void;
     cacheLoaded(): void;
+    rankingStatusChanged(isCurrent: boolean): void;
     problemChanged(problem: ForecastProblem | null): void;
     unavailableChanged(hillIds: HillId[]): void;
     batchFinished(batch: { outcome: BatchOutcome; hillCount: number }): void;
@@ -69,6 +68,7 @@ export function startLoader(options: LoaderOptions): Loader {
   const faults = createFaultPolicy(source.batchSize, clock, options.random);
   const fetchOrder = createFetchOrder(hills);
   const reportProblem = onlyChanges<ForecastProblem | null>(null, events.problemChanged);
+  const reportRanking = onlyChanges<boolean>(false, events.rankingStatusChanged);
   const reportUnavailable = onlyChanges<HillId[]>([], events.unavailableChanged);
 
   /** The system says so, and no answer has shown it to be wrong. */
@@ -76,6 +76,7 @@ export function startLoader(options: LoaderOptions): Loader {
   /** Set while our own ledger holds back hills that the user is waiting for. */
   let outOfQuota: ForecastProblem | undefined;
   let lastOpened = '';
+  let refreshAskedAtMs = -Infinity;
   let cancelSettling: (() => void) | undefined;
 
   function report(): void {
@@ -86,22 +87,23 @@ export function startLoader(options: LoaderOptions): Loader {
     reportUnavailable(faults.unavailable());
   }
 
-  const queues = (): Iterable<Queue> =>
+  const plan = (): Plan =>
     fetchOrder({
       demand: demand(),
       forecasts: held.forecasts,
       nowMs: clock.nowMs(),
+      refreshAskedAtMs,
       isSetAside: faults.isSetAside,
     });
 
   function isOpenHillWaiting(): boolean {
     if (demand().open.length === 0) return false;
-    const [first] = queues();
+    const [first] = plan().queues;
     return first?.priority === 'open' && !quota.shortfall('open', source.callsPerHill);
   }
 
-  async function serve({ priority, inOrder }: Queue, count: number): Promise<void> {
-    const batch = faults.safeTogether(inOrder().slice(0, count));
+  async function serve({ priority, hills: due }: Batch): Promise<void> {
+    const batch = faults.safeTogether(due);
     const adopted = await within(clock, STORAGE_WAIT_MS.beforeRequest, held.adoptStored(batch));
     if (adopted || !isInForeground()) return;
 
@@ -116,31 +118,24 @@ export function startLoader(options: LoaderOptions): Loader {
     events.batchFinished({ outcome, hillCount: batch.length });
   }
 
-  /** Serves the most pressing queue that the quota allows, and gives the time to look again. */
+  /** Serves the most pressing hills that the quota allows, and gives the time to look again. */
   async function serveNext(): Promise<number> {
     await within(clock, STORAGE_WAIT_MS.beforeRequest, quota.sync());
-    let heldBack: ForecastProblem | undefined;
-    let roomAtMs = Infinity;
+    const { queues, isRankingCurrent } = plan();
+    if (isRankingCurrent) reportRanking(isRankingCurrent());
+    const retryAtMs = faults.pause()?.retryAtMs ?? 0;
+    if (retryAtMs > clock.nowMs()) return retryAtMs;
 
-    for (const queue of queues()) {
-      const { priority } = queue;
-      const fewest = Math.min(queue.length, FEWEST_WORTH_SENDING, faults.batchSize());
-      const shortfall = quota.shortfall(priority, fewest * source.callsPerHill);
-      if (!shortfall) {
-        // A more pressing queue comes before any that is held back, so it says nothing of them.
-        if (priority === 'ranking' || priority === 'spare') outOfQuota = heldBack;
-        const affordable = Math.floor(quota.callsLeft(priority) / source.callsPerHill);
-        await serve(queue, Math.min(Math.max(fewest, affordable), faults.batchSize()));
-        return clock.nowMs();
-      }
-      const { window, untilMs } = shortfall;
-      roomAtMs = Math.min(roomAtMs, untilMs);
-      // Waiting out the minute is the normal pace of things, and nothing may jump the queue.
-      if (window === 'minute') break;
-      if (priority !== 'spare') heldBack ??= { kind: 'limit', window, retryAtMs: untilMs };
+    const { batch, heldBack, roomAtMs } = nextBatch(queues, quota, {
+      mostHills: faults.batchSize(),
+      callsPerHill: source.callsPerHill,
+    });
+    // A hill in view comes before any that is held back, so it says nothing of them.
+    if (batch?.priority !== 'open' && batch?.priority !== 'watched') outOfQuota = heldBack;
+    if (batch) {
+      await serve(batch);
+      return clock.nowMs();
     }
-
-    outOfQuota = heldBack;
     if (roomAtMs === Infinity) faults.nothingIsDue();
     return Math.min(roomAtMs, faults.nextReleaseMs());
   }
@@ -155,8 +150,7 @@ export function startLoader(options: LoaderOptions): Loader {
     await loaded;
     if (!isInForeground()) return null;
     if (held.checkClock()) faults.startAfresh();
-    const retryAtMs = faults.pause()?.retryAtMs ?? 0;
-    const nextMs = retryAtMs > clock.nowMs() ? retryAtMs : await serveNext();
+    const nextMs = await serveNext();
     report();
     return nextMs;
   });
@@ -192,6 +186,9 @@ export function startLoader(options: LoaderOptions): Loader {
       report();
     },
 
-    refreshAsked: startAfresh,
+    refreshAsked() {
+      refreshAskedAtMs = clock.nowMs();
+      startAfresh();
+    },
   };
 }

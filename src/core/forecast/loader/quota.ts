@@ -6,24 +6,45 @@ import type { QuotaWindow } from '../forecast-source';
 
 export type Limits = Record<QuotaWindow, number>;
 
-/** Who a request is for: the open hill, hills in view or starred, the ranking, or none of these. */
-export type Priority = 'open' | 'watched' | 'ranking' | 'spare';
+/**
+ * Who a request is for: the open hill, hills in view or starred, the head of a ranking, the rest of
+ * what the user asked for, or nobody yet.
+ */
+export type Priority = 'open' | 'watched' | 'ranking' | 'saving' | 'spare';
 
-/** How much of each limit a priority may fill. What it leaves is kept for those above it. */
+/**
+ * How much of each limit a priority may fill. What it leaves is kept for those above it, and spare
+ * stays under half so that a second phone on the same address has as much.
+ */
 const SHARES: Record<Priority, Limits> = {
   open: { minute: 1, hour: 1, day: 1 },
-  watched: { minute: 0.95, hour: 0.95, day: 0.88 },
-  ranking: { minute: 0.75, hour: 0.8, day: 0.78 },
-  spare: { minute: 0.75, hour: 0.7, day: 0.78 },
+  watched: { minute: 0.97, hour: 0.95, day: 0.88 },
+  ranking: { minute: 0.8, hour: 0.85, day: 0.8 },
+  saving: { minute: 0.78, hour: 0.8, day: 0.65 },
+  spare: { minute: 0.5, hour: 0.45, day: 0.45 },
 };
 
-/** Quota is spare only when the rest of the waking day could do without it. */
-const KEPT_FOR_LATER = { dayShareAnHour: 0.025, mostHours: 16 };
+/** Background work leaves this share of the day for each waking hour still to come. */
+const KEPT_FOR_LATER = { dayShareAnHour: 0.014, mostHours: 16 };
+
+/** A 429 shows that others use this address, so until its window clears we take this much of a share. */
+const AFTER_A_REFUSAL: Record<Priority, number> = {
+  open: 1,
+  watched: 1,
+  ranking: 1,
+  saving: 0.75,
+  spare: 0.25,
+};
 
 const LEDGER_KEY = 'forecast-ledger';
 
 const ledgerSchema = z.array(
-  z.object({ id: z.number(), atMs: z.number(), calls: z.number().nonnegative() }),
+  z.object({
+    id: z.number(),
+    atMs: z.number(),
+    calls: z.number().nonnegative(),
+    wasRefused: z.boolean().optional(),
+  }),
 );
 type Charge = z.infer<typeof ledgerSchema>[number];
 
@@ -39,7 +60,7 @@ export interface Quota {
   callsLeft(priority: Priority): number;
   shortfall(priority: Priority, calls: number): Shortfall | undefined;
   /** Records a request as it is sent. The function returned settles what it cost in the end. */
-  charge(calls: number): (finalCalls: number) => void;
+  charge(calls: number): (finalCalls: number, wasRefused?: boolean) => void;
 }
 
 const NO_QUOTA: Quota = {
@@ -63,10 +84,11 @@ const WINDOWS: readonly { window: QuotaWindow; clearsAtMs: (chargedAtMs: number)
 type Window = (typeof WINDOWS)[number];
 
 function shareOf(window: QuotaWindow, priority: Priority, nowMs: number): number {
-  if (window !== 'day' || priority !== 'spare') return SHARES[priority][window];
+  if (window !== 'day' || priority === 'open' || priority === 'watched')
+    return SHARES[priority][window];
   const hoursLeft = (nextUtcMidnightMs(nowMs) - nowMs) / HOUR_MS;
   const { dayShareAnHour, mostHours } = KEPT_FOR_LATER;
-  return SHARES.spare.day - dayShareAnHour * Math.min(hoursLeft, mostHours);
+  return SHARES[priority].day - dayShareAnHour * Math.min(hoursLeft, mostHours);
 }
 
 interface Options {
@@ -97,7 +119,9 @@ export function createQuota({ limits, storage, clock, random }: Options): Quota 
     const nowMs = clock.nowMs();
     const counted = currentCharges().filter(({ atMs }) => clearsAtMs(atMs) > nowMs);
     const spent = counted.reduce((sum, { calls }) => sum + calls, 0);
-    return { counted, left: limits[window] * shareOf(window, priority, nowMs) - spent };
+    const isShared = counted.some(({ wasRefused }) => wasRefused);
+    const share = shareOf(window, priority, nowMs) * (isShared ? AFTER_A_REFUSAL[priority] : 1);
+    return { counted, left: limits[window] * share - spent };
   };
 
   async function sync(): Promise<void> {
@@ -134,8 +158,13 @@ export function createQuota({ limits, storage, clock, random }: Options): Quota 
 
     charge(calls) {
       const id = Math.floor(random() * Number.MAX_SAFE_INTEGER);
-      const record = (cost: number): void => {
-        charges.set(id, { id, atMs: clock.nowMs(), calls: cost });
+      const record = (cost: number, wasRefused?: boolean): void => {
+        charges.set(id, {
+          id,
+          atMs: clock.nowMs(),
+          calls: cost,
+          wasRefused: wasRefused || undefined,
+        });
         void sync();
       };
       record(calls);

@@ -5,7 +5,7 @@ import { mersenne } from 'pure-rand/generator/mersenne';
 import { type DayChoice, datesOf } from '@/core/calendar/day-choice';
 import { SECOND_MS, ukDateAt } from '@/core/calendar/uk-clock';
 import { HILLS } from '@/core/hills/catalogue';
-import type { Hill, HillId } from '@/core/hills/hill';
+import type { Hill, HillId, Position } from '@/core/hills/hill';
 import type { Clock, Fetch, KeyValueStorage, Random } from '@/core/ports';
 import { modelHours } from '@/core/stand-in/model';
 import { FREE_LIMITS } from '@/core/stand-in/quota';
@@ -15,7 +15,7 @@ import { createFakeClock, type FakeClock } from '@/core/testing/fake-clock';
 import { createMemoryStorage } from '@/core/testing/memory-storage';
 import type { ForecastSource } from '../forecast-source';
 import { buildForecast, type HillForecast } from '../hill-forecast';
-import type { Demand } from '../loader/demand';
+import type { Demand, Tier } from '../loader/demand';
 import { startLoader } from '../loader/loader';
 import type { ForecastProblem } from '../loader/problem';
 import type { Limits } from '../loader/quota';
@@ -97,13 +97,18 @@ export function createWorld(options: WorldOptions = {}): World {
   return world;
 }
 
-type Wants = Partial<Record<Exclude<keyof Demand, 'dates'>, readonly Hill[]>> & { day?: DayChoice };
+interface Wants extends Partial<Record<Tier | 'favourites', readonly Hill[]>> {
+  day?: DayChoice;
+  minScore?: number;
+  nearTo?: Position;
+}
 
 export interface App {
   forecasts: Map<HillId, HillForecast>;
   problem: ForecastProblem | null;
   unavailable: HillId[];
   cacheLoaded: boolean;
+  isRankingCurrent: boolean;
   mostInFlight: number;
   demand(): Demand;
   /** Changes the parts of the demand that are named. */
@@ -151,6 +156,7 @@ export function launch(world: World, options: LaunchOptions = {}): App {
     problem: null,
     unavailable: [],
     cacheLoaded: false,
+    isRankingCurrent: false,
     mostInFlight: 0,
     demand: () => ({
       open: idsOf(wants.open ?? []),
@@ -158,6 +164,8 @@ export function launch(world: World, options: LaunchOptions = {}): App {
       favourites: idsOf(wants.favourites ?? []),
       filtered: idsOf(wants.filtered ?? []),
       dates: datesOf(wants.day ?? { day: 'today' }, ukDateAt(clock.nowMs())),
+      minScore: wants.minScore ?? 0,
+      nearTo: wants.nearTo,
     }),
     want(changes) {
       wants = { ...wants, ...changes };
@@ -194,6 +202,7 @@ export function launch(world: World, options: LaunchOptions = {}): App {
         options.onForecasts?.(changed);
       },
       cacheLoaded: () => (app.cacheLoaded = true),
+      rankingStatusChanged: (isCurrent) => (app.isRankingCurrent = isCurrent),
       problemChanged: (problem) => (app.problem = problem),
       unavailableChanged: (hillIds) => (app.unavailable = hillIds),
       batchFinished: () => undefined,
