@@ -26,4 +26,8 @@ export interface ModelHours {
   freezingLevelM: Series;
   /** WMO code. */
   weatherCode: Series;
+  /** The energy that a storm could draw on. */
+  capeJPerKg: Series;
+  /** Where the wind comes from, clockwise from north. */
+  wind925hPaFromDeg: Series;
 }

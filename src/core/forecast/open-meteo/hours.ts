@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { HOUR_MS, SECOND_MS } from '@/core/calendar/uk-clock';
+import { clamp } from '@/core/score/arithmetic';
 import type { ModelHours, Series } from '@/core/score/model-hours';
 import type { LocationResult } from '../forecast-source';
 import { SERIES_NAMES, type Variable, VARIABLES } from './variables';
@@ -21,14 +22,17 @@ function startOfRegularHours(times: readonly unknown[]): number | undefined {
   return times.every((time, hour) => time === startS + hour * HOUR_S) ? startS : undefined;
 }
 
-function possibleOrNull(values: unknown[], { min, max }: Variable): Series {
+function possibleOrNull(values: unknown[], variable: Variable): Series {
+  const { min, max, slackBelow = 0, slackAbove = 0 } = variable;
   // Nearly every array is sound, and with no JIT the built-ins prove it in half a loop's time.
   const numbers = values as number[];
   if (values.every(Number.isFinite) && Math.min(...numbers) >= min && Math.max(...numbers) <= max) {
     return numbers;
   }
   return values.map((value) =>
-    typeof value === 'number' && value >= min && value <= max ? value : null,
+    typeof value === 'number' && value >= min - slackBelow && value <= max + slackAbove
+      ? clamp(value, min, max)
+      : null,
   );
 }
 

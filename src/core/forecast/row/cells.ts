@@ -16,6 +16,12 @@ export const digit = (value: number): string => DIGITS[value] ?? '';
 
 export const cell = (value: number | null): string => CELLS[value ?? UNKNOWN] ?? UNKNOWN_CELL;
 
+/** A flagged cell holds up to 4,000, and a yes or no besides. */
+const FLAG = 4001;
+
+export const flaggedCell = (value: number | null, flag: boolean): string =>
+  cell(flag ? FLAG + (value ?? FLAG) : value);
+
 export const digitAt = (text: string, at: number): number => text.charCodeAt(at) - FIRST_CODE;
 
 export function cellAt(text: string, at: number): number | null {
@@ -26,6 +32,9 @@ export function cellAt(text: string, at: number): number | null {
 export interface CellReader {
   digit(): number;
   cell(): number | null;
+  flaggedCell(): [value: number | null, flag: boolean];
+  /** The digits up to the next space. */
+  rest(): number[];
 }
 
 export function createCellReader(text: string, from: number): CellReader {
@@ -35,6 +44,16 @@ export function createCellReader(text: string, from: number): CellReader {
     cell() {
       at += CELL_LENGTH;
       return cellAt(text, at - CELL_LENGTH);
+    },
+    flaggedCell() {
+      const value = this.cell();
+      if (value === null || value < FLAG) return [value, false];
+      return [value === 2 * FLAG ? null : value - FLAG, true];
+    },
+    rest() {
+      const digits: number[] = [];
+      while (digitAt(text, at) >= 0) digits.push(this.digit());
+      return digits;
     },
   };
 }

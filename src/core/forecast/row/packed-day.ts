@@ -1,31 +1,36 @@
 /**
  * One day as text, losing nothing: the score, the number of hazards, the factors, the gaps, the
- * readings, the sixteen hours, then the hazards. Any change to this layout, or to the order of a
- * list that it indexes, needs a new version in row.ts.
+ * readings, the sixteen hours, the hazards, then the wind's directions. A number stored here keeps
+ * its meaning for good, so add only at the end of a list, and let zero or absence mean unknown.
  */
 
-import type { UkDate } from '@/core/calendar/uk-clock';
-import { type DayScore, GAPS, type Verdict } from '@/core/score/rules/day-score';
+import { type DayScore, GAPS, type JudgedDay } from '@/core/score/rules/day-score';
 import type { Factors } from '@/core/score/rules/factors';
+import { HAZARD_LEVELS, type HazardLevel, LEVEL_OF } from '@/core/score/rules/hazard-levels';
 import {
+  FAMILY_OF,
   type Hazard,
   HAZARD_KINDS,
   type HazardKind,
   isOutsideWindow,
+  worseFirst,
 } from '@/core/score/rules/hazards';
-import { FACTORS } from '@/core/score/rules/limits';
+import { fallKind } from '@/core/score/rules/precipitation';
 import {
   cloudGrade,
+  COMPASS_POINTS,
+  compassGrade,
   type DayReadings,
   type HourReading,
   MOST_HEIGHT_M,
+  speedTenths,
   SUMMIT_CLOUDS,
   tempTenths,
   tenthsUp,
   VISIBILITIES,
   visibilityGrade,
 } from '@/core/score/rules/readings';
-import { type SummitHour, WATCHED_HOURS, windowOf } from '@/core/score/rules/summit';
+import { isInWindow, type SummitHour, WATCHED_HOURS, windowOf } from '@/core/score/rules/summit';
 import {
   cell,
   CELL_LENGTH,
@@ -34,15 +39,62 @@ import {
   createCellReader,
   digit,
   digitAt,
+  flaggedCell,
 } from './cells';
+
+/** Never change or reuse one: saved rows hold them. */
+const HAZARD_IDS: Record<HazardKind, number> = {
+  stormForceGale: 0,
+  gale: 1,
+  thunder: 2,
+  whiteout: 3,
+  strongWind: 4,
+  severeChill: 5,
+  heavySnow: 6,
+  heavyRainOrSnow: 7,
+  heavyRain: 8,
+  galeOutsideWindow: 9,
+  thunderOutsideWindow: 10,
+  coldAndWet: 11,
+  snowAndIce: 12,
+  icyGround: 13,
+  riversInSpate: 14,
+  heat: 15,
+  freezingRain: 16,
+  whiteoutOutsideWindow: 17,
+  freezingRainOutsideWindow: 18,
+  heavySnowOutsideWindow: 19,
+  heavyRainOrSnowOutsideWindow: 20,
+  heavyRainOutsideWindow: 21,
+  wetRock: 22,
+  driftingSnow: 23,
+  thaw: 24,
+};
+const KIND_BY_ID: HazardKind[] = [];
+for (const kind of HAZARD_KINDS) KIND_BY_ID[HAZARD_IDS[kind]] = kind;
+const LEVEL_RANK_BY_ID = KIND_BY_ID.map((kind) => HAZARD_LEVELS.indexOf(LEVEL_OF[kind]));
+
+/** In the order stored, whatever their weights become. */
+const FACTORS = ['wind', 'gust', 'visibility', 'cloud', 'ground', 'temp'] as const;
+const THUNDERS = [null, 'none', 'possible', 'likely'] as const;
+
+const HEAD_LENGTH = CELL_LENGTH + 1;
+const FACTORS_LENGTH = FACTORS.length * CELL_LENGTH;
+const READINGS_LENGTH = 8 * CELL_LENGTH;
+const HOUR_LENGTH = 4 * CELL_LENGTH + 1;
+const GAPS_TO_HAZARDS_LENGTH = CELL_LENGTH + READINGS_LENGTH + WATCHED_HOURS.length * HOUR_LENGTH;
+const HAZARD_LENGTH = 1 + CELL_LENGTH;
 
 /** Added to a temperature's tenths, since a cell has no sign. */
 const TEMP_OFFSET = 2000;
-/** An hour's cloud and visibility share one digit. */
+/** An hour's cloud, visibility and thunder share one digit. */
 const CLOUD_GRADES = SUMMIT_CLOUDS.length;
+const SKY_GRADES = CLOUD_GRADES * VISIBILITIES.length;
+/** A direction and the hours for which it holds share one digit. */
+const LONGEST_RUN_HOURS = 10;
 
 const WINDOW_HOURS = windowOf(WATCHED_HOURS);
-const OUTSIDE_HOURS = WATCHED_HOURS.filter((hour) => !WINDOW_HOURS.includes(hour));
+const OUTSIDE_HOURS = WATCHED_HOURS.filter((hour) => !isInWindow(hour));
 /** Either list is short enough for a cell to hold a bit for each hour. */
 const hoursOpenTo = (kind: HazardKind): number[] =>
   isOutsideWindow(kind) ? OUTSIDE_HOURS : WINDOW_HOURS;
@@ -53,18 +105,14 @@ const toBits = <Item>(chosen: readonly Item[], all: readonly Item[]): number =>
 const fromBits = <Item>(bits: number, all: readonly Item[]): Item[] =>
   all.filter((_, index) => bits & (1 << index));
 
-const packTens = (metres: number | null, offsetM: number): string =>
-  cell(metres === null ? null : (metres + offsetM) / 10);
+const toTens = (metres: number | null, offsetM: number): number | null =>
+  metres === null ? null : (metres + offsetM) / 10;
 
-function unpackTens(read: CellReader, offsetM: number): number | null {
-  const tens = read.cell();
-  return tens === null ? null : tens * 10 - offsetM;
-}
+const fromTens = (tens: number | null, offsetM: number): number | null =>
+  tens === null ? null : tens * 10 - offsetM;
 
-function unpackTenths(read: CellReader, offset = 0): number | null {
-  const tenths = read.cell();
-  return tenths === null ? null : (tenths - offset) / 10;
-}
+const fromTenths = (tenths: number | null, offset = 0): number | null =>
+  tenths === null ? null : (tenths - offset) / 10;
 
 const packFactors = (factors: Factors): string =>
   FACTORS.reduce((text, factor) => text + cell(factors[factor]), '');
@@ -73,74 +121,134 @@ const unpackFactors = (read: CellReader): Factors =>
   Object.fromEntries(FACTORS.map((factor) => [factor, read.cell()])) as Factors;
 
 const packReadings = (readings: DayReadings): string =>
-  packTens(readings.lowestVisibilityM, 0) +
+  cell(toTens(readings.lowestVisibilityM, 0)) +
   cell(readings.meanCloudCoverPct) +
-  packTens(readings.cloudAboveSummitM, MOST_HEIGHT_M) +
-  packTens(readings.freezingAboveSummitM, MOST_HEIGHT_M) +
+  cell(toTens(readings.cloudAboveSummitM, MOST_HEIGHT_M)) +
+  flaggedCell(toTens(readings.freezingAboveSummitM, MOST_HEIGHT_M), readings.freezingEstimated) +
   cell(readings.deepestSnowCm) +
   cell(tenthsUp(readings.wettest48hMm)) +
   cell(tenthsUp(readings.rain48hMm)) +
   cell(tenthsUp(readings.snow48hMm));
 
-const unpackReadings = (read: CellReader): DayReadings => ({
-  lowestVisibilityM: unpackTens(read, 0),
-  meanCloudCoverPct: read.cell(),
-  cloudAboveSummitM: unpackTens(read, MOST_HEIGHT_M),
-  freezingAboveSummitM: unpackTens(read, MOST_HEIGHT_M),
-  deepestSnowCm: read.cell(),
-  wettest48hMm: unpackTenths(read),
-  rain48hMm: unpackTenths(read) ?? 0,
-  snow48hMm: unpackTenths(read) ?? 0,
-});
+function unpackReadings(read: CellReader): DayReadings {
+  const lowestVisibilityM = fromTens(read.cell(), 0);
+  const meanCloudCoverPct = read.cell();
+  const cloudAboveSummitM = fromTens(read.cell(), MOST_HEIGHT_M);
+  const [freezingTens, freezingEstimated] = read.flaggedCell();
+  return {
+    lowestVisibilityM,
+    meanCloudCoverPct,
+    cloudAboveSummitM,
+    freezingAboveSummitM: fromTens(freezingTens, MOST_HEIGHT_M),
+    freezingEstimated,
+    deepestSnowCm: read.cell(),
+    wettest48hMm: fromTenths(read.cell()),
+    rain48hMm: fromTenths(read.cell()) ?? 0,
+    snow48hMm: fromTenths(read.cell()) ?? 0,
+  };
+}
 
 /** Straight from the summit hour: making a reading of it first would add a tenth to a batch's time. */
 function packHour(hour: SummitHour): string {
   const temp = tempTenths(hour.tempC);
+  const sky = visibilityGrade(hour) * CLOUD_GRADES + cloudGrade(hour);
   return (
-    cell(tenthsUp(hour.windKmh)) +
-    cell(tenthsUp(hour.gustKmh)) +
+    cell(speedTenths(hour.windKmh)) +
+    cell(speedTenths(hour.gustKmh)) +
     cell(temp === null ? null : temp + TEMP_OFFSET) +
-    cell(tenthsUp(hour.precipMm)) +
-    digit(visibilityGrade(hour) * CLOUD_GRADES + cloudGrade(hour))
+    flaggedCell(tenthsUp(hour.precipMm), hour.fallsAs === 'freezingRain') +
+    digit(THUNDERS.indexOf(hour.thunder) * SKY_GRADES + sky)
   );
 }
 
 function unpackHour(read: CellReader, hour: number): HourReading {
-  const windKmh = unpackTenths(read);
-  const gustKmh = unpackTenths(read);
-  const tempC = unpackTenths(read, TEMP_OFFSET);
-  const precipMm = unpackTenths(read);
+  const windKmh = fromTenths(read.cell());
+  const gustKmh = fromTenths(read.cell());
+  const tempC = fromTenths(read.cell(), TEMP_OFFSET);
+  const [precipTenths, isFreezingRain] = read.flaggedCell();
   const sky = read.digit();
-  const cloud = SUMMIT_CLOUDS[sky % CLOUD_GRADES] ?? null;
-  const visibility = VISIBILITIES[Math.floor(sky / CLOUD_GRADES)] ?? null;
-  return { hour, windKmh, gustKmh, tempC, precipMm, cloud, visibility };
+  return {
+    hour,
+    windKmh,
+    gustKmh,
+    windFrom: null,
+    tempC,
+    precipMm: fromTenths(precipTenths),
+    fallsAs: fallKind(tempC, isFreezingRain),
+    thunder: THUNDERS[Math.floor(sky / SKY_GRADES)] ?? null,
+    cloud: SUMMIT_CLOUDS[sky % CLOUD_GRADES] ?? null,
+    visibility: VISIBILITIES[Math.floor((sky % SKY_GRADES) / CLOUD_GRADES)] ?? null,
+  };
 }
 
+/** As runs, since the wind keeps to one point for hours. */
+function packDirections(hours: readonly SummitHour[]): string {
+  const grades = hours.map(({ windFromDeg }) => compassGrade(windFromDeg));
+  let text = '';
+  let runHours = 0;
+  grades.forEach((grade, index) => {
+    if (++runHours < LONGEST_RUN_HOURS && grade === grades[index + 1]) return;
+    text += digit(grade * LONGEST_RUN_HOURS + runHours - 1);
+    runHours = 0;
+  });
+  return text;
+}
+
+const unpackDirections = (read: CellReader): HourReading['windFrom'][] =>
+  read.rest().flatMap((run) => {
+    const point = COMPASS_POINTS[Math.floor(run / LONGEST_RUN_HOURS)] ?? null;
+    return Array.from({ length: (run % LONGEST_RUN_HOURS) + 1 }, () => point);
+  });
+
 const packHazard = ({ kind, hours }: Hazard): string =>
-  digit(HAZARD_KINDS.indexOf(kind)) + cell(toBits(hours, hoursOpenTo(kind)));
+  digit(HAZARD_IDS[kind]) + cell(toBits(hours, hoursOpenTo(kind)));
 
 function unpackHazard(read: CellReader): Hazard {
-  const kind = HAZARD_KINDS[read.digit()] ?? HAZARD_KINDS[0];
+  const kind = KIND_BY_ID[read.digit()] ?? HAZARD_KINDS[0];
   return { kind, hours: fromBits(read.cell() ?? 0, hoursOpenTo(kind)) };
 }
 
-export const packDay = (verdict: Verdict, hours: readonly SummitHour[]): string =>
-  cell(verdict.score) +
-  digit(verdict.hazards.length) +
-  (verdict.factors ? packFactors(verdict.factors) : '') +
-  cell(toBits(verdict.gaps, GAPS)) +
-  packReadings(verdict.readings) +
+export const packDay = (day: JudgedDay, hours: readonly SummitHour[]): string =>
+  cell(day.score) +
+  digit(day.hazards.length) +
+  (day.factors ? packFactors(day.factors) : '') +
+  cell(toBits(day.gaps, GAPS)) +
+  packReadings(day.readings) +
   hours.reduce((text, hour) => text + packHour(hour), '') +
-  verdict.hazards.reduce((text, hazard) => text + packHazard(hazard), '');
+  day.hazards.reduce((text, hazard) => text + packHazard(hazard), '') +
+  packDirections(hours);
 
 // Each of these reads the day that starts at `at` in `row`.
 
 export const packedScore = (row: string, at: number): number | null => cellAt(row, at);
 
-export const packedHasHazard = (row: string, at: number): boolean =>
-  digitAt(row, at + CELL_LENGTH) > 0;
+/** The cells of the factors are left out of a day with no score. */
+const gapsAt = (row: string, at: number): number =>
+  at + HEAD_LENGTH + (packedScore(row, at) === null ? 0 : FACTORS_LENGTH);
 
-export function unpackDay(row: string, at: number, date: UkDate): DayScore {
+export const packedIsPartial = (row: string, at: number): boolean =>
+  cellAt(row, gapsAt(row, at)) !== 0;
+
+export function packedHazardLevel(row: string, at: number): HazardLevel | null {
+  const count = digitAt(row, at + CELL_LENGTH);
+  if (count === 0) return null;
+  const first = gapsAt(row, at) + GAPS_TO_HAZARDS_LENGTH;
+  let worst = Infinity;
+  for (let index = 0; index < count; index++) {
+    worst = Math.min(worst, LEVEL_RANK_BY_ID[digitAt(row, first + index * HAZARD_LENGTH)] ?? 0);
+  }
+  return HAZARD_LEVELS[worst] ?? null;
+}
+
+/** The first rules kept thunder only as a hazard, and found it only in the weather code. */
+function markThunder(hours: HourReading[], hazards: readonly Hazard[]): void {
+  const thundery = hazards.flatMap(({ kind, hours }) =>
+    FAMILY_OF[kind] === 'thunder' ? hours : [],
+  );
+  for (const reading of hours) if (thundery.includes(reading.hour)) reading.thunder ??= 'likely';
+}
+
+export function unpackDay(row: string, at: number): Omit<DayScore, 'date' | 'byOlderRules'> {
   const read = createCellReader(row, at);
   const score = read.cell();
   const hazardCount = read.digit();
@@ -148,6 +256,9 @@ export function unpackDay(row: string, at: number, date: UkDate): DayScore {
   const gaps = fromBits(read.cell() ?? 0, GAPS);
   const readings = unpackReadings(read);
   const hours = WATCHED_HOURS.map((hour) => unpackHour(read, hour));
-  const hazards = Array.from({ length: hazardCount }, () => unpackHazard(read));
-  return { date, score, factors, partial: gaps.length > 0, gaps, hazards, readings, hours };
+  const hazards = Array.from({ length: hazardCount }, () => unpackHazard(read)).sort(worseFirst);
+  const directions = unpackDirections(read);
+  hours.forEach((reading, index) => (reading.windFrom = directions[index] ?? null));
+  markThunder(hours, hazards);
+  return { score, factors, partial: gaps.length > 0, gaps, hazards, readings, hours };
 }

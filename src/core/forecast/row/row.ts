@@ -1,12 +1,17 @@
-/** A hill's stored row: `checksum version fetchedAtMs firstDate day day ...`, split by spaces. */
+/**
+ * A hill's stored row: `checksum version fetchedAtMs firstDate day day ...`, split by spaces. The
+ * version is that of the rules. A day kept from an earlier row starts `version,olderByMs!`.
+ */
 
 import { weakMapMemoize } from 'reselect';
 import { addDays, type UkDate } from '@/core/calendar/uk-clock';
 import type { HillId } from '@/core/hills/hill';
+import { RULES_VERSION } from '@/core/score/rules/limits';
 
-const VERSION = 'v1';
 const CHECKSUM_LENGTH = 8;
-const HEADER = new RegExp(`^\\w{${CHECKSUM_LENGTH}} ${VERSION} (\\d+) ([\\d-]{10}) `);
+const HEADER = new RegExp(`^\\w{${CHECKSUM_LENGTH}} v(\\d+) (\\d+) ([\\d-]{10}) `);
+/** No packed day holds this character. */
+const ORIGIN_END = '!';
 
 const FNV_OFFSET = 0x811c9dc5;
 const FNV_PRIME = 0x01000193;
@@ -29,12 +34,26 @@ function checksum(hillId: HillId, body: string): string {
   return (hash >>> 0).toString(16).padStart(CHECKSUM_LENGTH, '0');
 }
 
+/** Where a day came from, when it is not the answer that made its row. */
+export interface DayOrigin {
+  rulesVersion: number;
+  olderByMs: number;
+}
+
 export interface RowIndex {
   fetchedAtMs: number;
+  rulesVersion: number;
   dates: readonly UkDate[];
-  /** Where each day starts in the row. */
+  /** Where each packed day starts in the row. */
   dayStarts: readonly number[];
+  /** By date, for the days kept from earlier rows. Most rows have none. */
+  origins?: Readonly<Record<UkDate, DayOrigin>>;
 }
+
+export const withOrigin = (packedDay: string, { rulesVersion, olderByMs }: DayOrigin): string =>
+  `${rulesVersion},${olderByMs}${ORIGIN_END}${packedDay}`;
+
+export const packedDayAt = (row: string, at: number): string => row.slice(at).split(' ', 1).join();
 
 export function writeRow(
   hillId: HillId,
@@ -42,7 +61,7 @@ export function writeRow(
   firstDate: UkDate,
   packedDays: readonly string[],
 ): string {
-  const body = [VERSION, Math.floor(fetchedAtMs), firstDate, ...packedDays].join(' ');
+  const body = [`v${RULES_VERSION}`, Math.floor(fetchedAtMs), firstDate, ...packedDays].join(' ');
   return `${checksum(hillId, body)} ${body}`;
 }
 
@@ -54,15 +73,27 @@ const datesFrom = weakMapMemoize((first: UkDate, count: number): UkDate[] =>
   Array.from({ length: count }, (_, days) => addDays(first, days)),
 );
 
-/** Undefined for a row of another version. */
+function splitOrigins(row: string, index: RowIndex): RowIndex {
+  const origins: Record<UkDate, DayOrigin> = {};
+  const dayStarts = index.dates.map((date, day) => {
+    const at = index.dayStarts[day] ?? 0;
+    const originLength = packedDayAt(row, at).indexOf(ORIGIN_END);
+    if (originLength < 0) return at;
+    const [rulesVersion, olderByMs] = row.slice(at, at + originLength).split(',');
+    origins[date] = { rulesVersion: Number(rulesVersion), olderByMs: Number(olderByMs) };
+    return at + originLength + 1;
+  });
+  return { ...index, dayStarts, origins };
+}
+
+/** Undefined for a row from a later version of the app, whose hazards this one could not name. */
 export function indexRow(row: string): RowIndex | undefined {
-  const [header, fetchedAt, firstDate] = HEADER.exec(row) ?? [];
-  if (!header || !firstDate) return undefined;
+  const [header, version, fetchedAt, firstDate] = HEADER.exec(row) ?? [];
+  const rulesVersion = Number(version);
+  if (!header || !firstDate || rulesVersion > RULES_VERSION) return undefined;
   const dayStarts: number[] = [];
   for (let at = header.length; at > 0; at = row.indexOf(' ', at) + 1) dayStarts.push(at);
-  return {
-    fetchedAtMs: Number(fetchedAt),
-    dates: datesFrom(firstDate, dayStarts.length),
-    dayStarts,
-  };
+  const dates = datesFrom(firstDate, dayStarts.length);
+  const index = { fetchedAtMs: Number(fetchedAt), rulesVersion, dates, dayStarts };
+  return row.includes(ORIGIN_END) ? splitOrigins(row, index) : index;
 }

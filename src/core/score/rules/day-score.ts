@@ -2,7 +2,8 @@
 
 import type { UkDate } from '@/core/calendar/uk-clock';
 import { type Factors, scoreFactors, weightedScore } from './factors';
-import { findHazards, hasGale, type Hazard } from './hazards';
+import { findHazards } from './find-hazards';
+import { hasGale, type Hazard } from './hazards';
 import { GALE } from './limits';
 import { type DayReadings, type HourReading, readDay, readHour } from './readings';
 import { type SummitDay, type SummitHour, windowOf } from './summit';
@@ -20,7 +21,7 @@ export const GAPS = [
 ] as const;
 export type Gap = (typeof GAPS)[number];
 
-export interface Verdict {
+export interface JudgedDay {
   date: UkDate;
   /** From 0 to 100, after the gust cap. Null when the forecast is incomplete. */
   score: number | null;
@@ -33,27 +34,29 @@ export interface Verdict {
   readings: DayReadings;
 }
 
-export interface DayScore extends Verdict {
+export interface DayScore extends JudgedDay {
   /** 06:00 to 21:00. */
   hours: readonly HourReading[];
+  /** An earlier version of the app scored it, so today's weights and limits may not explain it. */
+  byOlderRules: boolean;
 }
 
 function findGaps(day: SummitDay, window: readonly SummitHour[]): Gap[] {
   const found = new Set<Gap>();
   window.forEach((hour) => {
-    if (hour.windKmh === null) found.add('wind');
+    if (hour.windMissing) found.add('wind');
     else if (hour.windEstimated) found.add('upperWind');
-    if (hour.gustKmh === null) found.add('gust');
+    if (hour.gustMissing) found.add('gust');
     if (hour.tempC === null) found.add('temp');
     if (hour.visibilityM === null) found.add('visibility');
-    if (hour.inCloud === null || (!hour.inCloud && hour.cloudCoverPct === null)) found.add('cloud');
-    if (hour.weatherCode === null) found.add('thunder');
+    if (hour.cloudMissing) found.add('cloud');
+    if (hour.thunder === null) found.add('thunder');
   });
   if (day.precip48hMm.includes(null)) found.add('precip');
   return found.size === 0 ? [] : GAPS.filter((gap) => found.has(gap));
 }
 
-export function judgeDay(day: SummitDay): Verdict {
+export function judgeDay(day: SummitDay): JudgedDay {
   const window = windowOf(day.hours);
   const factors = scoreFactors(day, window);
   const hazards = findHazards(day, window);
@@ -73,4 +76,5 @@ export function judgeDay(day: SummitDay): Verdict {
 export const scoreDay = (day: SummitDay): DayScore => ({
   ...judgeDay(day),
   hours: day.hours.map(readHour),
+  byOlderRules: false,
 });

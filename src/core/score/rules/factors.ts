@@ -21,17 +21,14 @@ export type Factors = Record<Factor, number>;
 const ramp = (value: number, { best, worst }: { best: number; worst: number }): number =>
   clamp((100 * (worst - value)) / (worst - best), 0, 100);
 
-function visibilityPoints({ visibilityM }: SummitHour): number {
+function visibilityPoints(visibilityM: number | null): number {
   const { best, worst } = VISIBILITY_M;
   if (visibilityM === null || visibilityM <= worst) return 0;
   return visibilityM >= best ? 100 : (100 * Math.log(visibilityM / worst)) / Math.log(best / worst);
 }
 
-function cloudPoints({ inCloud, cloudCoverPct }: SummitHour): number {
-  if (inCloud) return CLOUD.inCloud;
-  if (inCloud === null || cloudCoverPct === null) return 0;
-  return 100 - CLOUD.lossPerCoverPct * cloudCoverPct;
-}
+const cloudPoints = ({ inCloud, cloudCoverPct }: SummitHour): number =>
+  inCloud ? CLOUD.inCloud : 100 - CLOUD.lossPerCoverPct * (cloudCoverPct ?? 100);
 
 export function feelsLikePoints(feelC: number): number {
   const { fromC, toC, lossPerColdC, lossPerHotC } = FEELS_LIKE;
@@ -63,11 +60,15 @@ export function scoreFactors(day: SummitDay, window: readonly SummitHour[]): Fac
   let temp = 0;
   let wintry = false;
   for (const hour of window) {
+    if (hour.windMissing || hour.gustMissing) return null;
     if (hour.windKmh === null || hour.gustKmh === null || hour.tempC === null) return null;
     totalWindKmh += hour.windKmh;
     if (hour.gustKmh > highestGustKmh) highestGustKmh = hour.gustKmh;
-    visibility += visibilityPoints(hour);
-    cloud += cloudPoints(hour);
+    // The model's visibility is for its own ground, so it means nothing without the cloud above.
+    if (!hour.cloudMissing) {
+      visibility += visibilityPoints(hour.visibilityM);
+      cloud += cloudPoints(hour);
+    }
     temp += feelsLikePoints(feelsLikeC(hour.tempC, hour.windKmh));
     wintry ||= isWintry(hour, day.heightM);
   }

@@ -1,9 +1,12 @@
-/** Every number that decides a score or a hazard. docs/scoring.md gives the reasons. */
+/** The limits of the summit model, the factors and the hazards. docs/scoring.md gives the reasons. */
+
+/** Stamped on every saved day. Raise it whenever the same weather would be judged differently. */
+export const RULES_VERSION = 2;
 
 /** The hours that are scored, on the UK's clock, both included. */
 export const WINDOW = { firstHour: 9, lastHour: 17 } as const;
 
-/** The hours that are charted, and watched for a gale or thunder. */
+/** The hours that are charted, and watched for every serious hazard. */
 export const WATCH = { firstHour: 6, lastHour: 21 } as const;
 
 // From the model's ground to the summit. These are reasoned, not fitted.
@@ -28,6 +31,9 @@ export const SUMMIT_CLOUD = {
   riseMPerHumidityPct: 25,
   visibilityInCloudM: 200,
 } as const;
+
+/** The rate by which the provider corrects temperature for height. */
+export const LAPSE_C_PER_M = 0.0065;
 
 // The six factors, each from 0 to 100.
 
@@ -70,12 +76,19 @@ export const STORM_FORCE_GUST_KMH = 113;
 /** A gale that runs on outside the window is a second hazard when its gusts grow by this much. */
 export const WORSENING_GUST_KMH = 15;
 export const THUNDER_CODES = { from: 95, to: 99 } as const;
+/** The Met Office's limits for lightning north of 50°. */
+export const THUNDER_POSSIBLE = { capeOverJPerKg: 350, precipOverMm: 1 } as const;
+/** Freezing drizzle and freezing rain, each light and heavy. */
+export const FREEZING_RAIN_CODES: readonly number[] = [56, 57, 66, 67];
 export const WHITEOUT = { hours: 2, visibilityUnderM: 1000, snowfallMm: 0.5 } as const;
 export const STRONG_WIND_KMH = { gust: 64, wind: 48, windIfTechnical: 40 } as const;
 export const SEVERE_CHILL_C = -18;
-export const HEAVY_FALL_MM = { overInAnHour: 4, inTheWindow: 10, steady: 0.5 } as const;
+export const HEAVY_FALL_MM = { overInAnHour: 4, inNineHours: 10, steady: 0.5 } as const;
 export const COLD_AND_WET = { hours: 3, rainMm: 0.2, upToC: 5, windKmh: 25 } as const;
 /** As water, in 48 hours: enough to be a hazard by itself, and enough to turn "ice" into "snow". */
 export const FRESH_SNOW_MM = { hazard: 10, covering: 1 } as const;
+export const WET_ROCK = { hours: 2, rainMm: 0.2 } as const;
+export const DRIFTING_SNOW = { windKmh: 32, upToC: 0, snow48hMm: 5 } as const;
+export const THAW = { overC: 1, rain48hMm: 5 } as const;
 export const SPATE_RAIN_MM = 40;
 export const HEAT_C = 25;

@@ -1,6 +1,6 @@
 import { exact } from '../arithmetic';
 import type { ModelHours } from '../model-hours';
-import { GROUND, WINTER } from './limits';
+import { FREEZING_RAIN_CODES, GROUND, WINTER } from './limits';
 
 const { snowFallsUpToC } = WINTER;
 
@@ -8,8 +8,20 @@ const { snowFallsUpToC } = WINTER;
 export const fallsAsSnow = (tempC: number | null | undefined): boolean =>
   (tempC ?? Infinity) <= snowFallsUpToC;
 
+export type FallKind = 'rain' | 'snow' | 'freezingRain';
+
+/** What any precipitation would fall as. Null when the temperature is needed and unknown. */
+export function fallKind(tempC: number | null, isFreezingRain: boolean): FallKind | null {
+  if (isFreezingRain) return 'freezingRain';
+  if (tempC === null) return null;
+  return tempC <= snowFallsUpToC ? 'snow' : 'rain';
+}
+
+export const isFreezingRainCode = (weatherCode: number | null | undefined): boolean =>
+  FREEZING_RAIN_CODES.includes(weatherCode ?? 0);
+
 /** All in millimetres of water. */
-export interface Soaking {
+export interface RecentFall {
   /** For each hour of the window, the 48 hours that end with it; unknown if any of them is. */
   precip48hMm: readonly (number | null)[];
   /** What is known to fall in the 48 hours to the end of the window. */
@@ -18,7 +30,8 @@ export interface Soaking {
 }
 
 /** `first` and `last` are the window's indexes in the model's hours. */
-export function soaking({ precipMm, tempC }: ModelHours, first: number, last: number): Soaking {
+export function recentFall(model: ModelHours, first: number, last: number): RecentFall {
+  const { precipMm, tempC, weatherCode } = model;
   const { soakHours } = GROUND;
   let totalMm = 0;
   let snowMm = 0;
@@ -31,7 +44,8 @@ export function soaking({ precipMm, tempC }: ModelHours, first: number, last: nu
     const fallMm = precipMm[index];
     if (fallMm) {
       totalMm += fallMm;
-      if (index >= snowFrom && fallsAsSnow(tempC[index])) snowMm += fallMm;
+      const isSnow = fallsAsSnow(tempC[index]) && !isFreezingRainCode(weatherCode[index]);
+      if (isSnow && index >= snowFrom) snowMm += fallMm;
     } else if (fallMm !== 0) {
       lastUnknown = index;
     }

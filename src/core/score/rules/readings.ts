@@ -1,12 +1,12 @@
 /**
- * The figures that sentences and charts are made from. They are rounded here, once, and always
- * towards the worse weather, so that the cache can hold them exactly. Scores and hazards are
- * decided before this rounding.
+ * The figures that sentences and charts are made from. They are rounded here, once, so that the
+ * cache can hold them exactly. Scores and hazards are decided before this rounding.
  */
 
 import { clamp, exact, SLACK } from '../arithmetic';
-import { FEELS_LIKE, VISIBILITY_M, WHITEOUT } from './limits';
-import type { SummitDay, SummitHour } from './summit';
+import { FEELS_LIKE, LAPSE_C_PER_M, VISIBILITY_M, WHITEOUT } from './limits';
+import type { FallKind } from './precipitation';
+import type { SummitDay, SummitHour, ThunderChance } from './summit';
 
 /** By grade: unknown, then the Met Office's classes of under 1 km, 4 km and 10 km, and better. */
 export const VISIBILITIES = [null, 'veryPoor', 'poor', 'moderate', 'good'] as const;
@@ -14,6 +14,10 @@ const POOR_VISIBILITY_UNDER_M = 4000;
 
 /** By grade. Cloud on the summit is only "possible" when its base is an estimate. */
 export const SUMMIT_CLOUDS = [null, 'none', 'possible', 'likely'] as const;
+
+/** By grade: unknown, then clockwise from north. */
+export const COMPASS_POINTS = [null, 'N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW'] as const;
+export type CompassPoint = NonNullable<(typeof COMPASS_POINTS)[number]>;
 
 /** Each is far beyond any UK record, or beyond what matters on a hill. */
 const MOST_AMOUNT = 800;
@@ -24,10 +28,15 @@ export const MOST_HEIGHT_M = 20_000;
 /** Null is unknown. */
 export interface HourReading {
   hour: number;
+  /** In an hour with a gap, a speed is given only if it is hazardous, and may be too low. */
   windKmh: number | null;
   gustKmh: number | null;
+  windFrom: CompassPoint | null;
   tempC: number | null;
+  /** For the hour that ends at this one. */
   precipMm: number | null;
+  fallsAs: FallKind | null;
+  thunder: ThunderChance | null;
   cloud: (typeof SUMMIT_CLOUDS)[number];
   visibility: (typeof VISIBILITIES)[number];
 }
@@ -40,6 +49,8 @@ export interface DayReadings {
   cloudAboveSummitM: number | null;
   /** The lowest level, negative when it is below the summit. */
   freezingAboveSummitM: number | null;
+  /** That level was worked out from the temperature. */
+  freezingEstimated: boolean;
   deepestSnowCm: number | null;
   /** The highest of the window's 48-hour totals, and null unless all are known. */
   wettest48hMm: number | null;
@@ -49,7 +60,11 @@ export interface DayReadings {
 
 const { ceil, floor } = Math;
 
-/** A speed in km/h or a fall in mm, in whole tenths. */
+/** A speed in whole tenths, rounded down so that it never reaches a limit which the wind did not. */
+export const speedTenths = (kmh: number | null): number | null =>
+  kmh && (kmh < MOST_AMOUNT ? floor(kmh * 10 + SLACK) : MOST_AMOUNT * 10);
+
+/** A fall in whole tenths, so that a trace is never dry. */
 export const tenthsUp = (amount: number | null): number | null =>
   amount && (amount < MOST_AMOUNT ? ceil(amount * 10 - SLACK) : MOST_AMOUNT * 10);
 
@@ -73,12 +88,18 @@ export function cloudGrade(hour: SummitHour): 0 | 1 | 2 | 3 {
   return hour.inCloud === null ? 0 : 1;
 }
 
+export const compassGrade = (fromDeg: number | null): number =>
+  fromDeg === null ? 0 : (Math.round(fromDeg / 45) % 8) + 1;
+
 export const readHour = (summit: SummitHour): HourReading => ({
   hour: summit.hour,
-  windKmh: fromTenths(tenthsUp(summit.windKmh)),
-  gustKmh: fromTenths(tenthsUp(summit.gustKmh)),
+  windKmh: fromTenths(speedTenths(summit.windKmh)),
+  gustKmh: fromTenths(speedTenths(summit.gustKmh)),
+  windFrom: COMPASS_POINTS[compassGrade(summit.windFromDeg)] ?? null,
   tempC: fromTenths(tempTenths(summit.tempC)),
   precipMm: fromTenths(tenthsUp(summit.precipMm)),
+  fallsAs: summit.fallsAs,
+  thunder: summit.thunder,
   cloud: SUMMIT_CLOUDS[cloudGrade(summit)],
   visibility: VISIBILITIES[visibilityGrade(summit)],
 });
@@ -92,28 +113,34 @@ function downToTens(metres: number, limitM: number): number | null {
 export function readDay(day: SummitDay, window: readonly SummitHour[]): DayReadings {
   let visibilityM = Infinity;
   let cloudBaseM = Infinity;
-  let freezingM = Infinity;
+  let givenFreezingM = Infinity;
+  let estimatedFreezingM = Infinity;
   let snowDepthM = -1;
   let totalCoverPct = 0;
   let coverHours = 0;
   window.forEach((hour) => {
     if (hour.visibilityM !== null && hour.visibilityM < visibilityM) visibilityM = hour.visibilityM;
     if (hour.cloudBaseM !== null && hour.cloudBaseM < cloudBaseM) cloudBaseM = hour.cloudBaseM;
-    if (hour.freezingLevelM !== null && hour.freezingLevelM < freezingM)
-      freezingM = hour.freezingLevelM;
+    const givenM = (hour.freezingLevelM ?? Infinity) - day.heightM;
+    if (givenM < givenFreezingM) givenFreezingM = givenM;
+    // The model's level is for its own ground, and can be above a summit that it says is frozen.
+    const estimateM = (hour.tempC ?? Infinity) / LAPSE_C_PER_M;
+    const needsEstimate = hour.freezingLevelM === null || (estimateM < 0 && givenM >= 0);
+    if (needsEstimate && estimateM < estimatedFreezingM) estimatedFreezingM = estimateM;
     if (hour.snowDepthM !== null && hour.snowDepthM > snowDepthM) snowDepthM = hour.snowDepthM;
     if (hour.cloudCoverPct === null) return;
     totalCoverPct += hour.cloudCoverPct;
     coverHours++;
   });
-  const soakingsMm = day.precip48hMm;
+  const totalsMm = day.precip48hMm;
   return {
     lowestVisibilityM: downToTens(visibilityM, MOST_VISIBILITY_M),
     meanCloudCoverPct: coverHours === 0 ? null : ceil(exact(totalCoverPct / coverHours)),
     cloudAboveSummitM: downToTens(cloudBaseM - day.heightM, MOST_HEIGHT_M),
-    freezingAboveSummitM: downToTens(freezingM - day.heightM, MOST_HEIGHT_M),
+    freezingAboveSummitM: downToTens(Math.min(givenFreezingM, estimatedFreezingM), MOST_HEIGHT_M),
+    freezingEstimated: estimatedFreezingM < givenFreezingM,
     deepestSnowCm: snowDepthM < 0 ? null : Math.min(ceil(exact(snowDepthM * 100)), MOST_SNOW_CM),
-    wettest48hMm: soakingsMm.every(isKnown) ? fromTenths(tenthsUp(Math.max(...soakingsMm))) : null,
+    wettest48hMm: totalsMm.every(isKnown) ? fromTenths(tenthsUp(Math.max(...totalsMm))) : null,
     rain48hMm: fromTenths(tenthsUp(day.rain48hMm)) ?? 0,
     snow48hMm: fromTenths(tenthsUp(day.snow48hMm)) ?? 0,
   };

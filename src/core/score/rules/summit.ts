@@ -1,24 +1,37 @@
 /** Step one of two: from what the model says about its own smoothed ground to the real summit. */
 
 import { HOUR_MS, type UkDate, ukHourMs } from '@/core/calendar/uk-clock';
-import { exact, SLACK } from '../arithmetic';
+import { SLACK } from '../arithmetic';
 import type { ModelHours } from '../model-hours';
-import { GALE, SUMMIT_CLOUD, SUMMIT_WIND, WATCH, WINDOW } from './limits';
-import { type Soaking, soaking } from './precipitation';
+import { SUMMIT_CLOUD, THUNDER_CODES, THUNDER_POSSIBLE, WATCH, WINDOW } from './limits';
+import {
+  type FallKind,
+  fallKind,
+  isFreezingRainCode,
+  recentFall,
+  type RecentFall,
+} from './precipitation';
+import { bridgeGales, summitGustKmh, summitWindKmh } from './summit-wind';
 
-export interface Summit {
+export interface ScoredHill {
   heightM: number;
   technical: boolean;
 }
+
+export type ThunderChance = 'none' | 'possible' | 'likely';
 
 /** Null is unknown. */
 export interface SummitHour {
   /** On the UK's clock. */
   hour: number;
   windKmh: number | null;
+  /** The hour cannot be scored. Its wind or gust is then given only if it is hazardous. */
+  windMissing: boolean;
+  gustMissing: boolean;
   /** A pressure level was missing, so the wind was scaled up from the model's ground. */
   windEstimated: boolean;
   gustKmh: number | null;
+  windFromDeg: number | null;
   tempC: number | null;
   visibilityM: number | null;
   cloudCoverPct: number | null;
@@ -27,17 +40,22 @@ export interface SummitHour {
   /** It is in cloud by a base that was worked out from humidity. */
   cloudEstimated: boolean;
   inCloud: boolean | null;
+  cloudMissing: boolean;
   precipMm: number | null;
+  fallsAs: FallKind | null;
   snowDepthM: number | null;
   freezingLevelM: number | null;
-  weatherCode: number | null;
+  thunder: ThunderChance | null;
 }
 
-export interface SummitDay extends Summit, Soaking {
+export interface SummitDay extends ScoredHill, RecentFall {
   date: UkDate;
   /** 06:00 to 21:00. */
   hours: readonly SummitHour[];
 }
+
+export const isInWindow = (hour: number): boolean =>
+  hour >= WINDOW.firstHour && hour <= WINDOW.lastHour;
 
 /** The scored hours, out of a day's sixteen. */
 export const windowOf = <Hour>(hours: readonly Hour[]): Hour[] =>
@@ -48,35 +66,8 @@ export const WATCHED_HOURS = Array.from(
   (_, index) => WATCH.firstHour + index,
 );
 
-const { level925M, level850M, missing925Ratio, missing850Ratio, gustRatio } = SUMMIT_WIND;
 const { fineModelGround, coarseModelGround, noBaseUpToCoverPct } = SUMMIT_CLOUD;
 const { riseMPerHumidityPct, visibilityInCloudM } = SUMMIT_CLOUD;
-
-function summitWindKmh(
-  heightM: number,
-  at10m: number,
-  given925: number | null,
-  given850: number | null,
-): number {
-  const at925 = given925 ?? missing925Ratio * at10m;
-  const at850 = given850 ?? Math.max(missing850Ratio * at10m, at925);
-  const atSummit =
-    heightM <= level925M
-      ? at10m + (at925 - at10m) * (heightM / level925M)
-      : at925 + (at850 - at925) * ((heightM - level925M) / (level850M - level925M));
-  return atSummit > at10m ? exact(atSummit) : at10m;
-}
-
-/**
- * Unknown if either source is, except that a gale in one is a gale whatever the other would say.
- * That never gives a scored hour its gust, so a day that lacks one still has no score.
- */
-function summitGustKmh(hour: number, windKmh: number | null, at10m: number | null): number | null {
-  const atLeast = Math.max(at10m ?? 0, gustRatio * (windKmh ?? 0));
-  if (windKmh !== null && at10m !== null) return atLeast;
-  const wouldBeScored = windKmh !== null && hour >= WINDOW.firstHour && hour <= WINDOW.lastHour;
-  return atLeast >= GALE.gustKmh && !wouldBeScored ? atLeast : null;
-}
 
 function summitCloudBaseM(model: ModelHours, index: number, heightM: number): number | null {
   const aboveGroundM = model.cloudBaseM[index];
@@ -92,44 +83,71 @@ function summitCloudBaseM(model: ModelHours, index: number, heightM: number): nu
   return coarseModelGround * heightM + riseMPerHumidityPct * (100 - humidityPct);
 }
 
+/** The fine model's code seldom shows UK thunder, so wet and unstable air counts too. */
+function thunderChance(model: ModelHours, index: number): ThunderChance | null {
+  const code = model.weatherCode[index] ?? null;
+  if (code !== null && code >= THUNDER_CODES.from && code <= THUNDER_CODES.to) return 'likely';
+  const noneByCode = code === null ? null : 'none';
+  const precipMm = model.precipMm[index] ?? null;
+  if (precipMm !== null && precipMm <= THUNDER_POSSIBLE.precipOverMm) return noneByCode;
+
+  // The fall is for the hour between these two stamps.
+  const before = model.capeJPerKg[index - 1] ?? null;
+  const after = model.capeJPerKg[index] ?? null;
+  if (Math.max(before ?? 0, after ?? 0) > THUNDER_POSSIBLE.capeOverJPerKg) {
+    return precipMm === null ? null : 'possible';
+  }
+  return before === null || after === null ? null : noneByCode;
+}
+
 function summitHour(model: ModelHours, index: number, hour: number, heightM: number): SummitHour {
   const at10m = model.wind10mKmh[index] ?? null;
   const at925 = model.wind925hPaKmh[index] ?? null;
   const at850 = model.wind850hPaKmh[index] ?? null;
-  const windKmh = at10m === null ? null : summitWindKmh(heightM, at10m, at925, at850);
+  const gustAt10m = model.gust10mKmh[index] ?? null;
+  const windKmh = summitWindKmh(heightM, at10m, at925, at850);
+  const tempC = model.tempC[index] ?? null;
 
   const cloudBaseM = summitCloudBaseM(model, index, heightM);
   const inCloud = cloudBaseM === null ? null : cloudBaseM - heightM < SLACK;
+  const cloudCoverPct = model.cloudCoverPct[index] ?? null;
   const visibilityM = model.visibilityM[index] ?? null;
 
   return {
     hour,
     windKmh,
+    windMissing: at10m === null,
+    gustMissing: at10m === null || gustAt10m === null,
     windEstimated: at925 === null || at850 === null,
-    gustKmh: summitGustKmh(hour, windKmh, model.gust10mKmh[index] ?? null),
-    tempC: model.tempC[index] ?? null,
+    gustKmh: summitGustKmh(windKmh, gustAt10m),
+    windFromDeg: model.wind925hPaFromDeg[index] ?? null,
+    tempC,
     // The model's figure is for its own ground, which may be under the cloud.
     visibilityM:
       inCloud && (visibilityM ?? 0) > visibilityInCloudM ? visibilityInCloudM : visibilityM,
-    cloudCoverPct: model.cloudCoverPct[index] ?? null,
+    cloudCoverPct,
     cloudBaseM,
     cloudEstimated: inCloud === true && (model.cloudBaseM[index] ?? null) === null,
     inCloud,
+    cloudMissing: inCloud === null || (!inCloud && cloudCoverPct === null),
     precipMm: model.precipMm[index] ?? null,
+    fallsAs: fallKind(tempC, isFreezingRainCode(model.weatherCode[index])),
     snowDepthM: model.snowDepthM[index] ?? null,
     freezingLevelM: model.freezingLevelM[index] ?? null,
-    weatherCode: model.weatherCode[index] ?? null,
+    thunder: thunderChance(model, index),
   };
 }
 
-export function summitDay(summit: Summit, model: ModelHours, date: UkDate): SummitDay {
-  const { heightM, technical } = summit;
+export function summitDay(hill: ScoredHill, model: ModelHours, date: UkDate): SummitDay {
+  const { heightM, technical } = hill;
   // The clocks change at night, so from 06:00 an hour's index is its number plus this.
   // It is whole already, but rounding makes it an integer to the engine, which indexes faster.
   const shift =
     Math.round((ukHourMs(date, WATCH.firstHour) - model.startMs) / HOUR_MS) - WATCH.firstHour;
-  const hours = WATCHED_HOURS.map((hour) => summitHour(model, shift + hour, hour, heightM));
-  const { precip48hMm, rain48hMm, snow48hMm } = soaking(
+  const hours = bridgeGales(
+    WATCHED_HOURS.map((hour) => summitHour(model, shift + hour, hour, heightM)),
+  );
+  const { precip48hMm, rain48hMm, snow48hMm } = recentFall(
     model,
     shift + WINDOW.firstHour,
     shift + WINDOW.lastHour,

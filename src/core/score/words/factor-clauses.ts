@@ -129,7 +129,7 @@ function visibilityClause(day: DayScore): Clause | undefined {
     cloudy.length >= hoursWhere(day, isFoggy).length && isMuchOf(cloudy, hoursWhere(day, isMurky));
   if (cloudy.length > 0 && isCloudToBlame) return inCloudClause(day);
   const murk = murkClause(day);
-  if (murk || lacks(day, 'visibility')) return murk;
+  if (murk || lacks(day, 'visibility', 'cloud')) return murk;
   return { what: 'hazy', effect: ', with no distant views', covers: ['visibility'] };
 }
 

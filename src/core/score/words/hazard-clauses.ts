@@ -89,6 +89,24 @@ function wording({ kind, hours }: Hazard, day: DayScore, unit: WindUnit): Clause
       return winterClause(day) ?? { what: 'icy ground likely', covers: ['ground'] };
     case 'riversInSpate':
       return { what: 'rivers in spate', effect: ' may be impassable', covers: ['ground'] };
+    case 'freezingRain':
+      return { what: 'freezing rain', covers: [] };
+    case 'wetRock':
+      return { what: 'wet rock', covers: [] };
+    case 'driftingSnow':
+      return { what: 'drifting snow', covers: [] };
+    case 'thaw':
+      return { what: 'thaw', covers: [] };
+    case 'whiteoutOutsideWindow':
+      return { what: 'whiteout', covers: [] };
+    case 'freezingRainOutsideWindow':
+      return { what: 'ice rain', covers: [] };
+    case 'heavySnowOutsideWindow':
+      return { what: 'snow', covers: [] };
+    case 'heavyRainOrSnowOutsideWindow':
+      return { what: 'sleet', covers: [] };
+    case 'heavyRainOutsideWindow':
+      return { what: 'rain', covers: [] };
     case 'heat':
       return {
         what: 'tiring heat',

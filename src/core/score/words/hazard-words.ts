@@ -78,6 +78,21 @@ const WORDS: Record<HazardKind, { name: string; advice: string }> = {
     name: 'Rivers in spate',
     advice: 'Fords and stepping stones may be impassable. Plan a route that crosses by bridges.',
   },
+  freezingRain: {
+    name: 'Freezing rain',
+    advice: 'Rain freezes on rock and paths. Stay off steep ground.',
+  },
+  wetRock: { name: 'Wet rock', advice: 'Scrambles will be slippery. Choose an easier route.' },
+  driftingSnow: {
+    name: 'Drifting snow',
+    advice: 'Drifts and cornices build on lee slopes. Allow extra time.',
+  },
+  thaw: { name: 'Thaw', advice: 'Snow will be soft, and streams high.' },
+  whiteoutOutsideWindow: { name: 'Whiteout', advice: 'Be off high ground, with time in hand.' },
+  freezingRainOutsideWindow: { name: 'Ice rain', advice: 'Be off high ground, with time in hand.' },
+  heavySnowOutsideWindow: { name: 'Snow', advice: 'Be off high ground, with time in hand.' },
+  heavyRainOrSnowOutsideWindow: { name: 'Sleet', advice: 'Be off high ground, with time in hand.' },
+  heavyRainOutsideWindow: { name: 'Rain', advice: 'Be off high ground, with time in hand.' },
   heat: {
     name: 'Heat',
     advice: 'Start early, carry more water than usual, and cover up against the sun.',

@@ -1,0 +1,113 @@
+/** A day's hazards, from whatever hours are known. */
+
+import { isWintry, snowLies } from './factors';
+import { type Hazard, type HazardKind, worseFirst } from './hazards';
+import { EVENING, hasAtLeast, hasHour, type HourSet, listHours, MORNING, SCORED } from './hour-set';
+import {
+  COLD_AND_WET,
+  FRESH_SNOW_MM,
+  SPATE_RAIN_MM,
+  THAW,
+  WET_ROCK,
+  WHITEOUT,
+  WINDOW,
+  WORSENING_GUST_KMH,
+} from './limits';
+import { driftingHours, findSpells, heavyFallHours, type Spells } from './spells';
+import type { SummitDay, SummitHour } from './summit';
+
+type Raise = (kind: HazardKind, hours: HourSet) => void;
+
+/** A morning or evening that only continues a hazard in the window is no second hazard. */
+const apartFrom = (scored: HourSet): HourSet =>
+  (hasHour(scored, WINDOW.firstHour) ? 0 : MORNING) |
+  (hasHour(scored, WINDOW.lastHour) ? 0 : EVENING);
+
+/** The hours outside the window whose gusts are well above any in it. */
+function worseGustHours(day: SummitDay, window: readonly SummitHour[]): HourSet {
+  const worseKmh = Math.max(...window.map(({ gustKmh }) => gustKmh ?? 0)) + WORSENING_GUST_KMH;
+  return day.hours.reduce(
+    (set, { hour, gustKmh }) => ((gustKmh ?? 0) >= worseKmh ? set | (1 << hour) : set),
+    0,
+  );
+}
+
+function raiseWind(
+  day: SummitDay,
+  window: readonly SummitHour[],
+  spells: Spells,
+  raise: Raise,
+): void {
+  const gale = spells.gale & SCORED;
+  const strong = spells.strongWind & SCORED;
+  raise(spells.storm & SCORED ? 'stormForceGale' : 'gale', gale);
+  // Beside a gale, a strong wind is news only if it lasts longer.
+  if (strong !== gale) raise('strongWind', strong);
+  if (spells.gale === gale) return;
+  raise('galeOutsideWindow', spells.gale & (apartFrom(gale) | worseGustHours(day, window)));
+}
+
+function heavyKind(hours: HourSet, { snow, rain }: Spells) {
+  if ((hours & snow) === hours) return 'heavySnow';
+  return (hours & rain) === hours ? 'heavyRain' : 'heavyRainOrSnow';
+}
+
+function raiseHeavyFall(day: SummitDay, spells: Spells, raise: Raise): void {
+  const heavy = heavyFallHours(day, spells);
+  const scored = heavy & SCORED;
+  const outside = heavy & apartFrom(scored);
+  raise(heavyKind(scored, spells), scored);
+  raise(`${heavyKind(outside, spells)}OutsideWindow`, outside);
+}
+
+/** For a serious hazard that needs only its spell to last `leastHours`. */
+function raiseSpell(
+  kind: 'thunder' | 'whiteout' | 'freezingRain',
+  spell: HourSet,
+  leastHours: number,
+  raise: Raise,
+): void {
+  if (!hasAtLeast(spell, leastHours)) return;
+  const scored = hasAtLeast(spell & SCORED, leastHours) ? spell & SCORED : 0;
+  raise(kind, scored);
+  raise(`${kind}OutsideWindow`, spell & apartFrom(scored));
+}
+
+function frozenGround(day: SummitDay, window: readonly SummitHour[]): HazardKind | undefined {
+  if (day.snow48hMm >= FRESH_SNOW_MM.hazard) return 'snowAndIce';
+  if (!window.some((hour) => isWintry(hour, day.heightM))) return undefined;
+  const hasSnow =
+    day.snow48hMm >= FRESH_SNOW_MM.covering || window.some((hour) => snowLies(hour.snowDepthM));
+  return hasSnow ? 'snowAndIce' : 'icyGround';
+}
+
+/** Worst first. */
+export function findHazards(day: SummitDay, window: readonly SummitHour[]): Hazard[] {
+  const spells = findSpells(day);
+  const hazards: Hazard[] = [];
+  const raise: Raise = (kind, hours) => {
+    if (hours) hazards.push({ kind, hours: listHours(hours) });
+  };
+  const raiseIfScored = (kind: HazardKind, spell: HourSet, leastHours = 1): void => {
+    if (hasAtLeast(spell & SCORED, leastHours)) raise(kind, spell & SCORED);
+  };
+
+  raiseWind(day, window, spells, raise);
+  raiseSpell('thunder', spells.thunder, 1, raise);
+  raiseSpell('whiteout', spells.whiteout, WHITEOUT.hours, raise);
+  raiseSpell('freezingRain', spells.freezingRain, 1, raise);
+  if (spells.steadyFall) raiseHeavyFall(day, spells, raise);
+  raiseIfScored('severeChill', spells.chill);
+  raiseIfScored('coldAndWet', spells.coldAndWet, COLD_AND_WET.hours);
+  if (day.technical) raiseIfScored('wetRock', spells.wetRock, WET_ROCK.hours);
+  raise('driftingSnow', driftingHours(day, spells));
+  raiseIfScored('heat', spells.heat);
+
+  const frozen = frozenGround(day, window);
+  if (frozen) hazards.push({ kind: frozen, hours: [] });
+  if (day.rain48hMm >= SPATE_RAIN_MM) hazards.push({ kind: 'riversInSpate', hours: [] });
+  if (spells.meltingSnow & SCORED && day.rain48hMm >= THAW.rain48hMm) {
+    hazards.push({ kind: 'thaw', hours: [] });
+  }
+  return hazards.sort(worseFirst);
+}
