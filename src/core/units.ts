@@ -24,3 +24,7 @@ export const formatTemp = (tempC: number): string => `${formatWhole(tempC)} °C`
 export const formatMetres = (metres: number): string => `${formatWhole(metres)} m`;
 
 export const formatKm = (km: number): string => `${km < 9.95 ? km.toFixed(1) : formatWhole(km)} km`;
+
+/** "1 hill", "2,177 hills" */
+export const counted = (count: number, one: string, many = `${one}s`): string =>
+  `${formatWhole(count)} ${count === 1 ? one : many}`;

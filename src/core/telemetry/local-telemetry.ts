@@ -8,7 +8,8 @@ import type { Consent, Telemetry } from './telemetry';
 import {
   EMPTY_LOG,
   isEmpty,
-  LIMITS,
+  isPermitted,
+  LOG_BOUNDS,
   ownedBy,
   type Timed,
   trimmed,
@@ -20,6 +21,7 @@ import {
 
 const KEY = 'usage-log:v1';
 const BATCH_MS = 5 * SECOND_MS;
+const SWITCHES = ['usageData', 'crashReports'] as const;
 
 /** Keeps a log on the device. It is given no network, so it cannot send anything. */
 export interface LocalTelemetry extends Telemetry {
@@ -57,11 +59,17 @@ export function createLocalTelemetry({ storage, clock, appVersion }: Options): L
     return saving;
   }
 
+  function erase(): Promise<boolean> {
+    stored.withdraw();
+    return save(EMPTY_LOG);
+  }
+
   async function flush(): Promise<void> {
     cancelBatch?.();
     cancelBatch = undefined;
     if (!consent || !log) return;
     try {
+      if (!isPermitted(log, consent)) stored.withdraw();
       const grown = newCrashes.reduce(withCrash, withEvents(ownedBy(log, consent), newEvents));
       await save(trimmed(grown, consent, clock.nowMs()));
     } catch {
@@ -71,7 +79,10 @@ export function createLocalTelemetry({ storage, clock, appVersion }: Options): L
 
   return {
     configure(next) {
-      if (consent && consent.installId !== next.installId) void save(EMPTY_LOG);
+      const isReset = consent !== undefined && consent.installId !== next.installId;
+      const isOptOut = SWITCHES.some((choice) => consent?.[choice] && !next[choice]);
+      // A log that has not been read cannot be sifted, so all of it goes.
+      if (isReset || (isOptOut && !log)) void erase();
       if (!next.usageData) newEvents = [];
       if (!next.crashReports) newCrashes = [];
       consent = next;
@@ -79,23 +90,23 @@ export function createLocalTelemetry({ storage, clock, appVersion }: Options): L
     },
     record(event) {
       if (consent?.usageData === false || !isUsageEvent(event)) return;
-      if (newEvents.push({ what: event, atMs: clock.nowMs() }) > LIMITS.events) newEvents.shift();
+      if (newEvents.push({ what: event, atMs: clock.nowMs() }) > LOG_BOUNDS.events)
+        newEvents.shift();
       cancelBatch ??= clock.after(BATCH_MS, flush);
     },
     async recordCrash(thrown, kind) {
       if (consent?.crashReports === false) return;
       const crash = { what: scrubCrash(thrown, kind, appVersion), atMs: clock.nowMs() };
-      if (newCrashes.push(crash) > LIMITS.crashes) newCrashes.shift();
+      if (newCrashes.push(crash) > LOG_BOUNDS.crashes) newCrashes.shift();
       await flush();
     },
     flush,
     async load() {
-      const isFirstRead = !log;
       const text = await stored.read();
-      const wasErasedMeanwhile = isFirstRead && log;
-      if (text === undefined || wasErasedMeanwhile) return;
+      if (text === undefined) return;
       // No copy is kept of a damaged log, since Erase has to leave nothing behind.
       log = parseStored(usageLogSchema, text ?? '') ?? EMPTY_LOG;
+      if (text !== null && text !== JSON.stringify(log)) stored.withdraw();
       await flush();
     },
     getLog: () => log ?? EMPTY_LOG,
@@ -103,6 +114,6 @@ export function createLocalTelemetry({ storage, clock, appVersion }: Options): L
       listeners.add(listener);
       return () => void listeners.delete(listener);
     },
-    erase: () => save(EMPTY_LOG),
+    erase,
   };
 }

@@ -7,7 +7,7 @@ import { type Crash, crashSchema } from './crash';
 import { isUsageEvent, type UsageEvent } from './events';
 import type { Consent } from './telemetry';
 
-export const LIMITS = { events: 500, crashes: 20, days: 30 } as const;
+export const LOG_BOUNDS = { events: 500, crashes: 20, days: 30 } as const;
 const NEW_VISIT_AFTER_MS = 30 * MINUTE_MS;
 
 /** In UTC, as 2027-01-06T14:00Z. Hours in this form sort as text. */
@@ -75,7 +75,7 @@ export function withCrash(log: UsageLog, { what: crash, atMs }: Timed<Crash>): U
 
 function recent<T extends { hour: string }>(records: T[], limit: number, nowMs: number): T[] {
   const thisHour = hourOf(nowMs);
-  const oldestHour = hourOf(nowMs - LIMITS.days * DAY_MS + HOUR_MS);
+  const oldestHour = hourOf(nowMs - LOG_BOUNDS.days * DAY_MS + HOUR_MS);
   return (
     records
       .filter(({ hour }) => hour >= oldestHour)
@@ -89,10 +89,16 @@ function recent<T extends { hour: string }>(records: T[], limit: number, nowMs: 
 export const ownedBy = (log: UsageLog, { installId }: Consent): UsageLog =>
   log.installId === installId ? log : { ...EMPTY_LOG, installId };
 
+/** False if it holds anything that the user has reset or switched off. */
+export const isPermitted = (log: UsageLog, consent: Consent): boolean =>
+  (isEmpty(log) || log.installId === consent.installId) &&
+  (consent.usageData || log.events.length === 0) &&
+  (consent.crashReports || log.crashes.length === 0);
+
 /** What the limits and the user's switches allow to be kept. */
 export function trimmed(log: UsageLog, consent: Consent, nowMs: number): UsageLog {
-  const events = consent.usageData ? recent(log.events, LIMITS.events, nowMs) : [];
-  const crashes = consent.crashReports ? recent(log.crashes, LIMITS.crashes, nowMs) : [];
+  const events = consent.usageData ? recent(log.events, LOG_BOUNDS.events, nowMs) : [];
+  const crashes = consent.crashReports ? recent(log.crashes, LOG_BOUNDS.crashes, nowMs) : [];
   return { ...log, lastUsedMs: events.length > 0 ? log.lastUsedMs : 0, events, crashes };
 }
 

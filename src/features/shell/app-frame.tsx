@@ -9,18 +9,17 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useAppSelector } from '@/hooks/use-store';
 import { config } from '@/shared/platform/config';
-import { selectStorageLoaded, selectStorageProblem } from '@/shared/store/store';
+import { selectStorageLoaded } from '@/shared/store/store';
 import { useTheme } from '@/shared/ui/appearance';
-import { Notice } from '@/shared/ui/notice';
 import { PINNED_MAX_SCALE, Text } from '@/shared/ui/text';
 import { MAX_CONTENT_WIDTH, space } from '@/shared/ui/theme';
+import { StorageNotices } from './storage-notices';
 
 /** What surrounds every screen. Nothing shows until the fonts and the user's saved data are in. */
 export function AppFrame({ children }: { children: ReactNode }): ReactElement {
   const theme = useTheme();
   const [fontsLoaded, fontError] = useFonts({ Cabin_400Regular, Cabin_600SemiBold, Cabin_700Bold });
   const ready = useAppSelector(selectStorageLoaded) && (fontsLoaded || fontError !== null);
-  const storageProblem = useAppSelector(selectStorageProblem);
   return (
     <GestureHandlerRootView style={[styles.window, { backgroundColor: theme.paper }]}>
       <StatusBar />
@@ -33,9 +32,7 @@ export function AppFrame({ children }: { children: ReactNode }): ReactElement {
               </Text>
             </View>
           )}
-          {storageProblem !== null && (
-            <Notice pinned announce kind="danger" text={storageProblem} />
-          )}
+          <StorageNotices />
           {children}
         </SafeAreaView>
       )}

@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { exportLog, isEmpty, LIMITS, type UsageLog } from '@/core/telemetry/usage-log';
+import { exportLog, isEmpty, LOG_BOUNDS, type UsageLog } from '@/core/telemetry/usage-log';
 import { exportJson } from '@/shared/platform/export-json';
 import { telemetry } from '@/shared/telemetry/telemetry';
 import { Button } from '@/shared/ui/button';
@@ -31,7 +31,7 @@ export function LogSection({ log, installId }: { log: UsageLog; installId: strin
         <LinkRow label="Read the log" detail={logSummary(log)} onPress={() => setReading(true)} />
       )}
       <Text variant="small" tone="muted">
-        {`It keeps at most ${LIMITS.events} events and ${LIMITS.crashes} crashes, for ${LIMITS.days} days. Times are rounded down to the hour.`}
+        {`It keeps at most ${LOG_BOUNDS.events} events and ${LOG_BOUNDS.crashes} crashes, for ${LOG_BOUNDS.days} days. Times are rounded down to the hour.`}
       </Text>
       <Button label="Export as JSON" onPress={onExport} />
       <ConfirmedButton

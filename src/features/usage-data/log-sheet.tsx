@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import type { LoggedCrash, LoggedEvent, UsageLog } from '@/core/telemetry/usage-log';
+import { counted } from '@/core/units';
 import { Sheet } from '@/shared/ui/sheet';
 import { space } from '@/shared/ui/theme';
 import { Entry } from './entry';
-import { counted, CRASH_KIND_NAMES, eventTitle, eventValues, hourLabel } from './wording';
+import { CRASH_KIND_NAMES, eventTitle, eventValues, hourLabel } from './wording';
 
 function LogEntry({ record }: { record: LoggedEvent | LoggedCrash }): ReactElement {
   const when = hourLabel(record.hour);
@@ -17,7 +18,7 @@ function LogEntry({ record }: { record: LoggedEvent | LoggedCrash }): ReactEleme
   return (
     <Entry
       title={`Crash: ${errorClass}, ${CRASH_KIND_NAMES[kind]}`}
-      aside={`${counted(count, 'time', 'times')} · ${when}`}
+      aside={`${counted(count, 'time')} · ${when}`}
       text={[`Version ${appVersion}`, ...frames].join('\n')}
     />
   );

@@ -3,6 +3,7 @@ import { ukDateAt, ukTimeAt } from '@/core/calendar/uk-clock';
 import type { CrashKind } from '@/core/telemetry/crash';
 import type { UsageEvent } from '@/core/telemetry/events';
 import type { UsageLog } from '@/core/telemetry/usage-log';
+import { counted } from '@/core/units';
 
 export const CRASH_KIND_NAMES: Record<CrashKind, string> = {
   uncaught: 'uncaught',
@@ -28,15 +29,12 @@ export function hourLabel(hour: string): string {
   return `${dayAndMonth(ukDateAt(timeMs))} ${ukTimeAt(timeMs)}`;
 }
 
-export const counted = (count: number, one: string, many: string): string =>
-  `${count} ${count === 1 ? one : many}`;
-
 export const crashCount = ({ crashes }: UsageLog): number =>
   crashes.reduce((sum, { count }) => sum + count, 0);
 
 /** "12 events in 2 visits, and 0 crashes" */
 export function logSummary(log: UsageLog): string {
-  const events = counted(log.events.length, 'event', 'events');
-  const visits = counted(new Set(log.events.map(({ visit }) => visit)).size, 'visit', 'visits');
+  const events = counted(log.events.length, 'event');
+  const visits = counted(new Set(log.events.map(({ visit }) => visit)).size, 'visit');
   return `${events} in ${visits}, and ${counted(crashCount(log), 'crash', 'crashes')}`;
 }

@@ -8,8 +8,12 @@ import {
 import { persistStore } from 'redux-persist';
 import { SECOND_MS } from '@/core/calendar/uk-clock';
 import type { Entitlement } from '@/core/entitlement/entitlement';
+import { createMakeRoom } from '@/core/forecast/cache/make-room';
+import { HILLS } from '@/core/hills/catalogue';
 import { within } from '@/core/pacing';
 import type { Clock, KeyValueStorage } from '@/core/ports';
+import { UNREAD_MESSAGE, UNSAVED_MESSAGE } from '@/core/storage/wording';
+import { withRoom } from '@/core/storage/with-room';
 import { systemClock } from '@/shared/platform/clock';
 import { onChangeInOtherTab } from '@/shared/platform/other-tabs';
 import { entitlementSlice } from './entitlement-slice';
@@ -24,7 +28,7 @@ import {
 } from './persistence/formats';
 import { type Persisted, persistSlice } from './persistence/persist-slice';
 import { type Settings, settingsSlice } from './settings-slice';
-import { type SavedSlice, storageSlice, waitEnded } from './storage-slice';
+import { lossAcknowledged, type SavedSlice, storageSlice, waitEnded } from './storage-slice';
 import { viewSlice, type ViewState } from './view-slice';
 
 export interface RootState {
@@ -41,7 +45,7 @@ export interface RootState {
 
 /** A thunk's third argument. */
 export interface Saving {
-  /** For the user's own data that is no slice's. */
+  /** For the user's own data that is no slice's. Saved forecasts give way to it. */
   storage: KeyValueStorage;
   /** Whether these slices, as they are now, would survive a restart. It never rejects or hangs. */
   whenStored(...slices: SavedSlice[]): Promise<boolean>;
@@ -53,7 +57,14 @@ const SAVED_SLICES: readonly SavedSlice[] = ['view', 'favourites', 'settings', '
 const LONGEST_WAIT_MS = 3 * SECOND_MS;
 const LONGEST_WRITE_MS = 10 * SECOND_MS;
 
-export function createAppStore(storage: KeyValueStorage, clock: Clock = systemClock): AppStore {
+export function createAppStore(device: KeyValueStorage, clock: Clock = systemClock): AppStore {
+  const makeRoom = createMakeRoom({
+    hills: HILLS,
+    storage: device,
+    clock,
+    favourites: () => store.getState().favourites.items.map(({ hillId }) => hillId),
+  });
+  const storage = withRoom(device, makeRoom);
   const context = { storage, clock, dispatch: (action: UnknownAction) => store.dispatch(action) };
   const view = persistSlice(viewSlice, VIEW_FORMAT, context);
   const favourites = persistSlice(favouritesSlice, FAVOURITES_FORMAT, context);
@@ -95,6 +106,15 @@ export function createAppStore(storage: KeyValueStorage, clock: Clock = systemCl
     predicate: (_action, now, before) => SAVED_SLICES.some((name) => now[name] !== before[name]),
     effect: () => persistor.flush(),
   });
+  listeners.startListening({
+    actionCreator: lossAcknowledged,
+    effect: ({ payload: slice }) => void saved[slice].mend(),
+  });
+  // The first release kept copies of damaged settings, and so of identifiers that must not outlive a Reset.
+  listeners.startListening({
+    predicate: (_action, now, before) => now.settings.installId !== before.settings.installId,
+    effect: settings.removeCopies,
+  });
   // Each tab keeps its own day and filters.
   onChangeInOtherTab(() => [favourites, settings, entitlement].forEach(({ reload }) => reload()));
   clock.after(LONGEST_WAIT_MS, () => store.dispatch(waitEnded()));
@@ -112,15 +132,7 @@ export const selectStorageLoaded = (state: RootState): boolean =>
   state.storage.waitIsOver || selectAllRead(state);
 
 export function selectStorageProblem(state: RootState): string | null {
-  const { waitIsOver, health } = state.storage;
-  if (waitIsOver && !selectAllRead(state)) {
-    return "Couldn't read some of your saved data. It is untouched and the app is still trying, but changes may not be saved.";
-  }
-  if (Object.values(health).includes('unsaved')) {
-    return "Couldn't save your latest changes. Free some storage space and keep the app open.";
-  }
-  if (health.favourites === 'damaged') {
-    return "Your saved favourites are damaged and couldn't be opened. Star a hill to start a new list.";
-  }
-  return null;
+  const { waitIsOver, isUnsaved } = state.storage;
+  if (waitIsOver && !selectAllRead(state)) return UNREAD_MESSAGE;
+  return Object.values(isUnsaved).includes(true) ? UNSAVED_MESSAGE : null;
 }

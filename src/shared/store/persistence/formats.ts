@@ -2,20 +2,31 @@
 
 import { z } from 'zod';
 import { type Entitlement, entitlementSchema } from '@/core/entitlement/entitlement';
-import { favouriteSchema, merged, numbered } from '@/core/favourites';
+import { favouriteSchema, merged } from '@/core/favourites';
 import { CLASSIFICATIONS } from '@/core/hills/hill';
 import { HEIGHT_FILTERS } from '@/core/picks/filters';
-import { listOfValid } from '@/core/storage/parsing';
+import { listOfValid, parseStored } from '@/core/storage/parsing';
+import { readFavourites } from '@/core/storage/stored-favourites';
+import { favouritesLoss, settingsLoss } from '@/core/storage/wording';
 import { WIND_UNITS } from '@/core/units';
 import type { FavouritesState } from '../favourites-slice';
 import { type Settings, settingsSlice } from '../settings-slice';
 import { VIEW_MODES, viewSlice, type ViewState } from '../view-slice';
 
+interface Reading<State> {
+  state: State;
+  /** What could not be read, in words for the user. */
+  loss?: string;
+}
+
 export interface SliceFormat<State> {
   version: number;
+  /** Picks out what is stored. */
   schema: z.ZodType<State>;
-  /** Stands in for a stored value from which nothing can be read. */
-  ifDamaged: State;
+  /** Makes the most of any text, however damaged. */
+  read(text: string): Reading<State>;
+  /** A value that lost something is copied before it is replaced. Never for the identifier. */
+  keepsCopy?: true;
   /** Joins a value that was read late to what the user has done in the meantime. */
   join(stored: State, own: State): State;
 }
@@ -28,38 +39,38 @@ function changedFrom<State extends object>(initial: State, own: State): Partial<
 
 const VIEW = viewSlice.getInitialState();
 
+const viewSchema = z.object({
+  dayChoice: z
+    .union([
+      z.object({ day: z.enum(['today', 'weekend']) }),
+      z.object({ day: z.literal('tomorrow'), date: z.iso.date().optional() }),
+      z.object({ day: z.literal('date'), date: z.iso.date() }),
+    ])
+    .catch(VIEW.dayChoice),
+  classifications: listOfValid(z.enum(CLASSIFICATIONS)).catch(VIEW.classifications),
+  area: z.string().nullable().catch(VIEW.area),
+  // A view saved before there was a height filter showed every height, and still does.
+  height: z.enum([...HEIGHT_FILTERS, 'starting']).catch('any'),
+  minScore: z.int().min(0).max(100).catch(VIEW.minScore),
+  hideTechnical: z.boolean().catch(VIEW.hideTechnical),
+  mode: z.enum(VIEW_MODES).catch(VIEW.mode),
+});
+
 export const VIEW_FORMAT: SliceFormat<ViewState> = {
   version: 1,
-  schema: z.object({
-    dayChoice: z
-      .union([
-        z.object({ day: z.enum(['today', 'weekend']) }),
-        z.object({ day: z.literal('tomorrow'), date: z.iso.date().optional() }),
-        z.object({ day: z.literal('date'), date: z.iso.date() }),
-      ])
-      .catch(VIEW.dayChoice),
-    classifications: listOfValid(z.enum(CLASSIFICATIONS)).catch(VIEW.classifications),
-    area: z.string().nullable().catch(VIEW.area),
-    // A view saved before there was a height filter showed every height, and still does.
-    height: z.enum([...HEIGHT_FILTERS, 'starting']).catch('any'),
-    minScore: z.int().min(0).max(100).catch(VIEW.minScore),
-    hideTechnical: z.boolean().catch(VIEW.hideTechnical),
-    mode: z.enum(VIEW_MODES).catch(VIEW.mode),
-  }),
-  ifDamaged: VIEW,
+  schema: viewSchema,
+  read: (text) => ({ state: parseStored(viewSchema, text) ?? VIEW }),
   join: (stored, own) => ({ ...stored, ...changedFrom(VIEW, own) }),
 };
 
-/** The list is stored in order, so only the hill matters. Ids that this catalogue lacks are kept. */
-const storedFavourite = z.object({
-  hillId: favouriteSchema.shape.hillId,
-  addedAt: favouriteSchema.shape.addedAt.catch(new Date(0).toISOString()),
-});
-
 export const FAVOURITES_FORMAT: SliceFormat<FavouritesState> = {
   version: 1,
-  schema: z.object({ items: listOfValid(storedFavourite).transform(numbered) }),
-  ifDamaged: { items: [] },
+  schema: z.object({ items: z.array(favouriteSchema) }),
+  read(text) {
+    const reading = readFavourites(text);
+    return { state: { items: reading.items }, loss: favouritesLoss(reading) };
+  },
+  keepsCopy: true,
   join: (stored, own) => ({ items: merged(own.items, stored.items) }),
 };
 
@@ -77,7 +88,11 @@ const settingsSchema = z.object({
 export const SETTINGS_FORMAT: SliceFormat<Settings> = {
   version: 1,
   schema: settingsSchema,
-  ifDamaged: settingsSchema.parse({}),
+  read(text) {
+    const found = parseStored(z.record(z.string(), z.unknown()), text) ?? {};
+    const state = settingsSchema.parse(found);
+    return { state, loss: settingsLoss((field) => found[field] !== state[field]) };
+  },
   join: (stored, own) => ({ ...stored, ...changedFrom(SETTINGS, own) }),
 };
 
@@ -85,6 +100,8 @@ export const ENTITLEMENT_FORMAT: SliceFormat<Entitlement> = {
   version: 1,
   schema: entitlementSchema,
   // Initial state is never saved, so the key exists only where the status was granted.
-  ifDamaged: { status: 'free_forever', source: 'install' },
+  read: (text) => ({
+    state: parseStored(entitlementSchema, text) ?? { status: 'free_forever', source: 'install' },
+  }),
   join: (stored, own) => (stored.status === 'free_forever' ? stored : own),
 };

@@ -7,9 +7,8 @@ import {
   REHYDRATE,
 } from 'redux-persist';
 import type { Clock, KeyValueStorage } from '@/core/ports';
-import { parseStored } from '@/core/storage/parsing';
-import { createStoredKey } from '@/core/storage/stored-key';
-import { healthFound, type SavedSlice, type SliceHealth } from '../storage-slice';
+import { createStoredKey, removeCopies } from '@/core/storage/stored-key';
+import { lossFound, type SavedSlice, writeSettled } from '../storage-slice';
 import type { SliceFormat } from './formats';
 
 export type Persisted<State> = State & { _persist: PersistState };
@@ -32,6 +31,9 @@ interface PersistedSlice<State> {
   reload(): Promise<void>;
   /** Whether the newest change has been stored. */
   flush(): Promise<boolean>;
+  /** Saves what was read from a damaged value in its place. Until then, each launch reports it. */
+  mend(): Promise<boolean>;
+  removeCopies(): Promise<void>;
 }
 
 /**
@@ -44,13 +46,12 @@ export function persistSlice<State extends object>(
   { storage, clock, dispatch }: Context,
 ): PersistedSlice<State> {
   const key = `${slice.name}:v${format.version}`;
-  const report = (health: SliceHealth): void =>
-    dispatch(healthFound({ slice: slice.name, health }));
+  const storageKey = `persist:${key}`;
   const stored = createStoredKey({
-    key: `persist:${key}`,
+    key: storageKey,
     storage,
     clock,
-    onWrite: (saved) => report(saved ? 'ok' : 'unsaved'),
+    onWrite: (saved) => dispatch(writeSettled({ slice: slice.name, saved })),
   });
 
   const encode = (state: unknown): string => JSON.stringify(format.schema.parse(state));
@@ -59,15 +60,17 @@ export function persistSlice<State extends object>(
   async function read(): Promise<State | undefined> {
     const text = await stored.read();
     if (typeof text !== 'string') return undefined;
-    const parsed = parseStored(format.schema, text);
-    report(parsed ? 'ok' : 'damaged');
-    const state = parsed ?? format.ifDamaged;
+    const { state, loss } = format.read(text);
     unchangedText = encode(state);
-    if (unchangedText !== text) stored.keepCopy(text);
+    if (loss !== undefined) {
+      dispatch(lossFound({ slice: slice.name, loss }));
+      if (format.keepsCopy) stored.keepCopy(text);
+      else void stored.write(unchangedText);
+    }
     return state;
   }
 
-  /** Only a change is saved, so defaults never are, and a damaged value stays until there is one. */
+  /** Only a change is saved, so defaults never are. */
   async function setItem(_key: string, state: unknown): Promise<void> {
     const text = encode(state);
     if (text === unchangedText) return;
@@ -96,6 +99,8 @@ export function persistSlice<State extends object>(
       return state && action.type === FLUSH ? state : next;
     },
     flush: stored.flush,
+    mend: () => stored.write(unchangedText),
+    removeCopies: () => removeCopies(storageKey, storage, clock),
     async reload() {
       const payload = await read();
       if (payload) dispatch({ type: REHYDRATE, key, payload });

@@ -1,5 +1,9 @@
 import * as fc from 'fast-check';
 import { describe, expect, test, vi } from 'vitest';
+import { createForecastCache } from '@/core/forecast/cache/cache';
+import { trueForecast } from '@/core/forecast/testing/phone';
+import { HILLS } from '@/core/hills/catalogue';
+import { fixedWeather } from '@/core/stand-in/weather';
 import { createFakeClock } from '@/core/testing/fake-clock';
 import { createMemoryStorage } from '@/core/testing/memory-storage';
 import { onChangeInOtherTab } from '@/shared/platform/other-tabs';
@@ -7,12 +11,14 @@ import { freeForeverGranted } from '../entitlement-slice';
 import { favouriteAdded, favouriteRemoved } from '../favourites-slice';
 import { nearMeAnswered, nearMeAsked } from '../near-me-slice';
 import { crashReportsChosen, safetyAcknowledged, windUnitChosen } from '../settings-slice';
+import { lossAcknowledged } from '../storage-slice';
 import { createAppStore, selectStorageLoaded, selectStorageProblem } from '../store';
 import { dayChosen, modeChosen } from '../view-slice';
 import STORED_V1 from './fixtures/stored-v1.json';
 
 vi.mock('@/shared/platform/other-tabs', () => ({ onChangeInOtherTab: vi.fn() }));
 
+const NOW_MS = Date.UTC(2027, 0, 6);
 const FAVOURITES = 'persist:favourites:v1';
 const SETTINGS = 'persist:settings:v1';
 const ENTITLEMENT = 'persist:entitlement:v1';
@@ -24,7 +30,7 @@ const SAMPLE = Object.fromEntries(
 const sampleStorage = (changes = {}) => createMemoryStorage({ ...SAMPLE, ...changes });
 const contentsOf = (storage) => Object.fromEntries(storage.items);
 
-async function launch(storage, clock = createFakeClock(Date.UTC(2027, 0, 6))) {
+async function launch(storage, clock = createFakeClock(NOW_MS)) {
   const store = createAppStore(storage, clock);
   const hearOtherTab = onChangeInOtherTab.mock.lastCall[0];
   await clock.advance(0);
@@ -34,6 +40,7 @@ async function launch(storage, clock = createFakeClock(Date.UTC(2027, 0, 6))) {
     hills: () => store.getState().favourites.items.map(({ hillId }) => hillId),
     isLoaded: () => selectStorageLoaded(store.getState()),
     problem: () => selectStorageProblem(store.getState()),
+    losses: () => store.getState().storage.losses.map(({ loss }) => loss),
     dispatch: store.dispatch,
     async act(...actions) {
       actions.forEach(store.dispatch);
@@ -158,17 +165,64 @@ describe('damaged values', () => {
   const copiesIn = (storage) =>
     [...storage.items].filter(([key]) => key.includes(':damaged:')).map(([, text]) => text);
 
-  test('corrupt favourites are reported, left alone, and copied before they are replaced', async () => {
-    const cutShort = SAMPLE[FAVOURITES].slice(0, -20);
-    const storage = sampleStorage({ [FAVOURITES]: cutShort });
+  const ONE_LOST = SAMPLE[FAVOURITES].replace('hillId', 'hillIe');
+
+  test('a lost favourite is reported, and the value is copied before it is replaced', async () => {
+    const storage = sampleStorage({ [FAVOURITES]: ONE_LOST });
     const app = await launch(storage);
-    expect(app.problem()).toMatch(/favourites are damaged/);
-    expect(contentsOf(storage)).toEqual({ ...SAMPLE, [FAVOURITES]: cutShort });
+    expect(app.losses()).toEqual([expect.stringMatching(/1 couldn't be read, and 2 could/)]);
+    expect(contentsOf(storage)).toEqual({ ...SAMPLE, [FAVOURITES]: ONE_LOST });
 
     await app.act(favouriteAdded('1'), favouriteAdded('2'));
-    expect(copiesIn(storage)).toEqual([cutShort]);
-    expect(app.problem()).toBeNull();
-    expect((await launch(storage)).hills()).toEqual(['1', '2']);
+    expect(copiesIn(storage)).toEqual([ONE_LOST]);
+    expect(app.losses()).toHaveLength(1);
+    expect((await launch(storage)).hills()).toEqual(['9999999', '1963', '1', '2']);
+  });
+
+  test('each launch reports it until the user has acknowledged it', async () => {
+    const storage = sampleStorage({ [FAVOURITES]: ONE_LOST });
+    await launch(storage);
+    const second = await launch(storage);
+    expect(second.losses()).toHaveLength(1);
+    await second.act(lossAcknowledged('favourites'));
+    expect([second.losses(), (await launch(storage)).losses()]).toEqual([[], []]);
+    expect(copiesIn(storage)).toEqual([ONE_LOST]);
+  });
+
+  test.each([
+    [FAVOURITES, SAMPLE[FAVOURITES].slice(0, -1)],
+    [FAVOURITES, JSON.stringify(STORED_V1[FAVOURITES], null, 2)],
+    [SETTINGS, JSON.stringify({ fromAnotherRelease: 1, ...STORED_V1[SETTINGS] })],
+  ])('%s in another form, with nothing lost, gets no notice and no copy', async (key, text) => {
+    const storage = sampleStorage({ [key]: text });
+    const app = await launch(storage);
+    await app.act(favouriteAdded('1'), windUnitChosen('mph'), modeChosen('list'));
+    expect([app.hills(), app.losses(), copiesIn(storage)]).toEqual([[...SAVED_HILLS, '1'], [], []]);
+  });
+
+  test.each([
+    [
+      SAMPLE[SETTINGS].slice(0, -5),
+      'Usage data is now off. Crash reports are now off. You have a new identifier. Wind is in mph.',
+    ],
+    [SAMPLE[SETTINGS].replace('usageData', 'usageDatb'), 'Usage data is now off.'],
+  ])('damaged settings are reported once, and never copied', async (text, outcome) => {
+    const storage = sampleStorage({ [SETTINGS]: text });
+    expect((await launch(storage)).losses()).toEqual([
+      `Your saved settings were damaged. ${outcome}`,
+    ]);
+    const second = await launch(storage);
+    expect([second.losses(), copiesIn(storage)]).toEqual([[], []]);
+    expect(second.state().settings.usageData).toBe(false);
+  });
+
+  test("the first release's copies of settings go at launch, and those of favourites stay", async () => {
+    const storage = sampleStorage({
+      [`${SETTINGS}:damaged:1799222400000`]: SAMPLE[SETTINGS].slice(0, -1),
+      [`${FAVOURITES}:damaged:1799222400000`]: ONE_LOST,
+    });
+    await launch(storage);
+    expect(copiesIn(storage)).toEqual([ONE_LOST]);
   });
 
   test('with no room for the copy, the damaged value is not replaced', async () => {
@@ -215,7 +269,7 @@ describe('damaged values', () => {
     expect(app.state()[slice]).toMatchObject({ ...STORED_V1[key], [field]: instead });
   });
 
-  test('whatever the damage, the app opens opted out, free forever, and overwrites nothing', () =>
+  test('whatever the damage, the app opens opted out, free forever, and leaves the favourites be', () =>
     fc.assert(
       fc.asyncProperty(fc.oneof(fc.string(), fc.json()), async (text) => {
         const damaged = Object.fromEntries(Object.keys(SAMPLE).map((key) => [key, text]));
@@ -226,13 +280,30 @@ describe('damaged values', () => {
           settings: { usageData: false, crashReports: false },
           entitlement: { status: 'free_forever' },
         });
-        expect(contentsOf(storage)).toEqual(damaged);
+        expect(storage.items.get(FAVOURITES)).toBe(text);
       }),
       { seed: 1, examples: [[''], ['null'], ['{"status":"free_for']] },
     ));
 });
 
 describe('full storage', () => {
+  test('saved forecasts give way to a star, and that of a favourite goes last', async () => {
+    const storage = sampleStorage();
+    const clock = createFakeClock(NOW_MS);
+    const hills = HILLS.slice(0, 40);
+    const cache = createForecastCache(storage, clock, () => 0);
+    await cache.write(hills.map((hill) => trueForecast(hill, fixedWeather(), NOW_MS)));
+    storage.capacity = storage.size();
+    const app = await launch(storage, clock);
+    await app.act(favouriteAdded('1'), favouriteAdded('2'));
+    expect(app.problem()).toBeNull();
+    expect((await launch(storage)).hills()).toEqual([...SAVED_HILLS, '1', '2']);
+
+    const kept = await cache.read(hills);
+    expect(kept.map(({ hillId }) => hillId)).toContain('278');
+    expect(kept.length).toBeGreaterThanOrEqual(20);
+  });
+
   test('the user is told, and the change is saved by itself once there is room', async () => {
     const storage = sampleStorage();
     storage.capacity = storage.size();
@@ -250,8 +321,11 @@ describe('full storage', () => {
 });
 
 describe('knowing that a change has been stored', () => {
-  const whenStored = (app, ...slices) =>
-    app.dispatch((_dispatch, _getState, saving) => saving.whenStored(...slices));
+  async function whenStored(app, ...slices) {
+    const answer = app.dispatch((_dispatch, _getState, saving) => saving.whenStored(...slices));
+    await app.clock.advance(10_000);
+    return answer;
+  }
 
   test('a failed write says no, and is tried again on the next asking', async () => {
     const storage = sampleStorage();
@@ -268,9 +342,7 @@ describe('knowing that a change has been stored', () => {
   test.each(['getItem', 'setItem'])('so does a %s that never answers', async (call) => {
     const app = await launch({ ...sampleStorage(), [call]: () => new Promise(() => {}) });
     app.dispatch(favouriteAdded('1'));
-    const answer = whenStored(app, 'favourites');
-    await app.clock.advance(10_000);
-    expect(await answer).toBe(false);
+    expect(await whenStored(app, 'favourites')).toBe(false);
   });
 });
 
