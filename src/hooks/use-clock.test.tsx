@@ -25,3 +25,17 @@ test('the time catches up on return, without waiting for a timer', () => {
 
   expect(result.current).toBe(Date.parse('2027-07-07T06:00Z'));
 });
+
+test('many readers share one timer, which stops with the last of them', () => {
+  const idleTimers = jest.getTimerCount();
+  const [first, second] = [renderHook(useNowMs), renderHook(useNowMs)];
+  act(() => jest.advanceTimersByTime(1));
+  expect(jest.getTimerCount()).toBe(idleTimers + 1);
+
+  first.unmount();
+  act(() => jest.advanceTimersByTime(30_000));
+  expect(second.result.current).toBe(Date.parse('2027-07-06T22:59Z'));
+  second.unmount();
+  act(() => jest.advanceTimersByTime(1));
+  expect(jest.getTimerCount()).toBe(idleTimers);
+});

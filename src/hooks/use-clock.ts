@@ -3,19 +3,32 @@ import { MINUTE_MS, type UkDate, ukDateAt } from '@/core/calendar/uk-clock';
 import { onForegroundChange } from '@/shared/platform/app-state';
 import { systemClock } from '@/shared/platform/clock';
 
+const listeners = new Set<() => void>();
+let stopTicking: (() => void) | undefined;
+
 /** Timers stop while the app is away, so coming back counts as a tick. */
-function onEachMinute(listener: () => void): () => void {
+function startTicking(): () => void {
   let cancelTimer: (() => void) | undefined;
   const tick = (): void => {
     cancelTimer?.();
     cancelTimer = systemClock.after(MINUTE_MS - (systemClock.nowMs() % MINUTE_MS), tick);
-    listener();
+    listeners.forEach((listener) => listener());
   };
   const stopListening = onForegroundChange(tick);
   tick();
   return () => {
     cancelTimer?.();
     stopListening();
+  };
+}
+
+/** One timer serves every row. */
+function onEachMinute(listener: () => void): () => void {
+  if (listeners.size === 0) stopTicking = startTicking();
+  listeners.add(listener);
+  return () => {
+    listeners.delete(listener);
+    if (listeners.size === 0) stopTicking?.();
   };
 }
 

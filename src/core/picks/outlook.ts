@@ -2,8 +2,9 @@ import { shortWeekdayName } from '@/core/calendar/date-names';
 import type { ChosenDates } from '@/core/calendar/day-choice';
 import { dayOn, type HillForecast } from '@/core/forecast/hill-forecast';
 import { scoreFor } from '@/core/forecast/ranking';
+import type { DayScore } from '@/core/score/rules/day-score';
 import { HAZARD_LEVELS, type HazardLevel, LEVEL_OF } from '@/core/score/rules/hazard-levels';
-import { HAZARD_KINDS, type HazardKind } from '@/core/score/rules/hazards';
+import { type Hazard, HAZARD_KINDS } from '@/core/score/rules/hazards';
 import { hazardLabel } from '@/core/score/words/hazard-words';
 import { summarise } from '@/core/score/words/summary';
 import type { WindUnit } from '@/core/units';
@@ -20,15 +21,43 @@ export interface Outlook {
   partial: boolean;
   /** The worst first. */
   hazards: NamedHazard[];
-  /** One for each day. */
+  /** One for each day, the worse first. */
   summaries: string[];
+  /** The better day of a weekend, in the few words that a row has room for. */
+  betterDay?: string;
+}
+
+interface NamedDay {
+  name: string;
+  day: DayScore | undefined;
 }
 
 /** A line must not break between a figure and its unit. */
 const unitsUnbroken = (text: string): string => text.replace(/(\d) (?=°C|mph|km|m\b)/g, '$1\u00A0');
 
-const rankOf = (kind: HazardKind): number =>
+const rankOf = ({ kind }: Hazard): number =>
   HAZARD_LEVELS.indexOf(LEVEL_OF[kind]) * HAZARD_KINDS.length + HAZARD_KINDS.indexOf(kind);
+
+const worstHazardOf = ({ day }: NamedDay): Hazard | undefined =>
+  [...(day?.hazards ?? [])].sort((a, b) => rankOf(a) - rankOf(b))[0];
+
+const isDangerous = ({ day }: NamedDay): boolean =>
+  !!day?.hazards.some(({ kind }) => LEVEL_OF[kind] === 'serious');
+
+/** A serious hazard is worse than any score, and no score is worse than a low one. */
+const worseFirst = (a: NamedDay, b: NamedDay): number =>
+  Number(isDangerous(b)) - Number(isDangerous(a)) || (a.day?.score ?? -1) - (b.day?.score ?? -1);
+
+// A bare number after a day's name would read as its date.
+const outOf100 = ({ day }: NamedDay): string =>
+  typeof day?.score === 'number' ? ` ${day.score}/100` : '';
+
+/** A hazard comes before the score, so that the score is never seen without it. */
+function inBrief(named: NamedDay): string {
+  const hazard = worstHazardOf(named);
+  const score = outOf100(named) || ' no score';
+  return hazard ? `${named.name}: ${hazardLabel(hazard)},${score}` : named.name + score;
+}
 
 /** Undefined when the forecast reaches none of the dates. */
 export function outlookFor(
@@ -36,7 +65,9 @@ export function outlookFor(
   dates: ChosenDates,
   windUnit: WindUnit,
 ): Outlook | undefined {
-  const days = dates.map((date) => ({ name: shortWeekdayName(date), day: dayOn(forecast, date) }));
+  const days = dates
+    .map((date): NamedDay => ({ name: shortWeekdayName(date), day: dayOn(forecast, date) }))
+    .sort(worseFirst);
   if (days.every(({ day }) => !day)) return undefined;
   const isWeekend = dates.length > 1;
   return {
@@ -44,16 +75,16 @@ export function outlookFor(
     partial: days.some(({ day }) => day?.partial),
     hazards: days
       .flatMap(({ name, day }) => day?.hazards.map((hazard) => ({ name, hazard })) ?? [])
-      .sort((a, b) => rankOf(a.hazard.kind) - rankOf(b.hazard.kind))
+      .sort((a, b) => rankOf(a.hazard) - rankOf(b.hazard))
       .map(({ name, hazard }) => ({
         label: (isWeekend ? `${name}: ` : '') + hazardLabel(hazard),
         level: LEVEL_OF[hazard.kind],
       })),
-    summaries: days.map(({ name, day }) => {
+    summaries: days.map((named) => {
+      const { name, day } = named;
       const summary = day ? unitsUnbroken(summarise(day, windUnit)) : 'No forecast yet.';
-      // A bare number after a day's name would read as its date.
-      const score = typeof day?.score === 'number' ? ` ${day.score}/100` : '';
-      return isWeekend ? `${name}${score} · ${summary}` : summary;
+      return isWeekend ? `${name}${outOf100(named)} · ${summary}` : summary;
     }),
+    betterDay: days[1] && inBrief(days[1]),
   };
 }

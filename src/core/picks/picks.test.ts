@@ -106,8 +106,8 @@ describe('a weekend', () => {
     expect(outlook.score).toBe(65);
     expect(outlook.hazards.map(({ label }) => label)).toEqual(['Sun: Gale', 'Sat: Thunder']);
     expect(outlook.summaries).toEqual([
-      expect.stringMatching(/^Sat 100\/100 /),
       expect.stringMatching(/^Sun 30\/100 /),
+      expect.stringMatching(/^Sat 100\/100 /),
     ]);
   });
 

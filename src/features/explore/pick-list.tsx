@@ -3,7 +3,7 @@ import { FlatList, RefreshControl, StyleSheet, View, type ViewToken } from 'reac
 import type { Hill, HillId } from '@/core/hills/hill';
 import { useRefreshForecasts, useWantForecasts } from '@/hooks/use-forecasts';
 import { Button } from '@/shared/ui/button';
-import { useHillRowLayout } from '@/shared/ui/hill-row';
+import { useHillRowLayout } from '@/shared/ui/hill-row-layout';
 import { space } from '@/shared/ui/theme';
 import { PickRow } from './pick-row';
 import type { Picks } from './use-picks';
@@ -12,9 +12,10 @@ import { useSteadyOrder } from './use-steady-order';
 const idOf = (hill: Hill): HillId => hill.id;
 
 export function PickList({ picks }: { picks: Picks }): ReactElement {
-  const { nearTo } = picks;
+  const { dates, nearTo } = picks;
   const { hills, outdated, listeners } = useSteadyOrder(picks.hills);
-  const { height } = useHillRowLayout();
+  const layout = useHillRowLayout(dates.length);
+  const { height } = layout;
   const refresh = useRefreshForecasts();
 
   const [visibleIds, setVisibleIds] = useState<HillId[]>([]);
@@ -35,7 +36,7 @@ export function PickList({ picks }: { picks: Picks }): ReactElement {
         testID="picks"
         data={hills}
         keyExtractor={idOf}
-        renderItem={({ item }) => <PickRow hill={item} nearTo={nearTo} />}
+        renderItem={({ item }) => <PickRow hill={item} {...{ dates, layout, nearTo }} />}
         getItemLayout={(_, index) => ({ length: height, offset: height * index, index })}
         initialNumToRender={7}
         windowSize={3}

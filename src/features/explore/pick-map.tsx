@@ -9,6 +9,7 @@ import { useCoverage } from '@/hooks/use-coverage';
 import { useWantForecasts } from '@/hooks/use-forecasts';
 import { useAppSelector } from '@/hooks/use-store';
 import { useTheme } from '@/shared/ui/appearance';
+import { useHillRowLayout } from '@/shared/ui/hill-row-layout';
 import { HillMap } from './map/hill-map';
 import type { MapPin } from './map/types';
 import { PickRow } from './pick-row';
@@ -19,6 +20,7 @@ const NEAREST_IN_FRAME = 20;
 export function PickMap({ picks }: { picks: Picks }): ReactElement {
   const { candidates, hills, dates, nearTo } = picks;
   const { ink: borderColor, paper: backgroundColor } = useTheme();
+  const layout = useHillRowLayout(dates.length);
   const forecasts = useAppSelector((state) => state.forecasts.byHillId);
   const { countsSinceMs } = useCoverage(candidates, dates);
   const pins = useMemo(
@@ -51,12 +53,13 @@ export function PickMap({ picks }: { picks: Picks }): ReactElement {
         pins={pins}
         fitTo={inFrame}
         selectedId={selected?.id ?? null}
+        cardHeight={layout.height}
         onSelect={setSelectedId}
         onVisibleHills={setVisibleIds}
       />
       {selected && (
         <View testID="map-card" style={[styles.card, { borderColor, backgroundColor }]}>
-          <PickRow hill={selected} nearTo={nearTo} />
+          <PickRow hill={selected} {...{ dates, layout, nearTo }} />
         </View>
       )}
     </View>

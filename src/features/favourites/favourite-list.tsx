@@ -10,8 +10,7 @@ import { useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import Sortable, { type SortableGridRenderItemInfo } from 'react-native-sortables';
 import type { Hill, HillId } from '@/core/hills/hill';
-import { useHillRowLayout } from '@/shared/ui/hill-row';
-import { FavouriteRow, type FavouriteRowProps } from './favourite-row';
+import { FavouriteRow, type FavouriteRowProps, useFavouriteRowLayout } from './favourite-row';
 
 interface Props extends Omit<FavouriteRowProps, 'hill'> {
   hills: Hill[];
@@ -24,14 +23,14 @@ const DrawnHills = createContext<readonly HillId[]>([]);
 
 /** A sortable list mounts every item, so those out of sight are left as empty space. */
 function RowIfNear(props: FavouriteRowProps): ReactElement {
-  const { height } = useHillRowLayout();
+  const { height } = useFavouriteRowLayout();
   const isNear = useContext(DrawnHills).includes(props.hill.id);
   return isNear ? <FavouriteRow {...props} /> : <View style={{ height }} />;
 }
 
 export function FavouriteList({ hills, onReorder, onRemove, onOptions }: Props): ReactElement {
   const scroller = useAnimatedRef<Animated.ScrollView>();
-  const { height } = useHillRowLayout();
+  const { height } = useFavouriteRowLayout();
   const rowsInView = Math.ceil(useWindowDimensions().height / height);
   const [topRow, setTopRow] = useState(0);
   // Its handle holds the gesture, so it stays drawn however far it is carried.

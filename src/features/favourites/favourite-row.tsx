@@ -8,6 +8,7 @@ import { useOutlook } from '@/hooks/use-outlook';
 import { useTheme } from '@/shared/ui/appearance';
 import { IconButton } from '@/shared/ui/button';
 import { HillRow } from '@/shared/ui/hill-row';
+import { type HillRowLayout, useHillRowLayout } from '@/shared/ui/hill-row-layout';
 import { Icon } from '@/shared/ui/icon';
 import { Text } from '@/shared/ui/text';
 import { space, TOUCH_TARGET } from '@/shared/ui/theme';
@@ -19,6 +20,9 @@ export interface FavouriteRowProps {
   onOptions: (hill: Hill) => void;
 }
 
+export const useFavouriteRowLayout = (): HillRowLayout =>
+  useHillRowLayout(useChosenDates().length, TOUCH_TARGET - space.md);
+
 export const FavouriteRow = memo(function FavouriteRow({
   hill,
   onRemove,
@@ -26,6 +30,7 @@ export const FavouriteRow = memo(function FavouriteRow({
 }: FavouriteRowProps): ReactElement {
   const { danger, hairline, paper } = useTheme();
   const outlook = useOutlook(hill.id, useChosenDates());
+  const layout = useFavouriteRowLayout();
   // On the web, the mouse button coming up after a swipe would also click the row.
   const [swiping, setSwiping] = useState(false);
   return (
@@ -44,7 +49,7 @@ export const FavouriteRow = memo(function FavouriteRow({
     >
       <View style={[styles.row, { backgroundColor: paper }]}>
         <View style={styles.hill}>
-          <HillRow hill={hill} disabled={swiping} {...outlook} />
+          <HillRow hill={hill} layout={layout} disabled={swiping} {...outlook} />
         </View>
         <View style={[styles.controls, { borderColor: hairline }]}>
           <Sortable.Handle>

@@ -7,51 +7,71 @@ import { Icon } from './icon';
 import { Text } from './text';
 import { space } from './theme';
 
-export function HazardBadge({ label, level }: NamedHazard): ReactElement {
+export const BADGE_BORDER = 1;
+
+interface Scaled {
+  maxScale?: number;
+}
+
+export function HazardBadge({ label, level, maxScale }: NamedHazard & Scaled): ReactElement {
   const { fill, text: color } = useTheme().hazard[level];
   return (
-    <View style={[styles.badge, { backgroundColor: fill, borderColor: fill }]}>
+    <View style={[styles.box, styles.hazard, { backgroundColor: fill, borderColor: fill }]}>
       {level !== 'underfoot' && <Icon name="hazard" color={color} size={12} />}
-      <Text variant="tag" numberOfLines={1} style={[styles.label, { color }]}>
+      <Text variant="tag" maxScale={maxScale} numberOfLines={1} style={[styles.label, { color }]}>
         {label}
       </Text>
     </View>
   );
 }
 
+export function TechnicalBadge({ maxScale }: Scaled): ReactElement {
+  const { contour: borderColor, contourWash: backgroundColor } = useTheme();
+  return (
+    <Text
+      variant="tag"
+      tone="contour"
+      maxScale={maxScale}
+      style={[styles.box, { backgroundColor, borderColor }]}
+    >
+      Technical
+    </Text>
+  );
+}
+
+export function ClassificationBadges({ hill, maxScale }: { hill: Hill } & Scaled): ReactElement[] {
+  const borderColor = useTheme().hairline;
+  return hill.classifications.map((name) => (
+    <Text
+      key={name}
+      variant="tag"
+      tone="muted"
+      maxScale={maxScale}
+      style={[styles.box, { borderColor }]}
+    >
+      {name}
+    </Text>
+  ));
+}
+
 /** What is always true of a hill: its hard ground first, then the lists that it is on. */
 export function HillBadges({ hill }: { hill: Hill }): ReactElement {
-  const { contour, contourWash, hairline } = useTheme();
   return (
     <>
-      {hill.technical && (
-        <View style={[styles.badge, { backgroundColor: contourWash, borderColor: contour }]}>
-          <Text variant="tag" tone="contour">
-            Technical
-          </Text>
-        </View>
-      )}
-      {hill.classifications.map((name) => (
-        <View key={name} style={[styles.badge, { borderColor: hairline }]}>
-          <Text variant="tag" tone="muted">
-            {name}
-          </Text>
-        </View>
-      ))}
+      {hill.technical && <TechnicalBadge />}
+      <ClassificationBadges hill={hill} />
     </>
   );
 }
 
-export const BADGE_BORDER = 1;
-
 const styles = StyleSheet.create({
-  badge: {
+  box: { paddingHorizontal: space.xs + 1, borderWidth: BADGE_BORDER },
+  hazard: {
     flexDirection: 'row',
     alignItems: 'center',
+    flexShrink: 1,
     gap: space.xs,
     maxWidth: '100%',
-    paddingHorizontal: space.xs + 1,
-    borderWidth: BADGE_BORDER,
   },
   label: { flexShrink: 1 },
 });

@@ -1,16 +1,17 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Hill } from '@/core/hills/hill';
 import type { Outlook } from '@/core/picks/outlook';
 import type { ScoreLook } from '@/core/picks/score-look';
 import { formatKm, formatMetres } from '@/core/units';
 import { openHill } from '@/shared/navigation';
-import { useFontScale, useTheme } from './appearance';
-import { BADGE_BORDER, HazardBadge, HillBadges } from './badges';
+import { useTheme } from './appearance';
+import { ClassificationBadges, HazardBadge, TechnicalBadge } from './badges';
 import { HillPlace } from './hill-place';
+import { type HillRowLayout, ROW_SPACING } from './hill-row-layout';
 import { PILL_MAX_SCALE, ScorePill } from './score-pill';
 import { Text } from './text';
-import { space, TYPE } from './theme';
+import { space } from './theme';
 import { Touchable } from './touchable';
 
 interface HillRowProps {
@@ -19,36 +20,13 @@ interface HillRowProps {
   look: ScoreLook;
   /** Reasons to trust the score less, in a word or two each. */
   caveats: string[];
+  layout: HillRowLayout;
   distanceKm?: number;
   disabled?: boolean;
 }
 
-const PILL_WIDTH = 52;
-const PADDING = space.sm + space.xxs;
-const GAP = space.xxs;
-/** Below this width at normal text size, most summaries need a third line. */
-const ROOMY_WIDTH = 360;
-
-interface RowLayout {
-  height: number;
-  badgesHeight: number;
-  pillWidth: number;
-  summaryLines: number;
-}
-
-/** Every row is the same height, so that a long list need measure none of them. */
-export function useHillRowLayout(): RowLayout {
-  const scale = useFontScale();
-  const summaryLines = useWindowDimensions().width / scale < ROOMY_WIDTH ? 3 : 2;
-  const badgesHeight = TYPE.tag.lineHeight * scale + 2 * BADGE_BORDER;
-  const textHeight = (TYPE.strong.lineHeight + (1 + summaryLines) * TYPE.small.lineHeight) * scale;
-  return {
-    height: Math.ceil(textHeight + badgesHeight + 4 * GAP + 2 * PADDING),
-    badgesHeight,
-    pillWidth: PILL_WIDTH * Math.min(scale, PILL_MAX_SCALE),
-    summaryLines,
-  };
-}
+/** It stands in for a summary that would otherwise praise weather that has gone. */
+const OUT_OF_DATE = 'Out of date: newer forecasts nearby are worse.';
 
 const spoken = ({ hill, outlook, look, caveats, distanceKm }: HillRowProps): string =>
   [
@@ -56,7 +34,7 @@ const spoken = ({ hill, outlook, look, caveats, distanceKm }: HillRowProps): str
     look.spoken,
     ...outlook.hazards.map(({ label }) => label),
     ...caveats,
-    ...outlook.summaries,
+    ...(look.style === 'outOfDate' ? [OUT_OF_DATE] : outlook.summaries),
     hill.technical && 'Technical',
     distanceKm !== undefined && `${formatKm(distanceKm)} away`,
     formatMetres(hill.heightM),
@@ -67,19 +45,19 @@ const spoken = ({ hill, outlook, look, caveats, distanceKm }: HillRowProps): str
     .join('; ');
 
 export function HillRow(props: HillRowProps): ReactElement {
-  const { hill, outlook, look, caveats, distanceKm, disabled } = props;
+  const { hill, outlook, look, caveats, layout, distanceKm, disabled } = props;
   const { hairline, paper } = useTheme();
-  const { height, badgesHeight, pillWidth, summaryLines } = useHillRowLayout();
-  const linesEach = Math.floor(summaryLines / outlook.summaries.length);
+  const [worstHazard, ...otherHazards] = outlook.hazards;
+  const isOutOfDate = look.style === 'outOfDate';
   return (
     <Touchable
       testID={`hill-row-${hill.id}`}
       aria-label={spoken(props)}
       disabled={disabled}
       onPress={() => openHill(hill.id)}
-      style={[styles.row, { height, borderColor: hairline, backgroundColor: paper }]}
+      style={[styles.row, { height: layout.height, borderColor: hairline, backgroundColor: paper }]}
     >
-      <View style={[styles.score, { width: pillWidth }]}>
+      <View style={[styles.score, { width: layout.pillWidth }]}>
         <ScorePill look={look} testID={`score-${hill.id}`} />
         {caveats.map((caveat) => (
           <Text
@@ -93,25 +71,46 @@ export function HillRow(props: HillRowProps): ReactElement {
           </Text>
         ))}
       </View>
-      <View style={styles.words}>
-        <View style={styles.heading}>
-          <Text variant="strong" numberOfLines={1} style={styles.name}>
+      <View style={styles.fill}>
+        <View style={styles.line}>
+          <Text variant="strong" numberOfLines={1} style={styles.fill}>
             {hill.name}
           </Text>
           {distanceKm !== undefined && <Text variant="control">{formatKm(distanceKm)}</Text>}
         </View>
-        <HillPlace hill={hill} />
-        <View style={[styles.badges, { height: badgesHeight }]}>
-          {outlook.hazards.slice(0, 1).map((hazard) => (
-            <HazardBadge key={hazard.label} {...hazard} />
-          ))}
-          <HillBadges hill={hill} />
+        {hill.technical ? (
+          <View style={styles.line}>
+            <View style={styles.shrink}>
+              <HillPlace hill={hill} />
+            </View>
+            <TechnicalBadge maxScale={PILL_MAX_SCALE} />
+          </View>
+        ) : (
+          <HillPlace hill={hill} />
+        )}
+        <View style={[styles.badges, { height: layout.badgesHeight }]}>
+          {worstHazard && (
+            <View style={styles.hazards}>
+              <HazardBadge {...worstHazard} maxScale={PILL_MAX_SCALE} />
+              {otherHazards.length > 0 && (
+                <Text variant="tag" maxScale={PILL_MAX_SCALE}>
+                  {`+${otherHazards.length}`}
+                </Text>
+              )}
+            </View>
+          )}
+          <ClassificationBadges hill={hill} maxScale={PILL_MAX_SCALE} />
         </View>
-        {outlook.summaries.map((summary) => (
-          <Text key={summary} variant="small" numberOfLines={linesEach}>
-            {summary}
+        <View style={[styles.clipped, { height: layout.summaryHeight }]}>
+          <Text testID="row-summary" variant="small" numberOfLines={layout.summaryLines}>
+            {isOutOfDate ? OUT_OF_DATE : outlook.summaries[0]}
           </Text>
-        ))}
+          {!isOutOfDate && outlook.betterDay !== undefined && (
+            <Text variant="small" tone="muted">
+              {outlook.betterDay}
+            </Text>
+          )}
+        </View>
       </View>
     </Touchable>
   );
@@ -120,21 +119,24 @@ export function HillRow(props: HillRowProps): ReactElement {
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
-    gap: space.md,
-    paddingHorizontal: space.lg,
-    paddingTop: PADDING,
+    gap: ROW_SPACING.afterPill,
+    paddingHorizontal: ROW_SPACING.side,
+    paddingTop: ROW_SPACING.top,
     borderBottomWidth: 1,
   },
   score: { alignItems: 'center', paddingTop: space.xxs },
-  words: { flex: 1 },
-  heading: { flexDirection: 'row', alignItems: 'baseline', gap: space.sm },
-  name: { flex: 1 },
-  // Badges that do not fit wrap out of sight, which is why hazards lead.
+  fill: { flex: 1 },
+  shrink: { flexShrink: 1 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  // Only classifications can wrap out of sight: the hazard leads, and Technical is on another line.
   badges: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     gap: space.xs,
-    marginVertical: 2 * GAP,
+    marginVertical: ROW_SPACING.aroundBadges,
     overflow: 'hidden',
   },
+  hazards: { flexDirection: 'row', alignItems: 'center', gap: space.xs, maxWidth: '100%' },
+  // The better day gives way, by whole lines, to a long summary of the worse.
+  clipped: { overflow: 'hidden' },
 });

@@ -10,7 +10,6 @@ import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 import type { Hill, Position } from '@/core/hills/hill';
 import { formatWhole } from '@/core/units';
 import { useTheme } from '@/shared/ui/appearance';
-import { useHillRowLayout } from '@/shared/ui/hill-row';
 import { space } from '@/shared/ui/theme';
 import { contains, dragged, extentInView, projector, type Size } from './camera';
 import { Legend } from './legend';
@@ -56,12 +55,12 @@ function SizedMap({
   pins,
   fitTo,
   selectedId,
+  cardHeight,
   onSelect,
   onVisibleHills,
 }: Props & { size: Size }): ReactElement {
   const theme = useTheme();
-  // The selected hill's row is laid over the foot of the map, and its pin must stay clear of it.
-  const cardClearance = useHillRowLayout().height + space.xxl;
+  const cardClearance = cardHeight + space.xxl;
   const hills = useSameHills(useMemo(() => pins.map(({ hill }) => hill), [pins]));
   const { camera, goal, moveTo, onSettle } = useCamera(useSameHills(fitTo ?? hills), size);
 

@@ -14,6 +14,8 @@ export interface HillMapProps {
   /** The hills to keep in view, if not the pins': a minimum score changes those with each forecast. */
   fitTo?: readonly Hill[];
   selectedId: HillId | null;
+  /** The selected hill's row is laid over the foot of the map, and its pin must stay clear of it. */
+  cardHeight: number;
   onSelect(id: HillId | null): void;
   onVisibleHills(ids: HillId[]): void;
 }

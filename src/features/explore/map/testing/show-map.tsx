@@ -14,7 +14,13 @@ export const pinOf = (name, band = 'good', hazard = false) => ({
 
 /** Renders the map at a phone's size. `visible()` names the hills that it last said were in view. */
 export async function showMap(initial) {
-  const props = { selectedId: null, onSelect: jest.fn(), onVisibleHills: jest.fn(), ...initial };
+  const props = {
+    selectedId: null,
+    cardHeight: 122,
+    onSelect: jest.fn(),
+    onVisibleHills: jest.fn(),
+    ...initial,
+  };
   const tree = (changes = {}) => (
     <GestureHandlerRootView>
       <HillMap {...props} {...changes} />
