@@ -5,8 +5,16 @@ import { join, resolve } from 'node:path';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { appConfigSchema } from '@/core/config';
 import { version } from '../../package.json';
+import { identityFromEnv } from './identity';
 
-const SOURCES = ['app.config.ts', 'package.json', 'assets', 'src/core', 'tools/app-config'];
+const SOURCES = [
+  '.gitignore',
+  'app.config.ts',
+  'package.json',
+  'assets',
+  'src',
+  'tools/app-config',
+];
 const copy = mkdtempSync(join(tmpdir(), 'hill-weather-prebuild-'));
 
 const expo = (args, settings = {}) =>
@@ -16,6 +24,7 @@ const expo = (args, settings = {}) =>
     stdio: 'pipe',
     env: { ...process.env, CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...settings },
   });
+const git = (...args) => execFileSync('git', args, { cwd: copy, encoding: 'utf8', stdio: 'pipe' });
 const configWith = (settings) => JSON.parse(expo(['config', '--json'], settings));
 const built = (path) => readFileSync(join(copy, path), 'utf8');
 const captures = (text, pattern) => [...text.matchAll(pattern)].map((match) => match[1]);
@@ -37,9 +46,15 @@ function filesOfNativePackages(folder, name) {
 beforeAll(() => {
   for (const path of SOURCES) cpSync(path, join(copy, path), { recursive: true });
   symlinkSync(resolve('node_modules'), join(copy, 'node_modules'), 'junction');
-  expo(['prebuild', '--no-install'], { MAPBOX_TOKEN: '' });
+  git('init');
+  git('add', ...SOURCES);
+  expo(['prebuild', '--no-install'], { MAPBOX_TOKEN: '', APP_ID: 'com.example.hills' });
 });
 afterAll(() => rmSync(copy, { recursive: true }));
+
+test('prebuild changes no tracked file', () => {
+  expect(git('diff')).toBe('');
+});
 
 describe('Android', () => {
   const manifest = () => built('android/app/src/main/AndroidManifest.xml');
@@ -68,6 +83,21 @@ describe('Android', () => {
     expect(rules).toMatch(/<device-transfer>.*<exclude domain="database" path="\."/);
   });
 
+  test('takes its id from APP_ID', () => {
+    expect(built('android/app/build.gradle')).toContain("applicationId 'com.example.hills'");
+  });
+
+  test('opens on our own splash, light or dark', () => {
+    const resources = 'android/app/src/main/res';
+    expect(built(`${resources}/values/colors.xml`)).toMatch(/splashscreen_background">#F8F7F1/i);
+    expect(built(`${resources}/values-night/colors.xml`)).toMatch(
+      /splashscreen_background">#161816/i,
+    );
+    expect(readdirSync(join(copy, resources, 'drawable-night-xhdpi'))).toContain(
+      'splashscreen_logo.png',
+    );
+  });
+
   test('has room to save beside a full forecast cache', () => {
     expect(built('android/gradle.properties')).toMatch(/^AsyncStorage_db_size_in_MB=24$/m);
   });
@@ -77,11 +107,13 @@ describe('iOS', () => {
   const info = () => built('ios/HillWeather/Info.plist');
   const privacy = () => built('ios/HillWeather/PrivacyInfo.xcprivacy');
 
-  test('asks for location while in use, and in a release for nothing else', () => {
-    expect(captures(info(), /<key>(\w+UsageDescription)</g)).toEqual([
+  test('explains location while in use, and the motion code that comes with it', () => {
+    expect(captures(info(), /<key>(\w+UsageDescription)</g).sort()).toEqual([
       'NSLocalNetworkUsageDescription',
       'NSLocationWhenInUseUsageDescription',
+      'NSMotionUsageDescription',
     ]);
+    expect(info()).toContain('Hill Weather never reads your motion.');
     expect(built('ios/HillWeather.xcodeproj/project.pbxproj')).toContain(
       'Strip Local Network Keys for Release',
     );
@@ -105,6 +137,19 @@ describe('iOS', () => {
     expect(reasonsIn(privacy())).toEqual(reasonsIn(libraries.join()));
   });
 
+  test('takes its id from APP_ID', () => {
+    expect(built('ios/HillWeather.xcodeproj/project.pbxproj')).toMatch(
+      /PRODUCT_BUNDLE_IDENTIFIER = "?com\.example\.hills/,
+    );
+  });
+
+  test('opens on our own splash, light or dark', () => {
+    expect(built('ios/HillWeather/SplashScreen.storyboard')).toContain('image="SplashScreenLogo"');
+    for (const asset of ['SplashScreenLogo.imageset', 'SplashScreenBackground.colorset']) {
+      expect(built(`ios/HillWeather/Images.xcassets/${asset}/Contents.json`)).toContain('"dark"');
+    }
+  });
+
   test("takes package.json's version", () => {
     expect(captures(info(), /CFBundleShortVersionString<\/key>\s*<string>([^<]+)/g)).toEqual([
       version,
@@ -114,6 +159,7 @@ describe('iOS', () => {
 
 describe('settings from the environment', () => {
   test('reach the app in a form that it accepts, and Mapbox is then declared', () => {
+    const projectId = '0b1c2d3e-4f50-4617-8293-a4b5c6d7e8f9';
     const { extra, ios } = configWith({
       FORECAST_URL: 'https://forecast.example/v1/forecast',
       FORECAST_API_KEY: 'key',
@@ -121,7 +167,11 @@ describe('settings from the environment', () => {
       SYNC_URL: 'https://sync.example',
       MAPBOX_TOKEN: 'pk.example',
       GRANT_FREE_FOREVER: 'false',
+      EAS_PROJECT_ID: projectId,
+      APP_ID: '',
     });
+    expect(extra.eas).toEqual({ projectId });
+    expect(ios.bundleIdentifier).toBe('app.hillweather.forecast');
     expect(appConfigSchema.parse(extra)).toEqual({
       forecastUrl: 'https://forecast.example/v1/forecast',
       forecastApiKey: 'key',
@@ -136,5 +186,7 @@ describe('settings from the environment', () => {
 
   test('stop the build when one is wrong, and name it', () => {
     expect(() => configWith({ MAPBOX_TOKEN: 'sk.example' })).toThrow(/MAPBOX_TOKEN/);
+    expect(() => identityFromEnv({ APP_ID: 'com.example.hill-weather' })).toThrow(/APP_ID/);
+    expect(() => identityFromEnv({ EAS_PROJECT_ID: '@me/hills' })).toThrow(/EAS_PROJECT_ID/);
   });
 });
