@@ -1,5 +1,6 @@
 const { readdirSync } = require('node:fs');
 const expo = require('eslint-config-expo/flat');
+const noImportCircle = require('./tools/lint/no-import-circle');
 
 const LAYERS = ['app', 'features', 'hooks', 'shared', 'core'];
 const TESTS = ['**/*.test.{ts,tsx}', '**/testing/**', 'e2e/**', 'phone-tests/**'];
@@ -13,6 +14,19 @@ const featureZones = readdirSync(`${__dirname}/src/features`).map((feature) => (
   from: './src/features',
   except: [`./${feature}`],
 }));
+const ZONES = [
+  ...layerZones,
+  ...featureZones,
+  { target: './src/core/forecast', from: './src/core/picks' },
+  { target: './src/core/score', from: ['./src/core/forecast', './src/core/picks'] },
+  { target: './server', from: './src', except: ['./core'] },
+  { target: './server', from: './tools' },
+];
+const TEST_HELPERS = {
+  target: ['./src', './server'],
+  from: ['./src/**/testing/**', './server/testing/**', './**/*.test.*'],
+  message: 'What ships must not import test code.',
+};
 
 // These pass in Node, Chromium and tsc, then crash on a phone.
 const MISSING_FROM_HERMES = [
@@ -29,7 +43,10 @@ module.exports = [
   ...expo,
   {
     settings: { 'import/resolver': { typescript: true }, 'import/internal-regex': '^@/' },
+    plugins: { local: { rules: { 'no-import-circle': noImportCircle } } },
     rules: {
+      'local/no-import-circle': 'error',
+      'import/no-restricted-paths': ['error', { zones: ZONES }],
       'import/order': [
         'error',
         {
@@ -40,13 +57,14 @@ module.exports = [
     },
   },
   {
-    files: ['*.js', 'tools/**/*.mjs', 'phone-tests/**/*.js'],
+    files: ['*.js', 'tools/**/*.{js,mjs}', 'phone-tests/**/*.js'],
     languageOptions: { globals: { __dirname: 'readonly', jest: 'readonly' } },
   },
   {
     files: ['**/*.{ts,tsx}'],
     ignores: TESTS,
     rules: {
+      'import/no-restricted-paths': ['error', { zones: [...ZONES, TEST_HELPERS] }],
       '@typescript-eslint/no-explicit-any': 'error',
       '@typescript-eslint/no-non-null-assertion': 'error',
       '@typescript-eslint/explicit-module-boundary-types': 'error',
@@ -56,8 +74,6 @@ module.exports = [
     files: ['src/**'],
     ignores: TESTS,
     rules: {
-      'import/no-restricted-paths': ['error', { zones: [...layerZones, ...featureZones] }],
-      'import/no-cycle': ['error', { ignoreExternal: true }],
       'no-restricted-properties': ['error', ...MISSING_FROM_HERMES],
     },
   },
