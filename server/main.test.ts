@@ -4,7 +4,7 @@ import { cpSync, existsSync, mkdirSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test, vi } from 'vitest';
-import { bundleServer } from '../tools/build/server';
+import { bundleServer } from './bundle';
 import { favouritesOf, post } from './testing/http';
 import { createScratchDatabase, runSql, TEST_DATABASE_URL } from './testing/postgres';
 import { freePortPair, startProgram } from './testing/program';

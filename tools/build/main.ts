@@ -2,7 +2,7 @@
 
 import { existsSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { bundleServer } from './server';
+import { bundleServer } from '../../server/bundle';
 import { exportWeb, webSourcesHash } from './web';
 
 async function build(dist: string): Promise<void> {
