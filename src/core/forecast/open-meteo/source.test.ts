@@ -41,7 +41,7 @@ describe('the request', () => {
         '&timezone=auto&timeformat=unixtime&past_days=3&forecast_days=7' +
         '&hourly=temperature_2m,wind_speed_10m,wind_gusts_10m,wind_speed_925hPa,wind_speed_850hPa,' +
         'visibility,cloud_cover,cloud_cover_low,cloud_base,relative_humidity_2m,precipitation,' +
-        'snow_depth,freezing_level_height,weather_code',
+        'snow_depth,freezing_level_height,weather_code,cape,wind_direction_925hPa',
     );
   });
 
@@ -49,8 +49,8 @@ describe('the request', () => {
     const { standIn, source, load } = setUp();
     await load(HILLS.slice(0, source.batchSize));
     expect(standIn.requests[0].url.length).toBeLessThan(8192);
-    expect(standIn.callsCharged()).toBe(70);
-    expect(source.batchSize * source.callsPerHill).toBeCloseTo(70);
+    expect(standIn.callsCharged()).toBe(80);
+    expect(source.batchSize * source.callsPerHill).toBeCloseTo(80);
   });
 
   test('goes to another address with its key, whatever the key holds', async () => {
