@@ -71,6 +71,7 @@ test('a first request that meets the limit names it, and fetching resumes by its
   page,
   world,
 }) => {
+  await world.setTime(START_MS + 30 * MINUTE_MS);
   world.standIn.failNext('hour-limit');
   await launch(page);
 

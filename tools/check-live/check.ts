@@ -22,6 +22,8 @@ function describeFailure(failure: FetchFailure): string {
       return 'no whole answer came in time';
     case 'intercepted':
       return 'a web page came instead, perhaps a Wi-Fi sign-in';
+    case 'wrong-date':
+      return `the answer is for ${failure.today}, which is not this computer's date`;
     case 'limit':
       return `this address has reached the service's ${failure.window} limit`;
     case 'service':

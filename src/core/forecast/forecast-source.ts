@@ -1,3 +1,4 @@
+import type { UkDate } from '@/core/calendar/uk-clock';
 import type { Hill } from '@/core/hills/hill';
 import type { ModelHours } from '@/core/score/model-hours';
 
@@ -9,6 +10,8 @@ export type FetchFailure =
   | { kind: 'unreachable' }
   /** A 200 that is somebody else's web page, as a Wi-Fi sign-in gives. */
   | { kind: 'intercepted' }
+  /** A sound answer, whose own times show that the phone has the wrong date. */
+  | { kind: 'wrong-date'; today: UkDate }
   /** A 429. */
   | { kind: 'limit'; window: QuotaWindow | 'concurrent' }
   /** A 400. One bad location fails its whole batch this way. */

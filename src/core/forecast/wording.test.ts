@@ -30,6 +30,8 @@ test.each([
   [{ kind: 'offline' }, false, 'Connect to load forecast'],
   [{ kind: 'service', retryAtMs: 0 }, false, 'Forecast service unavailable'],
   [{ kind: 'limit', window: 'day', retryAtMs: 0 }, false, 'Forecast limit reached'],
+  [{ kind: 'unreachable', retryAtMs: 0 }, false, 'Connect to load forecast'],
+  [{ kind: 'wrong-date', today: '2027-01-06', retryAtMs: 0 }, false, 'Check your phone’s date'],
   [null, true, 'No forecast for this hill'],
   [{ kind: 'service', retryAtMs: 0 }, true, 'Forecast service unavailable'],
 ])(

@@ -1,3 +1,4 @@
+import { dayAndMonth, weekdayName } from '@/core/calendar/date-names';
 import { MINUTE_MS, ukTimeAt } from '@/core/calendar/uk-clock';
 import type { ForecastProblem } from './loader/problem';
 
@@ -8,19 +9,31 @@ const LIMIT_CAUSES: Record<Extract<ForecastProblem, { kind: 'limit' }>['window']
   concurrent: 'The limit on forecast requests at once has been reached on your network.',
 };
 
-const CAUSES: Record<Exclude<ForecastProblem['kind'], 'offline' | 'limit'>, string> = {
+const CAUSES = {
   unreachable: 'Can’t reach the forecast service.',
   intercepted: 'This Wi-Fi network may need you to sign in.',
   service: 'The forecast service is having trouble.',
 };
 
+const nextTry = (retryAtMs: number, nowMs: number): string =>
+  `Trying again ${retryAtMs - nowMs < 2 * MINUTE_MS ? 'shortly' : `at ${ukTimeAt(retryAtMs)}`}.`;
+
 export function problemMessage(problem: ForecastProblem, nowMs: number): string {
-  if (problem.kind === 'offline')
-    return 'You’re offline. Forecasts will update when you reconnect.';
-  const cause = problem.kind === 'limit' ? LIMIT_CAUSES[problem.window] : CAUSES[problem.kind];
-  const isSoon = problem.retryAtMs - nowMs < 2 * MINUTE_MS;
-  return `${cause} Trying again ${isSoon ? 'shortly' : `at ${ukTimeAt(problem.retryAtMs)}`}.`;
+  switch (problem.kind) {
+    case 'offline':
+      return 'You’re offline. Forecasts will update when you reconnect.';
+    case 'slow':
+      return 'The signal is weak, or the forecast service is slow. Still trying.';
+    case 'wrong-date':
+      return `Your phone’s date is wrong: today is ${weekdayName(problem.today)} ${dayAndMonth(problem.today)}. Correct it to get the right day’s forecast.`;
+    case 'limit':
+      return `${LIMIT_CAUSES[problem.window]} ${nextTry(problem.retryAtMs, nowMs)}`;
+    default:
+      return `${CAUSES[problem.kind]} ${nextTry(problem.retryAtMs, nowMs)}`;
+  }
 }
+
+const WAITING = 'Waiting for forecast';
 
 const MISSING_BECAUSE: Record<ForecastProblem['kind'], string> = {
   offline: 'Connect to load forecast',
@@ -28,6 +41,8 @@ const MISSING_BECAUSE: Record<ForecastProblem['kind'], string> = {
   intercepted: 'Connect to load forecast',
   service: 'Forecast service unavailable',
   limit: 'Forecast limit reached',
+  'wrong-date': 'Check your phone’s date',
+  slow: WAITING,
 };
 
 /** What stands beside "—". A hill `isUnavailable` when the service answers for others but not it. */
@@ -36,7 +51,5 @@ export function missingScoreMessage(
   isUnavailable = false,
 ): string {
   if (problem) return MISSING_BECAUSE[problem.kind];
-  return isUnavailable ? 'No forecast for this hill' : 'Waiting for forecast';
+  return isUnavailable ? 'No forecast for this hill' : WAITING;
 }
-
-export { isStale } from './freshness';

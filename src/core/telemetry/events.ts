@@ -68,7 +68,16 @@ export const EVENTS = {
   forecast_batch: {
     purpose: 'Whether forecasts are loading, noted each time that changes.',
     fields: {
-      outcome: ['ok', 'unreachable', 'intercepted', 'limit', 'rejected', 'service', 'malformed'],
+      outcome: [
+        'ok',
+        'unreachable',
+        'intercepted',
+        'limit',
+        'rejected',
+        'service',
+        'malformed',
+        'wrong-date',
+      ],
     },
   },
   first_ranking: {

@@ -78,6 +78,4 @@ export const {
   refreshAsked,
 } = forecastsSlice.actions;
 
-export const batchFinished = createAction<{ outcome: BatchOutcome; hillCount: number }>(
-  'forecasts/batchFinished',
-);
+export const batchFinished = createAction<{ outcome: BatchOutcome }>('forecasts/batchFinished');

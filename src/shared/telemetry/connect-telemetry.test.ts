@@ -108,7 +108,7 @@ describe('events', () => {
 
   test('forecast batches are noted only when their outcome changes', async () => {
     const batches = ['ok', 'ok', 'limit', 'limit', 'ok'].map((outcome) =>
-      batchFinished({ outcome, hillCount: 50 }),
+      batchFinished({ outcome }),
     );
     const events = (await launch()).eventsOf(...batches);
     expect(events.map(({ outcome }) => outcome)).toEqual(['ok', 'limit', 'ok']);

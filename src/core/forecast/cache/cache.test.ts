@@ -2,9 +2,9 @@ import { describe, expect, test, vi } from 'vitest';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@/core/calendar/uk-clock';
 import { HILLS } from '@/core/hills/catalogue';
 import { seededWeather } from '@/core/stand-in/seeded-weather';
+import { isStale } from '../freshness';
 import { scoreOn } from '../hill-forecast';
 import { createWorld, launch, SOME_HILLS } from '../testing/phone';
-import { isStale } from '../wording';
 
 const [FIRST, SECOND] = SOME_HILLS;
 const keyOf = (hill) => `forecast:${hill.id}`;

@@ -1,14 +1,12 @@
-/** One request from end to end: charged, sent, scored and kept, or its failure noted. */
+/** One request from end to end: charged, sent, scored and kept. */
 
-import { SECOND_MS, ukDateAt } from '@/core/calendar/uk-clock';
+import { SECOND_MS } from '@/core/calendar/uk-clock';
 import type { Hill } from '@/core/hills/hill';
 import { mapInTurns, nextTurn } from '@/core/pacing';
 import type { Clock } from '@/core/ports';
 import type { HeldForecasts } from '../cache/held-forecasts';
-import type { BatchResult, ForecastSource } from '../forecast-source';
-import { buildForecast, type HillForecast, scoreOn } from '../hill-forecast';
-import type { FaultPolicy } from './fault-policy';
-import type { BatchOutcome } from './problem';
+import type { BatchResult, FetchFailure, ForecastSource } from '../forecast-source';
+import { buildForecast, keepBetterDays } from '../hill-forecast';
 import type { Quota } from './quota';
 
 /** A request that has taken this long may be given up for a more pressing one. */
@@ -17,10 +15,22 @@ const GIVE_WAY = { afterMs: 3 * SECOND_MS, checkEveryMs: 250 };
 const HILLS_SCORED_A_TURN = 10;
 const CALLS_FOR_A_REJECTION = 1;
 
+const NOTHING_USABLE: FetchFailure = { kind: 'malformed', reason: 'no location is of any use' };
+
+/** How a request went. */
+export interface Attempt {
+  hills: readonly Hill[];
+  askedAtMs: number;
+  tookMs: number;
+  /** Why it gave nothing. */
+  failure?: FetchFailure;
+  /** Hills whose answers were of no use, though others were. */
+  unusable: readonly Hill[];
+}
+
 interface Parts {
   source: ForecastSource;
   quota: Quota;
-  faults: FaultPolicy;
   held: HeldForecasts;
   clock: Clock;
   isOnline(): boolean;
@@ -65,45 +75,37 @@ async function send(
   return result;
 }
 
+/** South to north: in the order of the queue, the first under Near me would be the nearest. */
+const inFixedOrder = (hills: readonly Hill[]): Hill[] =>
+  [...hills].sort((a, b) => a.lat - b.lat || a.lon - b.lon);
+
 /** Undefined when the request gave way. */
 export async function fetchBatch(
   parts: Parts,
-  hills: readonly Hill[],
+  batch: readonly Hill[],
   shouldGiveWay: () => boolean,
-): Promise<BatchOutcome | undefined> {
-  const { faults, held, clock } = parts;
+): Promise<Attempt | undefined> {
+  const { held, clock } = parts;
+  const hills = inFixedOrder(batch);
   // A phone can sleep with a request in flight, so the answer is dated from the asking.
   const askedAtMs = clock.nowMs();
   const result = await send(parts, hills, shouldGiveWay);
-  if (!result) {
-    faults.tookTooLong();
-    return undefined;
-  }
-  if ('failure' in result) {
-    faults.failed(hills, result.failure);
-    return result.failure.kind;
-  }
+  if (!result) return undefined;
+  const attempt = { hills, askedAtMs, tookMs: clock.nowMs() - askedAtMs, unusable: [] };
+  if ('failure' in result) return { ...attempt, failure: result.failure };
 
   // Reading the answer, scoring it and redrawing the screen each get turns of their own.
   await nextTurn(clock);
-  const today = ukDateAt(askedAtMs);
-  const hasScores = (forecast?: HillForecast): boolean =>
-    !!forecast?.dates.some((date) => date >= today && scoreOn(forecast, date) !== null);
   const answers = hills.map((hill, index) => ({ hill, location: result.locations[index] }));
   const built = await mapInTurns(clock, answers, HILLS_SCORED_A_TURN, ({ hill, location }) => {
-    const forecast =
+    const fetched =
       location && 'hours' in location && buildForecast(hill, location.hours, askedAtMs);
-    // Hazards alone are better than nothing, but worse than the scores that they would replace.
-    const isNoWorse = forecast && (hasScores(forecast) || !hasScores(held.forecasts.get(hill.id)));
-    return isNoWorse ? forecast : undefined;
+    return fetched ? keepBetterDays(fetched, held.forecasts.get(hill.id)) : undefined;
   });
   await nextTurn(clock);
 
   const forecasts = built.filter((forecast) => forecast !== undefined);
-  faults.answered(
-    hills,
-    hills.filter((_, index) => !built[index]),
-  );
+  if (forecasts.length === 0) return { ...attempt, failure: NOTHING_USABLE };
   held.add(forecasts);
-  return forecasts.length > 0 ? 'ok' : 'malformed';
+  return { ...attempt, unusable: hills.filter((_, index) => !built[index]) };
 }

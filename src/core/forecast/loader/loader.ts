@@ -1,19 +1,21 @@
-/** Decides when to fetch: it weighs the queues against the quota, and says what is in the way. */
+/** Decides when to fetch: one request at a time, as the queues, the quota and any faults allow. */
 
 import { SECOND_MS } from '@/core/calendar/uk-clock';
-import type { Hill, HillId } from '@/core/hills/hill';
+import type { Hill } from '@/core/hills/hill';
 import { nextTurn, within } from '@/core/pacing';
 import type { Clock, KeyValueStorage, Random } from '@/core/ports';
 import { createHeldForecasts } from '../cache/held-forecasts';
 import type { ForecastSource } from '../forecast-source';
 import type { HillForecast } from '../hill-forecast';
+import { AIM_MS } from './batch-size';
 import type { Demand } from './demand';
 import { createFaultPolicy } from './fault-policy';
 import { fetchBatch } from './fetch-batch';
 import { createFetchOrder, type Plan } from './fetch-order';
 import { type Batch, nextBatch } from './next-batch';
-import type { BatchOutcome, ForecastProblem } from './problem';
+import type { BatchOutcome } from './problem';
 import { createQuota, type Limits } from './quota';
+import { createStatus, type StatusEvents } from './status';
 import { startWorkLoop } from './work-loop';
 
 /** Storage that is slower than this is left to catch up, and fetching goes on without it. */
@@ -21,6 +23,9 @@ const STORAGE_WAIT_MS = { atLaunch: 15 * SECOND_MS, beforeRequest: 250 };
 
 /** Rows flicking past, and filters tapped in a run, are not worth a request each. */
 const DEMAND_SETTLES_MS = 150;
+
+/** The user is told of a request that has taken this long. */
+const OVERDUE_MS = AIM_MS + 3 * SECOND_MS;
 
 export interface LoaderOptions {
   hills: readonly Hill[];
@@ -32,13 +37,10 @@ export interface LoaderOptions {
   demand(): Demand;
   isOnline(): boolean;
   isInForeground(): boolean;
-  events: {
+  events: StatusEvents & {
     forecastsChanged(changed: readonly HillForecast[]): void;
     cacheLoaded(): void;
-    rankingStatusChanged(isCurrent: boolean): void;
-    problemChanged(problem: ForecastProblem | null): void;
-    unavailableChanged(hillIds: HillId[]): void;
-    batchFinished(batch: { outcome: BatchOutcome; hillCount: number }): void;
+    batchFinished(batch: { outcome: BatchOutcome }): void;
   };
 }
 
@@ -50,42 +52,18 @@ export interface Loader {
   refreshAsked(): void;
 }
 
-/** Calls `report` only with a value that differs from the last. */
-function onlyChanges<T>(initial: T, report: (value: T) => void): (value: T) => void {
-  let last = JSON.stringify(initial);
-  return (value) => {
-    const text = JSON.stringify(value);
-    if (text === last) return;
-    last = text;
-    report(value);
-  };
-}
-
 export function startLoader(options: LoaderOptions): Loader {
   const { hills, source, storage, clock, demand, isOnline, isInForeground, events } = options;
   const held = createHeldForecasts(storage, clock, events.forecastsChanged);
   const quota = createQuota(options);
-  const faults = createFaultPolicy(source.batchSize, clock, options.random);
   const fetchOrder = createFetchOrder(hills);
-  const reportProblem = onlyChanges<ForecastProblem | null>(null, events.problemChanged);
-  const reportRanking = onlyChanges<boolean>(false, events.rankingStatusChanged);
-  const reportUnavailable = onlyChanges<HillId[]>([], events.unavailableChanged);
+  const faults = createFaultPolicy(source.batchSize, clock, options.random);
+  const { batchSize, pauses, badLocations } = faults;
+  const report = createStatus(faults, clock, events);
 
-  /** The system says so, and no answer has shown it to be wrong. */
-  let isOffline = !isOnline();
-  /** Set while our own ledger holds back hills that the user is waiting for. */
-  let outOfQuota: ForecastProblem | undefined;
   let lastOpened = '';
   let refreshAskedAtMs = -Infinity;
   let cancelSettling: (() => void) | undefined;
-
-  function report(): void {
-    const pause = faults.pause();
-    // Once a pause has run out, it is the ledger that holds things up.
-    const cause = pause && pause.retryAtMs > clock.nowMs() ? pause : (outOfQuota ?? pause);
-    reportProblem(isOffline ? { kind: 'offline' } : (cause ?? null));
-    reportUnavailable(faults.unavailable());
-  }
 
   const plan = (): Plan =>
     fetchOrder({
@@ -93,7 +71,7 @@ export function startLoader(options: LoaderOptions): Loader {
       forecasts: held.forecasts,
       nowMs: clock.nowMs(),
       refreshAskedAtMs,
-      isSetAside: faults.isSetAside,
+      isSetAside: badLocations.isSetAside,
     });
 
   function isOpenHillWaiting(): boolean {
@@ -103,46 +81,57 @@ export function startLoader(options: LoaderOptions): Loader {
   }
 
   async function serve({ priority, hills: due }: Batch): Promise<void> {
-    const batch = faults.safeTogether(due);
+    const batch = badLocations.safeTogether(due);
     const adopted = await within(clock, STORAGE_WAIT_MS.beforeRequest, held.adoptStored(batch));
     if (adopted || !isInForeground()) return;
 
-    const parts = { source, quota, faults, held, clock, isOnline };
-    const outcome = await fetchBatch(
-      parts,
+    const stopWatching = clock.after(OVERDUE_MS, () => report({ isSlow: true }));
+    const attempt = await fetchBatch(
+      { source, quota, held, clock, isOnline },
       batch,
       () => priority !== 'open' && isOpenHillWaiting(),
-    );
-    if (!outcome) return;
-    isOffline = outcome === 'unreachable' && !isOnline();
-    events.batchFinished({ outcome, hillCount: batch.length });
+    ).finally(stopWatching);
+    if (!attempt) return;
+
+    faults.learnFrom(attempt);
+    const outcome = attempt.failure?.kind ?? 'ok';
+    const isUnanswered = outcome === 'unreachable';
+    report({
+      isOffline: isUnanswered && !isOnline(),
+      isSlow: isUnanswered && attempt.tookMs > OVERDUE_MS,
+    });
+    events.batchFinished({ outcome });
   }
 
   /** Serves the most pressing hills that the quota allows, and gives the time to look again. */
   async function serveNext(): Promise<number> {
     await within(clock, STORAGE_WAIT_MS.beforeRequest, quota.sync());
     const { queues, isRankingCurrent } = plan();
-    if (isRankingCurrent) reportRanking(isRankingCurrent());
-    const retryAtMs = faults.pause()?.retryAtMs ?? 0;
+    if (isRankingCurrent) report({ isRankingCurrent: isRankingCurrent() });
+    const retryAtMs = pauses.current()?.retryAtMs ?? 0;
     if (retryAtMs > clock.nowMs()) return retryAtMs;
 
     const { batch, heldBack, roomAtMs } = nextBatch(queues, quota, {
-      mostHills: faults.batchSize(),
+      mostHills: batchSize.hills(),
       callsPerHill: source.callsPerHill,
     });
     // A hill in view comes before any that is held back, so it says nothing of them.
-    if (batch?.priority !== 'open' && batch?.priority !== 'watched') outOfQuota = heldBack;
+    if (batch?.priority !== 'open' && batch?.priority !== 'watched')
+      report({ outOfQuota: heldBack });
     if (batch) {
       await serve(batch);
       return clock.nowMs();
     }
-    if (roomAtMs === Infinity) faults.nothingIsDue();
-    return Math.min(roomAtMs, faults.nextReleaseMs());
+    // With no hill waiting, an old failure is no longer anyone's problem.
+    if (roomAtMs === Infinity) pauses.clear();
+    report({ isSlow: false });
+    return Math.min(roomAtMs, badLocations.nextReleaseMs());
   }
 
   const stored = Promise.all([held.load(hills), quota.sync()]);
   const loaded = within(clock, STORAGE_WAIT_MS.atLaunch, stored).then(() => {
     events.cacheLoaded();
+    report({ isOffline: !isOnline() });
     return nextTurn(clock);
   });
 
@@ -150,19 +139,12 @@ export function startLoader(options: LoaderOptions): Loader {
     await loaded;
     if (!isInForeground()) return null;
     if (held.checkClock()) faults.startAfresh();
-    const nextMs = await serveNext();
-    report();
-    return nextMs;
+    return serveNext();
   });
 
   /** The user is looking again, so it is worth another try, unless the service has told us when. */
   function retryNow(): void {
-    if (faults.pause()?.kind !== 'limit') faults.endPause();
-    wake();
-  }
-
-  function startAfresh(): void {
-    faults.startAfresh();
+    if (pauses.current()?.kind !== 'limit') pauses.cutShort();
     wake();
   }
 
@@ -176,19 +158,25 @@ export function startLoader(options: LoaderOptions): Loader {
     },
 
     foregroundChanged() {
-      if (isInForeground()) retryNow();
+      if (!isInForeground()) return;
+      batchSize.forgetSpeed();
+      retryNow();
     },
 
     connectivityChanged() {
-      isOffline = !isOnline();
-      // Another network has another address, and so another quota.
-      if (!isOffline) startAfresh();
-      report();
+      if (isOnline()) {
+        // Another network has another speed, and another address with its own quota.
+        batchSize.forgetSpeed();
+        faults.startAfresh();
+        wake();
+      }
+      report({ isOffline: !isOnline() });
     },
 
     refreshAsked() {
       refreshAskedAtMs = clock.nowMs();
-      startAfresh();
+      faults.startAfresh();
+      wake();
     },
   };
 }

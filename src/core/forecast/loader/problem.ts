@@ -1,12 +1,12 @@
-import type { FetchFailure, QuotaWindow } from '../forecast-source';
+import type { FetchFailure } from '../forecast-source';
+
+export type PauseCause =
+  | Extract<FetchFailure, { kind: 'unreachable' | 'intercepted' | 'limit' | 'wrong-date' }>
+  | { kind: 'service' };
+
+export type Pause = PauseCause & { retryAtMs: number };
 
 /** Why forecasts are not arriving, as the user is told it. */
-export type ForecastProblem =
-  | { kind: 'offline' }
-  /** The phone claims a connection, so the fault may be a weak signal or the service. */
-  | { kind: 'unreachable'; retryAtMs: number }
-  | { kind: 'intercepted'; retryAtMs: number }
-  | { kind: 'service'; retryAtMs: number }
-  | { kind: 'limit'; window: QuotaWindow | 'concurrent'; retryAtMs: number };
+export type ForecastProblem = Pause | { kind: 'offline' } | { kind: 'slow' };
 
 export type BatchOutcome = 'ok' | FetchFailure['kind'];

@@ -17,7 +17,7 @@ export const BATCH_SIZE = 50;
 export const CALLS_PER_HILL = SERIES_NAMES.length / 10;
 
 /** On a Sunday, Saturday's score needs the two days of rain before it. */
-const PAST_DAYS = 3;
+export const PAST_DAYS = 3;
 
 export function forecastUrl({ url, apiKey }: Endpoint, summits: readonly Summit[]): string {
   const query = {
