@@ -1,6 +1,6 @@
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { type ChosenDates, currentChoice, datedChoice, datesOf } from '@/core/calendar/day-choice';
-import { dayChosen } from '@/shared/store/view-slice';
+import { dayChosen, savedDayDated } from '@/shared/store/view-slice';
 import type { DaySelectorProps } from '@/shared/ui/day-selector';
 import { useToday } from './use-clock';
 import { useAppDispatch, useAppSelector } from './use-store';
@@ -16,6 +16,10 @@ export function useDaySelector(): DaySelectorProps {
   const today = useToday();
   const dispatch = useAppDispatch();
   const saved = useAppSelector((state) => state.view.dayChoice);
+  const lacksDate = saved.day === 'tomorrow' && saved.date === undefined;
+  useEffect(() => {
+    if (lacksDate) dispatch(savedDayDated(today));
+  }, [lacksDate, today, dispatch]);
   return {
     today,
     choice: currentChoice(saved, today),

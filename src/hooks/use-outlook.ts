@@ -1,12 +1,13 @@
-import { useMemo } from 'react';
 import type { ChosenDates } from '@/core/calendar/day-choice';
 import { missingScoreMessage } from '@/core/forecast/wording';
 import type { HillId } from '@/core/hills/hill';
 import { ageCaveats } from '@/core/picks/age-words';
+import { fetchedAtMsFor } from '@/core/picks/coverage';
 import { type Outlook, outlookFor } from '@/core/picks/outlook';
 import { type ScoreLook, scoreLook } from '@/core/picks/score-look';
 import { useClock } from './use-clock';
 import { useHillForecast } from './use-forecasts';
+import { useIsOutOfDate } from './use-out-of-date';
 import { useAppSelector } from './use-store';
 
 /** Watches one hill alone, so a batch arriving redraws only the rows that it changed. */
@@ -15,16 +16,17 @@ export function useOutlook(
   dates: ChosenDates,
 ): { outlook: Outlook; look: ScoreLook; caveats: string[] } {
   const forecast = useHillForecast(hillId);
-  const age = useClock((nowMs) => (forecast ? ageCaveats(forecast.fetchedAtMs, nowMs).join() : ''));
+  const isOutOfDate = useIsOutOfDate(hillId, dates);
+  const age = useClock((nowMs) =>
+    forecast ? ageCaveats(fetchedAtMsFor(forecast, dates), nowMs).join() : '',
+  );
   const windUnit = useAppSelector((state) => state.settings.windUnit);
-  const outlook = useMemo(
-    () => forecast && outlookFor(forecast, dates, windUnit),
-    [forecast, dates, windUnit],
-  );
+  const outlook = forecast && outlookFor(forecast, dates, windUnit);
+  const hasOutlook = outlook !== undefined;
   const whyMissing = useAppSelector(({ forecasts: { problem, unavailable } }) =>
-    outlook ? '' : missingScoreMessage(problem, unavailable.includes(hillId)),
+    hasOutlook ? '' : missingScoreMessage(problem, unavailable.includes(hillId)),
   );
-  const look = scoreLook(forecast, dates);
+  const look = scoreLook(forecast, dates, isOutOfDate);
 
   if (!outlook) {
     return {

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { isStale } from '@/core/forecast/freshness';
-import { progressLabel, updatedLabel } from './age-words';
+import { updatedLabel } from './age-words';
 
 const at = Date.parse;
 
@@ -12,7 +12,7 @@ test.each([
   ['2026-12-30T09:00Z', '2027-01-06T08:00Z', 'Updated 30 Dec 09:00'],
   ['2027-01-08T09:00Z', '2027-01-06T08:00Z', 'Updated 8 Jan 09:00'],
 ])('fetched at %s and seen at %s reads "%s"', (fetchedAt, now, label) => {
-  expect(updatedLabel(at(fetchedAt), at(now))).toBe(label);
+  expect(updatedLabel([at(fetchedAt)], at(now))).toBe(label);
 });
 
 test.each([
@@ -24,6 +24,13 @@ test.each([
   expect(isStale(at('2027-01-06T08:00Z'), at(now))).toBe(stale);
 });
 
-test('progress is counted in hills', () => {
-  expect(progressLabel(350, 2177)).toBe('Checked 350 of 2,177 hills, likeliest first');
+test.each([
+  [['2027-01-06T07:10Z', '2027-01-06T07:14Z'], 'Updated 07:10'],
+  [
+    ['2027-01-05T19:00Z', '2027-01-06T06:00Z', '2027-01-06T07:14Z'],
+    'Updated 07:14, some Tue 19:00',
+  ],
+  [[], undefined],
+])('the newest of %j never speaks for the oldest', (times, label) => {
+  expect(updatedLabel(times.map(at), at('2027-01-06T07:15Z'))).toBe(label);
 });

@@ -1,7 +1,13 @@
 import { dayAndMonth, shortWeekdayName } from '@/core/calendar/date-names';
-import { DAY_MS, daysBetween, HOUR_MS, ukDateAt, ukTimeAt } from '@/core/calendar/uk-clock';
+import {
+  DAY_MS,
+  daysBetween,
+  HOUR_MS,
+  MINUTE_MS,
+  ukDateAt,
+  ukTimeAt,
+} from '@/core/calendar/uk-clock';
 import { isStale } from '@/core/forecast/freshness';
-import { formatWhole } from '@/core/units';
 
 const DAYS_IN_WEEK = 7;
 
@@ -14,16 +20,23 @@ function pastTimeName(timeMs: number, nowMs: number): string {
   return `${day} ${ukTimeAt(timeMs)}`;
 }
 
-export const updatedLabel = (fetchedAtMs: number, nowMs: number): string =>
-  `Updated ${pastTimeName(fetchedAtMs, nowMs)}`;
+/** Batches this close together are one visit's. */
+const ONE_VISIT_MS = 10 * MINUTE_MS;
 
-export const progressLabel = (checked: number, total: number): string =>
-  `Checked ${formatWhole(checked)} of ${formatWhole(total)} hills, likeliest first`;
+/** Covers every one of `timesMs`, which are oldest first: no forecast is older than it says. */
+export function updatedLabel(timesMs: readonly number[], nowMs: number): string | undefined {
+  const [oldestMs, newestMs] = [timesMs[0], timesMs.at(-1)];
+  if (oldestMs === undefined || newestMs === undefined) return undefined;
+  const oldest = pastTimeName(oldestMs, nowMs);
+  return newestMs - oldestMs <= ONE_VISIT_MS
+    ? `Updated ${oldest}`
+    : `Updated ${pastTimeName(newestMs, nowMs)}, some ${oldest}`;
+}
 
 /** Hills in view refresh hourly, so one this old has missed its turn. */
 const NOTABLY_OLD_MS = 2 * HOUR_MS;
 
-/** A list has one "Updated" time, its newest. A row whose own forecast is old says so itself. */
+/** A row whose own forecast is old says so itself. */
 export function ageCaveats(fetchedAtMs: number, nowMs: number): string[] {
   const ageMs = nowMs - fetchedAtMs;
   const caveats = isStale(fetchedAtMs, nowMs) ? ['Stale'] : [];

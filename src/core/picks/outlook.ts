@@ -3,8 +3,8 @@ import type { ChosenDates } from '@/core/calendar/day-choice';
 import { dayOn, type HillForecast } from '@/core/forecast/hill-forecast';
 import { scoreFor } from '@/core/forecast/ranking';
 import type { DayScore } from '@/core/score/rules/day-score';
-import { HAZARD_LEVELS, type HazardLevel, LEVEL_OF } from '@/core/score/rules/hazard-levels';
-import { type Hazard, HAZARD_KINDS } from '@/core/score/rules/hazards';
+import { type HazardLevel, LEVEL_OF } from '@/core/score/rules/hazard-levels';
+import { FAMILY_OF, type Hazard, worseFirst } from '@/core/score/rules/hazards';
 import { hazardLabel } from '@/core/score/words/hazard-words';
 import { summarise } from '@/core/score/words/summary';
 import type { WindUnit } from '@/core/units';
@@ -35,17 +35,18 @@ interface NamedDay {
 /** A line must not break between a figure and its unit. */
 const unitsUnbroken = (text: string): string => text.replace(/(\d) (?=°C|mph|km|m\b)/g, '$1\u00A0');
 
-const rankOf = ({ kind }: Hazard): number =>
-  HAZARD_LEVELS.indexOf(LEVEL_OF[kind]) * HAZARD_KINDS.length + HAZARD_KINDS.indexOf(kind);
-
-const worstHazardOf = ({ day }: NamedDay): Hazard | undefined =>
-  [...(day?.hazards ?? [])].sort((a, b) => rankOf(a) - rankOf(b))[0];
+/** A gale and the strong wind before it are one hazard to a walker. A day lists its worst first. */
+const distinctHazards = ({ day }: NamedDay): Hazard[] =>
+  day?.hazards.filter(
+    ({ kind }, index, all) =>
+      all.findIndex((other) => FAMILY_OF[other.kind] === FAMILY_OF[kind]) === index,
+  ) ?? [];
 
 const isDangerous = ({ day }: NamedDay): boolean =>
   !!day?.hazards.some(({ kind }) => LEVEL_OF[kind] === 'serious');
 
 /** A serious hazard is worse than any score, and no score is worse than a low one. */
-const worseFirst = (a: NamedDay, b: NamedDay): number =>
+const worseDayFirst = (a: NamedDay, b: NamedDay): number =>
   Number(isDangerous(b)) - Number(isDangerous(a)) || (a.day?.score ?? -1) - (b.day?.score ?? -1);
 
 // A bare number after a day's name would read as its date.
@@ -54,7 +55,7 @@ const outOf100 = ({ day }: NamedDay): string =>
 
 /** A hazard comes before the score, so that the score is never seen without it. */
 function inBrief(named: NamedDay): string {
-  const hazard = worstHazardOf(named);
+  const hazard = named.day?.hazards[0];
   const score = outOf100(named) || ' no score';
   return hazard ? `${named.name}: ${hazardLabel(hazard)},${score}` : named.name + score;
 }
@@ -67,15 +68,15 @@ export function outlookFor(
 ): Outlook | undefined {
   const days = dates
     .map((date): NamedDay => ({ name: shortWeekdayName(date), day: dayOn(forecast, date) }))
-    .sort(worseFirst);
+    .sort(worseDayFirst);
   if (days.every(({ day }) => !day)) return undefined;
   const isWeekend = dates.length > 1;
   return {
     score: scoreFor(forecast, dates),
     partial: days.some(({ day }) => day?.partial),
     hazards: days
-      .flatMap(({ name, day }) => day?.hazards.map((hazard) => ({ name, hazard })) ?? [])
-      .sort((a, b) => rankOf(a.hazard) - rankOf(b.hazard))
+      .flatMap((named) => distinctHazards(named).map((hazard) => ({ name: named.name, hazard })))
+      .sort((a, b) => worseFirst(a.hazard, b.hazard))
       .map(({ name, hazard }) => ({
         label: (isWeekend ? `${name}: ` : '') + hazardLabel(hazard),
         level: LEVEL_OF[hazard.kind],

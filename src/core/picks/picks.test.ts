@@ -6,7 +6,8 @@ import { ageCaveats } from './age-words';
 import { coverageOf } from './coverage';
 import { filterHills } from './filters';
 import { outlookFor } from './outlook';
-import { pickHills } from './picks';
+import { nearestFirst, rankedList, scoringAtLeast } from './picks';
+import { scoreLook } from './score-look';
 
 const NOW_MS = Date.parse('2027-01-06T08:00Z');
 const TODAY = ['2027-01-06'];
@@ -26,13 +27,15 @@ const hill = (id, facts) => ({
 const forecast = (of, changes, atMs = NOW_MS) =>
   buildForecast(of, modelHours(fixedWeather(changes), of, atMs), atMs);
 const at = (times) => (_, timeMs) => times[new Date(timeMs).toISOString().slice(0, 13)];
-const ids = (hills) => hills.map(({ id }) => id);
+const ids = (hills) => hills.map((item) => item.id ?? item);
+const THUNDER = { weatherCode: 95 };
+const GALE = { gust10mKmh: 85 };
 
 describe('filters', () => {
   const hills = [
     hill('1', { technical: true }),
-    hill('2', { classifications: ['Corbett', 'Marilyn'] }),
-    hill('3', { classifications: ['Fiona'], area: 'Arran' }),
+    hill('2', { classifications: ['Corbett', 'Marilyn'], heightM: 600 }),
+    hill('3', { classifications: ['Fiona'], area: 'Arran', heightM: 599 }),
   ];
   const none = { classifications: [], area: null, height: 'any', hideTechnical: false };
 
@@ -40,6 +43,8 @@ describe('filters', () => {
     [{}, ['1', '2', '3']],
     [{ classifications: ['Munro', 'Marilyn'] }, ['1', '2']],
     [{ area: 'Arran' }, ['3']],
+    [{ height: 'over' }, ['1', '2']],
+    [{ height: 'under' }, ['3']],
     [{ hideTechnical: true }, ['2', '3']],
     [{ area: 'Arran', classifications: ['Munro'] }, []],
   ])('%j keeps %j', (filters, kept) => {
@@ -47,78 +52,126 @@ describe('filters', () => {
   });
 });
 
-describe('picks', () => {
-  const unknown = hill('1', { heightM: 1300, lat: 56 });
-  const stormy = hill('2', { heightM: 1200, lat: 57 });
-  const calm = hill('3', { lat: 58 });
-  const hills = [unknown, stormy, calm];
-  const forecasts = { 2: forecast(stormy, { gust10mKmh: 85 }), 3: forecast(calm) };
+describe('the list', () => {
+  const [unknown, thundery, stormy, contradicted, breezy, calm] = [1, 2, 3, 4, 5, 6].map((id) =>
+    hill(String(id), { lat: 56 + id / 10 }),
+  );
+  const hills = [unknown, thundery, stormy, contradicted, breezy, calm];
+  const forecasts = {
+    2: forecast(thundery, THUNDER),
+    3: forecast(stormy, GALE),
+    4: forecast(contradicted),
+    5: forecast(breezy, { gust10mKmh: 50 }),
+    6: forecast(calm),
+  };
+  const basis = { forecasts, dates: TODAY, isOutOfDate: (id) => id === '4' };
 
   test.each([
-    [0, ['3', '2', '1']],
-    [30, ['3', '2']],
-    [31, ['3']],
-  ])('with a minimum score of %i are %j', (minScore, order) => {
-    expect(ids(pickHills(hills, forecasts, { dates: TODAY, minScore }))).toEqual(order);
+    [0, ['6', '5', 'dangerous', '2', '3', 'outOfDate', '4', 'unscored', '1']],
+    [30, ['6', '5', 'dangerous', '2', '3', 'outOfDate', '4']],
+    [31, ['6', '5', 'dangerous', '2', 'outOfDate', '4']],
+  ])('with a minimum score of %i is %j', (minScore, order) => {
+    expect(ids(rankedList(scoringAtLeast(minScore, hills, basis), basis))).toEqual(order);
   });
 
-  test('near a position go by distance, whatever their score', () => {
-    const nearTo = { lat: 56.6, lon: -5 };
-    expect(ids(pickHills(hills, forecasts, { dates: TODAY, minScore: 0, nearTo }))).toEqual([
-      '2',
-      '1',
-      '3',
-    ]);
+  test('opens with a heading when there is no pick, but not before any forecast has come', () => {
+    expect(ids(rankedList([thundery], basis))).toEqual(['dangerous', '2']);
+    expect(ids(rankedList([unknown], basis))).toEqual(['1']);
   });
 
-  const coverage = (stormyAgeHours, { unavailable = [], nowMs = NOW_MS } = {}) => {
-    const byHillId = { ...forecasts, 2: forecast(stormy, {}, NOW_MS - stormyAgeHours * HOUR_MS) };
-    return coverageOf(hills, { byHillId, unavailable }, TODAY, nowMs);
+  test('near a position goes by distance', () => {
+    expect(ids(nearestFirst(hills, { lat: 56.32, lon: -5 })).join()).toBe('3,4,2,5,1,6');
+  });
+});
+
+describe('a score', () => {
+  const lookOf = (weather, isOutOfDate) =>
+    scoreLook(forecast(hill('1'), weather), TODAY, isOutOfDate);
+
+  test.each([
+    ['a calm day', {}, { score: 100, style: 'great', word: 'Great', flag: null }],
+    ['thunder', THUNDER, { score: 100, style: 'danger', word: null, flag: 'serious' }],
+    ['a gale', GALE, { score: 30, style: 'danger', word: 'Poor', flag: 'serious' }],
+    [
+      'a strong wind',
+      { gust10mKmh: 70 },
+      { style: expect.not.stringMatching('danger'), flag: 'caution' },
+    ],
+    ['lying snow', { snowDepthM: 0.3 }, { style: 'great', flag: null }],
+    ['unknown gusts', { gust10mKmh: null }, { score: null, style: 'none', spoken: 'No score' }],
+    [
+      'thunder and unknown gusts',
+      { ...THUNDER, gust10mKmh: null },
+      { score: null, style: 'danger' },
+    ],
+  ])('under %s', (_, weather, look) => {
+    expect(lookOf(weather)).toMatchObject(look);
+  });
+
+  test('that is out of date keeps its number and its danger, but not its praise', () => {
+    expect(lookOf({}, true)).toMatchObject({ style: 'outOfDate', spoken: '100, out of date' });
+    expect(lookOf(THUNDER, true)).toMatchObject({ style: 'danger', spoken: '100, serious hazard' });
+  });
+});
+
+describe('coverage', () => {
+  const hills = ['1', '2', '3'].map((id) => hill(id));
+  const coverage = (ageHours, unavailable = []) => {
+    const old = forecast(hills[1], {}, NOW_MS - ageHours * HOUR_MS);
+    const byHillId = { 1: forecast(hills[0]), 2: old };
+    return coverageOf(hills, { byHillId, unavailable }, TODAY, NOW_MS);
   };
 
-  test('count as checked with a forecast, or with none to be had', () => {
-    expect(coverage(11)).toMatchObject({ checked: 2, newestMs: NOW_MS });
-    expect(coverage(11, { unavailable: ['1'] }).checked).toBe(3);
-    expect(coverageOf(hills, { byHillId: {}, unavailable: [] }, TODAY, NOW_MS)).toMatchObject({
-      checked: 0,
-      newestMs: undefined,
-    });
+  test('counts a forecast as current for an hour', () => {
+    expect(coverage(1)).toEqual({ total: 3, saved: 2, current: 2, old: 0, failed: 0, missing: 1 });
+    expect(coverage(1.1)).toMatchObject({ saved: 2, current: 1, old: 1 });
   });
 
-  test('do not count with a stale forecast, unless the label itself says stale', () => {
-    expect(coverage(13).checked).toBe(1);
-    expect(coverage(13, { nowMs: NOW_MS + 13 * HOUR_MS }).checked).toBe(2);
+  test('does not count a failed hill as checked', () => {
+    expect(coverage(2, ['2', '3'])).toMatchObject({ current: 1, failed: 2, old: 0, missing: 0 });
   });
 
-  test('never count with a forecast that ends before the day', () => {
-    expect(coverage(7 * 24, { nowMs: NOW_MS + 13 * HOUR_MS }).checked).toBe(1);
+  test('counts a forecast that ends before the day as missing', () => {
+    expect(coverage(7 * 24)).toMatchObject({ saved: 1, missing: 2 });
   });
 });
 
 describe('a weekend', () => {
   const weekend = (times) => outlookFor(forecast(hill('1'), at(times)), WEEKEND, 'mph');
 
-  test("is the mean of both days, and carries each day's hazard, the worse first", () => {
-    const outlook = weekend({
-      '2027-01-09T12': { weatherCode: 95 },
-      '2027-01-10T12': { gust10mKmh: 85 },
-    });
+  test("is the mean of both days, leads with the worse, and keeps the other's hazard", () => {
+    const outlook = weekend({ '2027-01-09T12': THUNDER, '2027-01-10T12': GALE });
     expect(outlook.score).toBe(65);
-    expect(outlook.hazards.map(({ label }) => label)).toEqual(['Sun: Gale', 'Sat: Thunder']);
+    expect(outlook.hazards).toEqual([
+      { label: 'Sun: Gale', level: 'serious' },
+      { label: expect.stringMatching(/^Sat: Thunder/), level: 'serious' },
+    ]);
     expect(outlook.summaries).toEqual([
       expect.stringMatching(/^Sun 30\/100 /),
       expect.stringMatching(/^Sat 100\/100 /),
     ]);
+    expect(outlook.betterDay).toMatch(/^Sat: Thunder.*, 100\/100$/);
   });
 
-  test('has no score when one day has none', () => {
-    expect(weekend({ '2027-01-10T12': { gust10mKmh: null } }).score).toBeNull();
+  test('leads with a dangerous day, though it scores more', () => {
+    const outlook = weekend({ '2027-01-09T12': { gust10mKmh: 60 }, '2027-01-10T12': THUNDER });
+    expect(outlook.summaries[0]).toMatch(/^Sun 100\/100 /);
+  });
+
+  test('has no score when one day has none, and leads with that day', () => {
+    const outlook = weekend({ '2027-01-10T12': { gust10mKmh: null } });
+    expect(outlook).toMatchObject({ score: null, betterDay: 'Sat 100/100' });
   });
 
   test('is partial when one day is', () => {
     expect(weekend({}).partial).toBe(false);
     expect(weekend({ '2027-01-10T12': { visibilityM: null } }).partial).toBe(true);
   });
+});
+
+test('a gale by day and another in the evening count as one hazard', () => {
+  const { hazards } = outlookFor(forecast(hill('1'), GALE), TODAY, 'mph');
+  expect(hazards).toEqual([{ label: 'Gale', level: 'serious' }]);
 });
 
 test('a forecast that has run out gives no outlook', () => {

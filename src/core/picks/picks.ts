@@ -1,15 +1,18 @@
-import type { ChosenDates } from '@/core/calendar/day-choice';
-import type { HillForecast } from '@/core/forecast/hill-forecast';
-import { rankByScore, scoreFor } from '@/core/forecast/ranking';
+import {
+  rankHills,
+  type RankingBasis,
+  scoreFor,
+  type Standing,
+  STANDINGS,
+} from '@/core/forecast/ranking';
 import { distanceKm } from '@/core/hills/distance';
-import type { Hill, HillId, Position } from '@/core/hills/hill';
+import type { Hill, Position } from '@/core/hills/hill';
 
-interface PickRules {
-  dates: ChosenDates;
-  minScore: number;
-  /** When given, the nearest hills come first, whatever their score. */
-  nearTo?: Position;
-}
+/** Says why the hills below it are not picks. */
+export type Heading = Exclude<Standing, 'pick'>;
+export type ListItem = Hill | Heading;
+
+export const isHeading = (item: ListItem): item is Heading => typeof item === 'string';
 
 export function nearestFirst(hills: readonly Hill[], position: Position): Hill[] {
   return hills
@@ -18,14 +21,23 @@ export function nearestFirst(hills: readonly Hill[], position: Position): Hill[]
     .map(({ hill }) => hill);
 }
 
-/** The hills to list, in order. One with no score meets no minimum but zero. */
-export function pickHills(
+/** A hill with no score meets no minimum but zero. */
+export const scoringAtLeast = (
+  minScore: number,
   hills: readonly Hill[],
-  forecasts: Readonly<Record<HillId, HillForecast>>,
-  { dates, minScore, nearTo }: PickRules,
-): Hill[] {
-  const scoreOf = (hill: Hill): number | null => scoreFor(forecasts[hill.id], dates);
-  const goodEnough =
-    minScore > 0 ? hills.filter((hill) => (scoreOf(hill) ?? 0) >= minScore) : hills;
-  return nearTo ? nearestFirst(goodEnough, nearTo) : rankByScore(goodEnough, scoreOf);
+  { forecasts, dates }: RankingBasis,
+): readonly Hill[] =>
+  minScore > 0
+    ? hills.filter(({ id }) => (scoreFor(forecasts[id], dates) ?? 0) >= minScore)
+    : hills;
+
+/** The picks, and then each other standing under its heading. */
+export function rankedList(hills: readonly Hill[], basis: RankingBasis): readonly ListItem[] {
+  const ranking = rankHills(hills, basis);
+  // Before any forecast has come there is nothing to set these apart from.
+  if (ranking.unscored.length === hills.length) return ranking.unscored;
+  return STANDINGS.reduce<ListItem[]>((items, standing) => {
+    const group = ranking[standing];
+    return items.concat(standing === 'pick' || group.length === 0 ? [] : [standing], group);
+  }, []);
 }

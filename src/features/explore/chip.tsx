@@ -6,7 +6,7 @@ import { Text } from '@/shared/ui/text';
 import { space } from '@/shared/ui/theme';
 import { Touchable } from '@/shared/ui/touchable';
 
-interface Props {
+export interface ChipProps {
   label: string;
   on: boolean;
   onPress: () => void;
@@ -15,7 +15,7 @@ interface Props {
   opensSheet?: boolean;
 }
 
-export function Chip({ label, on, onPress, icon, opensSheet = false }: Props): ReactElement {
+export function Chip({ label, on, onPress, icon, opensSheet = false }: ChipProps): ReactElement {
   const { action, keyline, panel } = useTheme();
   const tone = on ? 'onFill' : 'ink';
   const colours = { backgroundColor: on ? action : panel, borderColor: on ? action : keyline };

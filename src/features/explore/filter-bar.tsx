@@ -6,6 +6,8 @@ import {
   areaChosen,
   classificationToggled,
   filtersCleared,
+  heightChosen,
+  heightFilterOf,
   hideTechnicalToggled,
   minScoreChosen,
 } from '@/shared/store/view-slice';
@@ -14,17 +16,52 @@ import { Icon } from '@/shared/ui/icon';
 import { Text } from '@/shared/ui/text';
 import { space } from '@/shared/ui/theme';
 import { Touchable } from '@/shared/ui/touchable';
-import { Chip } from './chip';
-import { AreaSheet, MinScoreSheet } from './filter-sheets';
+import { Chip, type ChipProps } from './chip';
+import { AreaSheet, HEIGHT_NAMES, HeightSheet, MinScoreSheet } from './filter-sheets';
 import { NearMeChip } from './near-me-chip';
+
+type SheetName = 'height' | 'area' | 'minScore';
+type Filter = ChipProps & { id: string };
 
 export function FilterBar(): ReactElement {
   const dispatch = useAppDispatch();
   const borderColor = useTheme().hairline;
-  const { classifications, area, minScore, hideTechnical } = useAppSelector((state) => state.view);
-  const [sheet, setSheet] = useState<'area' | 'minScore' | null>(null);
+  const view = useAppSelector((state) => state.view);
+  const { classifications, area, minScore, hideTechnical } = view;
+  const height = heightFilterOf(view);
+  const [sheet, setSheet] = useState<SheetName | null>(null);
   const closeSheet = (): void => setSheet(null);
-  const activeCount = [...classifications, area, minScore, hideTechnical].filter(Boolean).length;
+
+  const opening = (id: SheetName, label: string, on: boolean): Filter => ({
+    id,
+    label,
+    on,
+    opensSheet: true,
+    onPress: () => setSheet(id),
+  });
+  const filters: Filter[] = [
+    opening('height', HEIGHT_NAMES[height], height !== 'any'),
+    opening('area', area ?? 'Area', area !== null),
+    ...CLASSIFICATIONS.map((name) => ({
+      id: name,
+      label: name,
+      on: classifications.includes(name),
+      onPress: () => dispatch(classificationToggled(name)),
+    })),
+    opening('minScore', minScore > 0 ? `Score ${minScore}+` : 'Minimum score', minScore > 0),
+    {
+      id: 'hideTechnical',
+      label: 'Hide technical',
+      on: hideTechnical,
+      onPress: () => dispatch(hideTechnicalToggled()),
+    },
+  ];
+  const activeIds = filters.filter(({ on }) => on).map(({ id }) => id);
+  const activeCount = activeIds.length;
+  // Saved filters lead, to be in sight at launch. After that no chip moves under a finger.
+  const [leadingIds] = useState(activeIds);
+  const leads = ({ id }: Filter): boolean => leadingIds.includes(id);
+  const inOrder = [...filters.filter(leads), ...filters.filter((filter) => !leads(filter))];
 
   return (
     <View style={[styles.bar, { borderColor }]}>
@@ -34,31 +71,9 @@ export function FilterBar(): ReactElement {
         contentContainerStyle={styles.chips}
       >
         <NearMeChip />
-        <Chip
-          opensSheet
-          label={area ?? 'Area'}
-          on={area !== null}
-          onPress={() => setSheet('area')}
-        />
-        {CLASSIFICATIONS.map((name) => (
-          <Chip
-            key={name}
-            label={name}
-            on={classifications.includes(name)}
-            onPress={() => dispatch(classificationToggled(name))}
-          />
+        {inOrder.map(({ id, ...chip }) => (
+          <Chip key={id} {...chip} />
         ))}
-        <Chip
-          opensSheet
-          label={minScore > 0 ? `Score ${minScore}+` : 'Minimum score'}
-          on={minScore > 0}
-          onPress={() => setSheet('minScore')}
-        />
-        <Chip
-          label="Hide technical"
-          on={hideTechnical}
-          onPress={() => dispatch(hideTechnicalToggled())}
-        />
       </ScrollView>
       {/* A chip that is on may be scrolled out of sight, so the count stays pinned. */}
       {activeCount > 0 && (
@@ -73,24 +88,25 @@ export function FilterBar(): ReactElement {
           </Text>
         </Touchable>
       )}
+      {sheet === 'height' && (
+        <HeightSheet
+          chosen={height}
+          onClose={closeSheet}
+          onChoose={(chosen) => dispatch(heightChosen(chosen))}
+        />
+      )}
       {sheet === 'area' && (
         <AreaSheet
           chosen={area}
           onClose={closeSheet}
-          onChoose={(chosen) => {
-            dispatch(areaChosen(chosen));
-            closeSheet();
-          }}
+          onChoose={(chosen) => dispatch(areaChosen(chosen))}
         />
       )}
       {sheet === 'minScore' && (
         <MinScoreSheet
           chosen={minScore}
           onClose={closeSheet}
-          onChoose={(chosen) => {
-            dispatch(minScoreChosen(chosen));
-            closeSheet();
-          }}
+          onChoose={(chosen) => dispatch(minScoreChosen(chosen))}
         />
       )}
     </View>

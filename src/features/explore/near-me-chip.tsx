@@ -1,48 +1,32 @@
-import { type ReactElement, useEffect, useEffectEvent } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
 import { onForegroundChange } from '@/shared/platform/app-state';
-import { locate, openLocationSettings } from '@/shared/platform/location';
-import {
-  nearMeAnswered,
-  nearMeAsked,
-  nearMeCleared,
-  type NearMeState,
-} from '@/shared/store/near-me-slice';
+import { nearMeCleared, type NearMeState } from '@/shared/store/near-me-slice';
 import { Chip } from './chip';
+import { findMe, lookAgain } from './near-me-thunks';
 
-const LABELS: Record<NearMeState['status'], string> = {
-  off: 'Near me',
-  locating: 'Finding you…',
-  found: 'Near me',
-  refused: 'Location off – enable in Settings',
-  unavailable: "Couldn't find you – try again",
+const CHIPS: Record<NearMeState['status'], { label: string; on: boolean }> = {
+  off: { label: 'Near me', on: false },
+  locating: { label: 'Finding you…', on: true },
+  found: { label: 'Near me', on: true },
+  earlier: { label: 'Near where you were', on: true },
+  refused: { label: 'Location off – enable in Settings', on: false },
+  unavailable: { label: "Couldn't find you – try again", on: false },
 };
 
 export function NearMeChip(): ReactElement {
   const dispatch = useAppDispatch();
-  const status = useAppSelector((state) => state.nearMe.status);
-  const on = status === 'found' || status === 'locating';
-
-  async function ask(): Promise<void> {
-    dispatch(nearMeAsked());
-    const outcome = await locate();
-    dispatch(nearMeAnswered(outcome));
-    // The user tapped the chip's own advice, and the phone will not ask them again.
-    if (status === 'refused' && outcome.status === 'refused') openLocationSettings();
-  }
-
-  // The app may have been away for a drive, after which the old distances would mislead.
-  const onReturn = useEffectEvent((inForeground: boolean) => {
-    if (inForeground && status === 'found') void ask();
-  });
-  useEffect(() => onForegroundChange((inForeground) => onReturn(inForeground)), []);
-
+  const { label, on } = CHIPS[useAppSelector((state) => state.nearMe.status)];
+  useEffect(
+    () => onForegroundChange((inForeground) => void (inForeground && dispatch(lookAgain()))),
+    [dispatch],
+  );
   return (
     <Chip
       icon="locate"
-      label={LABELS[status]}
+      label={label}
       on={on}
-      onPress={on ? () => dispatch(nearMeCleared()) : ask}
+      onPress={() => void (on ? dispatch(nearMeCleared()) : dispatch(findMe()))}
     />
   );
 }

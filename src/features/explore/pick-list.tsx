@@ -1,32 +1,39 @@
-import { type ReactElement, useCallback, useRef, useState } from 'react';
+import { type ReactElement, useCallback, useRef } from 'react';
 import { FlatList, RefreshControl, StyleSheet, View, type ViewToken } from 'react-native';
-import type { Hill, HillId } from '@/core/hills/hill';
-import { useRefreshForecasts, useWantForecasts } from '@/hooks/use-forecasts';
+import type { Hill } from '@/core/hills/hill';
+import { isHeading, type ListItem, rankedList } from '@/core/picks/picks';
+import { useRefreshForecasts } from '@/hooks/use-forecasts';
 import { Button } from '@/shared/ui/button';
 import { useHillRowLayout } from '@/shared/ui/hill-row-layout';
 import { space } from '@/shared/ui/theme';
+import { itemLayoutOf } from './item-layout';
+import { ListHeading, useHeadingHeight } from './list-heading';
 import { PickRow } from './pick-row';
 import type { Picks } from './use-picks';
 import { useSteadyOrder } from './use-steady-order';
 
-const idOf = (hill: Hill): HillId => hill.id;
+const keyOf = (item: ListItem): string => (isHeading(item) ? item : item.id);
 
-export function PickList({ picks }: { picks: Picks }): ReactElement {
-  const { dates, nearTo } = picks;
-  const { hills, outdated, listeners } = useSteadyOrder(picks.hills);
+interface Props {
+  picks: Picks;
+  /** FlatList refuses a new function here. */
+  onInView: (hills: readonly Hill[]) => void;
+}
+
+export function PickList({ picks, onInView }: Props): ReactElement {
+  const { hills, basis, dates, nearTo } = picks;
+  const { items, outdated, listeners } = useSteadyOrder(nearTo ? hills : rankedList(hills, basis));
   const layout = useHillRowLayout(dates.length);
-  const { height } = layout;
+  const layoutAt = itemLayoutOf(items, { row: layout.height, heading: useHeadingHeight() });
   const refresh = useRefreshForecasts();
 
-  const [visibleIds, setVisibleIds] = useState<HillId[]>([]);
-  useWantForecasts('visible', visibleIds);
-  const noteVisible = useCallback(
-    ({ viewableItems }: { viewableItems: ViewToken<Hill>[] }) =>
-      setVisibleIds(viewableItems.map(({ key }) => key)),
-    [],
+  const noteInView = useCallback(
+    ({ viewableItems }: { viewableItems: ViewToken<ListItem>[] }) =>
+      onInView(viewableItems.flatMap(({ item }) => (isHeading(item) ? [] : item))),
+    [onInView],
   );
 
-  const list = useRef<FlatList<Hill>>(null);
+  const list = useRef<FlatList<ListItem>>(null);
   const scrollToTop = (): void => list.current?.scrollToOffset({ offset: 0, animated: false });
 
   return (
@@ -34,13 +41,19 @@ export function PickList({ picks }: { picks: Picks }): ReactElement {
       <FlatList
         ref={list}
         testID="picks"
-        data={hills}
-        keyExtractor={idOf}
-        renderItem={({ item }) => <PickRow hill={item} {...{ dates, layout, nearTo }} />}
-        getItemLayout={(_, index) => ({ length: height, offset: height * index, index })}
-        initialNumToRender={7}
+        data={items}
+        keyExtractor={keyOf}
+        renderItem={({ item }) =>
+          isHeading(item) ? (
+            <ListHeading heading={item} />
+          ) : (
+            <PickRow hill={item} dates={dates} layout={layout} nearTo={nearTo} />
+          )
+        }
+        getItemLayout={(_, index) => layoutAt(index)}
+        initialNumToRender={6}
         windowSize={3}
-        onViewableItemsChanged={noteVisible}
+        onViewableItemsChanged={noteInView}
         refreshControl={<RefreshControl refreshing={false} onRefresh={refresh} />}
         {...listeners}
       />

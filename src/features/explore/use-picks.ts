@@ -1,45 +1,67 @@
 import { useMemo } from 'react';
 import type { ChosenDates } from '@/core/calendar/day-choice';
+import type { RankingBasis } from '@/core/forecast/ranking';
 import { HILLS } from '@/core/hills/catalogue';
 import type { Hill, Position } from '@/core/hills/hill';
 import { filterHills } from '@/core/picks/filters';
-import { pickHills } from '@/core/picks/picks';
+import { nearestFirst, scoringAtLeast } from '@/core/picks/picks';
 import { useChosenDates } from '@/hooks/use-chosen-day';
 import { useWantForecasts } from '@/hooks/use-forecasts';
+import { useOutOfDate } from '@/hooks/use-out-of-date';
 import { useAppSelector } from '@/hooks/use-store';
+import { positionOf } from '@/shared/store/near-me-slice';
+import { heightFilterOf } from '@/shared/store/view-slice';
 
 export interface Picks {
   dates: ChosenDates;
+  basis: RankingBasis;
   nearTo?: Position;
-  /** The hills that pass every filter but the minimum score. */
+  /** The hills that pass every filter but the minimum score. Near a position, the nearest lead. */
   candidates: readonly Hill[];
+  /** Those that pass that too, in the same order. */
   hills: readonly Hill[];
-  /** Changes when the user asks for something else, and not when forecasts arrive. */
+  /** Changes when the user asks for something else, and not when forecasts or a position arrive. */
   question: string;
 }
 
-/** The hills for the shared day and filters, in order. Asks for their forecasts too. */
+/** The hills for the shared day and filters. Asks for their forecasts too. */
 export function usePicks(): Picks {
   const dates = useChosenDates();
   const { classifications, area, hideTechnical, minScore } = useAppSelector((state) => state.view);
+  const height = useAppSelector((state) => heightFilterOf(state.view));
   const forecasts = useAppSelector((state) => state.forecasts.byHillId);
-  const nearTo = useAppSelector(({ nearMe }) =>
-    nearMe.status === 'found' ? nearMe.position : undefined,
-  );
+  const nearTo = useAppSelector((state) => positionOf(state.nearMe));
+  const isOutOfDate = useOutOfDate(dates);
 
-  const candidates = useMemo(
-    () => filterHills(HILLS, { classifications, area, height: 'any', hideTechnical }),
-    [classifications, area, hideTechnical],
+  // A new array of either kind makes the loader or the map start again, and a batch must not.
+  const filtered = useMemo(
+    () => filterHills(HILLS, { classifications, area, height, hideTechnical }),
+    [classifications, area, height, hideTechnical],
   );
-  const hills = useMemo(
-    () => pickHills(candidates, forecasts, { dates, minScore, nearTo }),
-    [candidates, forecasts, dates, minScore, nearTo],
+  const candidates = useMemo(
+    () => (nearTo ? nearestFirst(filtered, nearTo) : filtered),
+    [filtered, nearTo],
   );
   useWantForecasts(
     'filtered',
-    candidates.map(({ id }) => id),
+    filtered.map(({ id }) => id),
   );
 
-  const question = JSON.stringify([dates, classifications, area, hideTechnical, minScore, nearTo]);
-  return { dates, nearTo, candidates, hills, question };
+  const basis = { forecasts, dates, isOutOfDate };
+  return {
+    dates,
+    basis,
+    nearTo,
+    candidates,
+    hills: scoringAtLeast(minScore, candidates, basis),
+    question: JSON.stringify([
+      dates,
+      classifications,
+      area,
+      height,
+      hideTechnical,
+      minScore,
+      !nearTo,
+    ]),
+  };
 }

@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
-import type { Hill } from '@/core/hills/hill';
+import type { ListItem } from '@/core/picks/picks';
 
 /** Long enough for a lifted finger to come down again on the row that it was going for. */
 const AFTER_TOUCH_MS = 1500;
@@ -9,7 +9,7 @@ const LONGEST_PRESS_MS = 10_000;
 const AT_TOP_PX = 4;
 
 interface SteadyOrder {
-  hills: readonly Hill[];
+  items: readonly ListItem[];
   /** The list is scrolled down an order that newer forecasts have changed. */
   outdated: boolean;
   listeners: {
@@ -22,14 +22,14 @@ interface SteadyOrder {
   };
 }
 
-const sameOrder = (a: readonly Hill[], b: readonly Hill[]): boolean =>
-  a.length === b.length && a.every((hill, index) => hill === b[index]);
+const sameOrder = (a: readonly ListItem[], b: readonly ListItem[]): boolean =>
+  a.length === b.length && a.every((item, index) => item === b[index]);
 
 /**
  * Holds the order still while the list is touched or scrolled down, so that rows do not jump as
  * forecasts arrive. Their scores still change in place.
  */
-export function useSteadyOrder(latest: readonly Hill[]): SteadyOrder {
+export function useSteadyOrder(latest: readonly ListItem[]): SteadyOrder {
   const [touched, setTouched] = useState(false);
   const [scrolled, setScrolled] = useState(false);
   const [shown, setShown] = useState(latest);
@@ -37,7 +37,8 @@ export function useSteadyOrder(latest: readonly Hill[]): SteadyOrder {
   useEffect(() => () => clearTimeout(release.current), []);
 
   const held = touched || scrolled;
-  if (!held && shown !== latest) setShown(latest);
+  const isLatest = sameOrder(shown, latest);
+  if (!held && !isLatest) setShown(latest);
 
   const holdFor = (durationMs: number): void => {
     setTouched(true);
@@ -47,8 +48,8 @@ export function useSteadyOrder(latest: readonly Hill[]): SteadyOrder {
   const press = (): void => holdFor(LONGEST_PRESS_MS);
   const lift = (): void => holdFor(AFTER_TOUCH_MS);
   return {
-    hills: held ? shown : latest,
-    outdated: scrolled && !sameOrder(shown, latest),
+    items: shown,
+    outdated: scrolled && !isLatest,
     listeners: {
       onScroll: ({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > AT_TOP_PX),
       onPointerDown: press,

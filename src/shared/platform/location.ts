@@ -5,7 +5,8 @@ import { within } from '@/core/pacing';
 import type { NearMeOutcome } from '@/shared/store/near-me-slice';
 import { systemClock } from './clock';
 
-const FIX_TIMEOUT_MS = 8 * SECOND_MS;
+/** With no signal to help it, a receiver starting cold needs about this long to find satellites. */
+const FIX_TIMEOUT_MS = 30 * SECOND_MS;
 /** A walker covers a few hundred metres in this time, which changes no ranking by distance. */
 const RECENT_FIX_MS = 5 * MINUTE_MS;
 
@@ -21,15 +22,24 @@ async function findPosition(): Promise<NearMeOutcome> {
   return { status: 'found', position: { lat: coords.latitude, lon: coords.longitude } };
 }
 
-/** Asks for permission, then for one position. It always settles, and never rejects. */
-export async function locate(): Promise<NearMeOutcome> {
+async function isAllowed(permission: () => Promise<{ granted: boolean }>): Promise<boolean> {
   try {
-    const { granted } = await Location.requestForegroundPermissionsAsync();
-    if (!granted || !(await Location.hasServicesEnabledAsync())) return { status: 'refused' };
-    return (await within(systemClock, FIX_TIMEOUT_MS, findPosition())) ?? { status: 'unavailable' };
+    return (await permission()).granted && (await Location.hasServicesEnabledAsync());
   } catch {
-    return { status: 'unavailable' };
+    return false;
   }
+}
+
+/** Shows the phone's prompt, if it has not been answered. */
+export const askToLocate = (): Promise<boolean> =>
+  isAllowed(Location.requestForegroundPermissionsAsync);
+
+export const mayLocate = (): Promise<boolean> => isAllowed(Location.getForegroundPermissionsAsync);
+
+/** One position. It always settles, and never rejects. */
+export async function locate(): Promise<NearMeOutcome> {
+  const outcome = await within(systemClock, FIX_TIMEOUT_MS, findPosition()).catch(() => undefined);
+  return outcome ?? { status: 'unavailable' };
 }
 
 /** A web page cannot open its browser's settings. */

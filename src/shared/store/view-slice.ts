@@ -1,5 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { DayChoice } from '@/core/calendar/day-choice';
+import { datedChoice, type DayChoice } from '@/core/calendar/day-choice';
+import type { UkDate } from '@/core/calendar/uk-clock';
 import type { Classification } from '@/core/hills/hill';
 import type { HeightFilter } from '@/core/picks/filters';
 import { nearMeAnswered } from './near-me-slice';
@@ -50,6 +51,10 @@ export const viewSlice = createSlice({
     dayChosen(view, { payload }: PayloadAction<DayChoice>) {
       view.dayChoice = payload;
     },
+    /** A Tomorrow saved with no date would otherwise never become Today. */
+    savedDayDated(view, { payload: today }: PayloadAction<UkDate>) {
+      view.dayChoice = datedChoice(view.dayChoice, today);
+    },
     classificationToggled(view, { payload }: PayloadAction<Classification>) {
       view.classifications = view.classifications.includes(payload)
         ? view.classifications.filter((chosen) => chosen !== payload)
@@ -82,6 +87,7 @@ export const viewSlice = createSlice({
 
 export const {
   dayChosen,
+  savedDayDated,
   classificationToggled,
   areaChosen,
   heightChosen,

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { Progress } from '@/core/picks/checking-words';
 import { useTheme } from './appearance';
 import { Icon } from './icon';
 import { Notice } from './notice';
@@ -11,11 +12,29 @@ export interface ForecastFooterProps {
   /** "Updated 07:10", once there is a forecast. */
   updated?: string;
   stale: boolean;
-  /** While some of the hills have no forecast yet. */
-  progress?: { label: string; share: number };
+  progress?: Progress;
   problem?: string;
   onRefresh: () => void;
   onOpenCredit: () => void;
+}
+
+function ProgressBar({ label, share = 0, advice }: Progress): ReactElement {
+  const { action, actionWash } = useTheme();
+  return (
+    <View style={[styles.progress, { backgroundColor: actionWash }]}>
+      <View style={styles.progressWords}>
+        <Text variant="tag" maxScale={PINNED_MAX_SCALE}>
+          {label}
+        </Text>
+        {advice !== undefined && (
+          <Text variant="tag" tone="muted" maxScale={PINNED_MAX_SCALE}>
+            {advice}
+          </Text>
+        )}
+      </View>
+      <View style={[styles.bar, { width: `${share * 100}%`, backgroundColor: action }]} />
+    </View>
+  );
 }
 
 /**
@@ -30,19 +49,7 @@ export function ForecastFooter(props: ForecastFooterProps): ReactElement {
       {problem !== undefined && (
         <Notice pinned announce kind={stale ? 'danger' : 'info'} text={problem} />
       )}
-      {progress && (
-        <View style={[styles.progress, { backgroundColor: theme.actionWash }]}>
-          <Text variant="tag" maxScale={PINNED_MAX_SCALE} style={styles.progressLabel}>
-            {progress.label}
-          </Text>
-          <View
-            style={[
-              styles.bar,
-              { width: `${progress.share * 100}%`, backgroundColor: theme.action },
-            ]}
-          />
-        </View>
-      )}
+      {progress && <ProgressBar {...progress} />}
       <View style={styles.line}>
         <Touchable
           accessibilityHint="Checks for a newer forecast"
@@ -72,7 +79,7 @@ export function ForecastFooter(props: ForecastFooterProps): ReactElement {
 const styles = StyleSheet.create({
   footer: { borderTopWidth: 1 },
   progress: { paddingTop: space.xs, gap: space.xxs },
-  progressLabel: { paddingHorizontal: space.lg },
+  progressWords: { paddingHorizontal: space.lg },
   bar: { height: 2 },
   line: {
     flexDirection: 'row',

@@ -30,7 +30,13 @@ export interface Theme {
   scrim: string;
   band: Record<ScoreStyle, Swatch>;
   hazard: Record<HazardLevel, Swatch>;
-  map: { sea: string; land: string; coast: string };
+  map: {
+    sea: string;
+    land: string;
+    coast: string;
+    rings: Record<'serious' | 'caution', string>;
+    spot: string;
+  };
   chart: { day: string; night: string };
 }
 
@@ -69,7 +75,13 @@ export const LIGHT: Theme = {
   onFill: '#FFFFFF',
   scrim: 'rgba(20, 22, 20, 0.5)',
   ...signalColours({ fill: '#B01E24', text: '#FFFFFF' }, { fill: '#DDDDD6', text: '#434946' }),
-  map: { sea: '#D6E7F0', land: '#FBFAF4', coast: '#5E96BF' },
+  map: {
+    sea: '#D6E7F0',
+    land: '#FBFAF4',
+    coast: '#5E96BF',
+    rings: { serious: '#B01E24', caution: '#C98500' },
+    spot: '#000000',
+  },
   chart: { day: '#FFFFFF', night: '#E3E5E4' },
 };
 
@@ -91,7 +103,13 @@ export const DARK: Theme = {
   onFill: '#121412',
   scrim: 'rgba(0, 0, 0, 0.65)',
   ...signalColours({ fill: '#C8262D', text: '#FFFFFF' }, { fill: '#444844', text: '#D5D8D0' }),
-  map: { sea: '#101C25', land: '#262925', coast: '#4C7593' },
+  map: {
+    sea: '#101C25',
+    land: '#262925',
+    coast: '#4C7593',
+    rings: { serious: '#F0524F', caution: '#FFB81F' },
+    spot: '#000000',
+  },
   chart: { day: '#2B2F2B', night: '#0B0C0B' },
 };
 

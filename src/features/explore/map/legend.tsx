@@ -1,27 +1,41 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import { BAND_NAMES, BANDS } from '@/core/score/rules/bands';
 import { useTheme } from '@/shared/ui/appearance';
 import { Text } from '@/shared/ui/text';
 import { space } from '@/shared/ui/theme';
-import { discsOf, type PinKind } from './pins';
+import { discsOf } from './pins';
+import type { PinKind } from './types';
 
-const KEYS: readonly (PinKind & { name: string })[] = [
-  ...BANDS.map(({ band }) => ({ band, hazard: false, name: BAND_NAMES[band] })),
-  { band: 'none', hazard: false, name: 'Unknown' },
-  { band: 'none', hazard: true, name: 'Hazard' },
+type NamedKind = Partial<PinKind> & { name: string };
+
+const PLAIN: PinKind = { style: 'none', flag: null, isStale: false, isPartial: false };
+
+/** What a pin's colour says, and then how far to trust it. */
+const LINES: readonly (readonly NamedKind[])[] = [
+  [
+    ...BANDS.map(({ band }) => ({ name: BAND_NAMES[band], style: band })),
+    { name: 'Danger', style: 'danger', flag: 'serious' },
+    { name: 'Caution', flag: 'caution' },
+  ],
+  [
+    { name: 'Stale', style: 'great', isStale: true },
+    { name: 'Out of date', style: 'outOfDate' },
+    { name: 'Partial', style: 'good', isPartial: true },
+    { name: 'Unknown' },
+  ],
 ];
-const DOT_RADIUS = 4;
+const DOT_RADIUS = 4.5;
 
-function Key({ name, ...kind }: (typeof KEYS)[number]): ReactElement {
-  const discs = discsOf(kind, useTheme());
+function Key({ name, ...kind }: NamedKind): ReactElement {
+  const discs = discsOf({ ...PLAIN, ...kind }, useTheme());
   const half = Math.ceil(DOT_RADIUS + (discs[0]?.grow ?? 0));
   return (
     <View style={styles.key}>
       <Svg width={2 * half} height={2 * half}>
-        {discs.map(({ colour, grow }) => (
-          <Circle key={grow} cx={half} cy={half} r={DOT_RADIUS + grow} fill={colour} />
+        {discs.map(({ colour, share, grow }, level) => (
+          <Circle key={level} cx={half} cy={half} r={DOT_RADIUS * share + grow} fill={colour} />
         ))}
       </Svg>
       <Text variant="tag" maxScale={1.4}>
@@ -31,25 +45,28 @@ function Key({ name, ...kind }: (typeof KEYS)[number]): ReactElement {
   );
 }
 
-export const Legend = memo(function Legend(): ReactElement {
+export function Legend(): ReactElement {
   const theme = useTheme();
   return (
     <View style={[styles.legend, { backgroundColor: theme.paper, borderColor: theme.keyline }]}>
-      {KEYS.map((key) => (
-        <Key key={key.name} {...key} />
+      {LINES.map((keys, line) => (
+        <View key={line} style={styles.line}>
+          {keys.map((key) => (
+            <Key key={key.name} {...key} />
+          ))}
+        </View>
       ))}
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
-  legend: {
+  legend: { paddingVertical: space.xs, gap: space.xxs, borderBottomWidth: 1 },
+  line: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-evenly',
     columnGap: space.xs,
-    paddingVertical: space.xs + space.xxs,
-    borderBottomWidth: 1,
   },
   key: { flexDirection: 'row', alignItems: 'center', gap: 3 },
 });

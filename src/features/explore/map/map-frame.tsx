@@ -8,7 +8,7 @@ import {
 } from 'react';
 import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 import type { Hill, Position } from '@/core/hills/hill';
-import { formatWhole } from '@/core/units';
+import { counted } from '@/core/units';
 import { useTheme } from '@/shared/ui/appearance';
 import { space } from '@/shared/ui/theme';
 import { contains, dragged, extentInView, projector, type Size } from './camera';
@@ -32,14 +32,13 @@ export function MapFrame(props: Props): ReactElement {
     if (layout.width > 0 && layout.height > 0) setSize(layout);
   }
 
-  const count = props.pins.length;
   return (
     <View style={styles.frame}>
       <Legend />
       <View
         testID="hill-map"
         role="group"
-        aria-label={`Map of ${formatWhole(count)} ${count === 1 ? 'hill' : 'hills'}`}
+        aria-label={`Map of ${counted(props.pins.length, 'hill')}`}
         onLayout={measure}
         style={[styles.map, { backgroundColor }]}
       >
@@ -70,7 +69,7 @@ function SizedMap({
     return selected ? [...stacked, ...selectionDiscs(selected, theme)] : stacked;
   }, [stacked, pins, selectedId, theme]);
 
-  const report = useEffectEvent((shown: Hill[]) => onVisibleHills(shown.map(({ id }) => id)));
+  const report = useEffectEvent((shown: Hill[]) => onVisibleHills(shown));
   useEffect(() => {
     const view = extentInView(camera, size);
     report(hills.filter((hill) => contains(view, hill)));

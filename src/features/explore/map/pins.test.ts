@@ -4,33 +4,48 @@ import { positionAt } from './camera';
 import { pinAt, stackPins } from './pins';
 
 const CAMERA = { lat: 57, lon: -4, zoom: 9 };
-const pin = (band, x = 0, hazard = false) => ({
+const pin = (style, x = 0, marks = {}) => ({
   hill: positionAt(CAMERA, { x, y: 0 }),
-  band,
-  hazard,
+  style,
+  flag: null,
+  isStale: false,
+  isPartial: false,
+  ...marks,
 });
+const dotColours = (pins) =>
+  stackPins(pins, LIGHT)
+    .filter(({ share, grow }) => share === 1 && grow === 0)
+    .map(({ colour }) => colour);
+const fills = (...styles) => styles.map((style) => LIGHT.band[style].fill);
 
 test('better bands are drawn on top', () => {
-  const pins = ['good', 'none', 'great', 'poor', 'fair'].map((band) => pin(band));
-  const dots = stackPins(pins, LIGHT).filter(({ grow }) => grow === 0);
-  expect(dots.map(({ colour }) => colour)).toEqual(
-    ['none', 'poor', 'fair', 'good', 'great'].map((band) => LIGHT.band[band].fill),
-  );
+  const pins = ['good', 'none', 'great', 'poor', 'fair'].map((style) => pin(style));
+  expect(dotColours(pins)).toEqual(fills('none', 'poor', 'fair', 'good', 'great'));
 });
 
-test.each([LIGHT, DARK])(
-  'only a pin with a hazard has the red ring, whatever its band',
-  (theme) => {
-    const [safe, hazardous] = [pin('great'), pin('great', 50, true)];
-    const rings = stackPins([safe, hazardous], theme).filter(
-      ({ colour }) => colour === theme.danger,
-    );
-    expect(rings.map(({ hills }) => hills)).toEqual([[hazardous.hill]]);
-  },
-);
+test('a stale pin keeps its colour, but never hides a newer one', () => {
+  const pins = [pin('danger', 0, { flag: 'serious' }), pin('great', 0, { isStale: true })];
+  expect(dotColours(pins)).toEqual(fills('great', 'danger'));
+});
+
+test.each([LIGHT, DARK])('each mix of marks is drawn differently', (theme) => {
+  const pins = [null, 'caution', 'serious'].flatMap((flag) =>
+    [false, true].flatMap((isStale) =>
+      [false, true].map((isPartial) => pin('great', 0, { flag, isStale, isPartial })),
+    ),
+  );
+  const stacked = stackPins(pins, theme);
+  const drawings = pins.map(({ hill }) =>
+    stacked
+      .filter(({ hills }) => hills.includes(hill))
+      .map(({ colour, share, grow }) => [colour, share, grow])
+      .join(),
+  );
+  expect(new Set(drawings).size).toBe(12);
+});
 
 describe('a tap', () => {
-  const tapped = (...pins) => pinAt(pins, CAMERA, CAMERA.zoom)?.band;
+  const tapped = (...pins) => pinAt(pins, CAMERA, CAMERA.zoom)?.style;
 
   test('reaches a pin within a 44-point target, and no further', () => {
     expect(tapped(pin('fair', 21))).toBe('fair');

@@ -2,65 +2,83 @@
 
 import type { FeatureCollection, MultiPoint } from 'geojson';
 import type { Hill, Position } from '@/core/hills/hill';
-import { BANDS } from '@/core/score/rules/bands';
+import type { ScoreStyle } from '@/core/picks/score-look';
 import { type Theme, TOUCH_TARGET } from '@/shared/ui/theme';
 import { projector } from './camera';
-import type { MapPin } from './types';
-
-export type PinKind = Omit<MapPin, 'hill'>;
-
-/** A pin is a stack of discs, each `grow` points wider in radius than a plain dot, close up. */
-export interface Disc {
-  colour: string;
-  grow: number;
-}
-
-export interface Discs extends Disc {
-  hills: readonly Hill[];
-}
+import type { Disc, Discs, MapPin, PinKind } from './types';
 
 const FAR = { zoom: 4, radius: 2, growth: 0.6 };
 const NEAR = { zoom: 9, radius: 7.5 };
 const SELECTED_GROWTH = 3;
 
-/** Better bands lie on top, and within a band a hazard does. */
-const STACK: readonly PinKind[] = [...BANDS.map(({ band }) => band), 'none' as const]
-  .reverse()
-  .flatMap((band) => [false, true].map((hazard) => ({ band, hazard })));
+/** Lowest first. */
+const STYLE_ORDER: readonly ScoreStyle[] = [
+  'none',
+  'outOfDate',
+  'poor',
+  'danger',
+  'fair',
+  'good',
+  'great',
+];
+const FLAG_ORDER: readonly PinKind['flag'][] = [null, 'caution', 'serious'];
 
-export function discRadius(zoom: number, grow = 0): number {
+/**
+ * A pin's place in the stack, which differs for each kind. Better scores lie on top, but a stale
+ * pin never hides a newer one. Within a score, a flag or a gap in the forecast lies on top.
+ */
+function levelOf({ style, flag, isStale, isPartial }: PinKind): number {
+  const age = isStale || style === 'none' || style === 'outOfDate' ? 0 : 1;
+  const byScore = age * STYLE_ORDER.length + STYLE_ORDER.indexOf(style);
+  const byFlag = byScore * FLAG_ORDER.length + FLAG_ORDER.indexOf(flag);
+  return 4 * byFlag + (isStale ? 0 : 2) + (isPartial ? 1 : 0);
+}
+
+export function discRadius(zoom: number, { share = 1, grow = 0 }: Partial<Disc> = {}): number {
   const nearness = Math.min(Math.max((zoom - FAR.zoom) / (NEAR.zoom - FAR.zoom), 0), 1);
-  const far = FAR.radius + FAR.growth * grow;
-  return far + nearness * (NEAR.radius + grow - far);
+  const far = FAR.radius * share + FAR.growth * grow;
+  return far + nearness * (NEAR.radius * share + grow - far);
 }
 
-/** A hazard's ring stands clear of its dot, so it shows by shape as well as by colour. */
-export function discsOf({ band, hazard }: PinKind, theme: Theme): Disc[] {
-  const dot = { colour: theme.band[band].fill, grow: 0 };
-  return hazard
-    ? [{ colour: theme.danger, grow: 2.75 }, { colour: theme.panel, grow: 1.25 }, dot]
-    : [{ colour: band === 'none' ? theme.keyline : theme.muted, grow: 0.75 }, dot];
-}
+const around = (colour: string, grow: number): Disc => ({ colour, share: 1, grow });
+const inside = (colour: string, share: number): Disc => ({ colour, share, grow: 0 });
 
-const ofKind = (pins: readonly MapPin[], { band, hazard }: PinKind): Hill[] =>
-  pins.filter((pin) => pin.band === band && pin.hazard === hazard).map(({ hill }) => hill);
+/**
+ * Each mark has a shape as well as a colour. A hazard's ring stands clear of its dot, an old pin
+ * is hollow, and a partial one has a spot.
+ */
+export function discsOf({ style, flag, isStale, isPartial }: PinKind, theme: Theme): Disc[] {
+  const discs = flag
+    ? [around(theme.map.rings[flag], 2.75), around(theme.panel, 1.25)]
+    : [around(style === 'none' ? theme.keyline : theme.muted, 0.75)];
+  const isOutOfDate = style === 'outOfDate';
+  discs.push(inside(isOutOfDate ? theme.keyline : theme.band[style].fill, 1));
+  const isHollow = isStale || isOutOfDate;
+  if (isHollow) discs.push(inside(theme.panel, 0.55));
+  if (isPartial) discs.push(inside(isHollow ? theme.ink : theme.map.spot, 0.3));
+  return discs;
+}
 
 /** Like pins are drawn together, so a surface has a few dozen shapes to draw and not thousands. */
 export function stackPins(pins: readonly MapPin[], theme: Theme): Discs[] {
-  return STACK.flatMap((kind) => {
-    const hills = ofKind(pins, kind);
-    return hills.length === 0 ? [] : discsOf(kind, theme).map((disc) => ({ ...disc, hills }));
-  });
+  const piles = new Map<number, { kind: PinKind; hills: Hill[] }>();
+  for (const pin of pins) {
+    const level = levelOf(pin);
+    const pile = piles.get(level);
+    if (pile) pile.hills.push(pin.hill);
+    else piles.set(level, { kind: pin, hills: [pin.hill] });
+  }
+  return [...piles]
+    .sort(([a], [b]) => a - b)
+    .flatMap(([, { kind, hills }]) => discsOf(kind, theme).map((disc) => ({ ...disc, hills })));
 }
 
 export function selectionDiscs(pin: MapPin, theme: Theme): Discs[] {
-  const ring = [
-    { colour: theme.action, grow: 8 },
-    { colour: theme.panel, grow: 5 },
-  ];
-  return [...ring, ...discsOf(pin, theme)].map(({ colour, grow }) => ({
+  const ring = [around(theme.action, 8), around(theme.panel, 5)];
+  return [...ring, ...discsOf(pin, theme)].map(({ colour, share, grow }) => ({
     colour,
-    grow: grow + SELECTED_GROWTH,
+    share,
+    grow: grow + share * SELECTED_GROWTH,
     hills: [pin.hill],
   }));
 }
@@ -72,8 +90,7 @@ export function pinAt(pins: readonly MapPin[], tap: Position, zoom: number): Map
     const { x, y } = fromTap(pin.hill);
     const distance = Math.hypot(x, y);
     if (distance > TOUCH_TARGET / 2) return [];
-    const level = STACK.findIndex(({ band, hazard }) => band === pin.band && hazard === pin.hazard);
-    return [{ pin, distance, level: distance <= discRadius(zoom) ? level : -1 }];
+    return [{ pin, distance, level: distance <= discRadius(zoom) ? levelOf(pin) : -1 }];
   });
   return within.sort((a, b) => b.level - a.level || a.distance - b.distance)[0]?.pin;
 }
@@ -81,21 +98,25 @@ export function pinAt(pins: readonly MapPin[], tap: Position, zoom: number): Map
 /** The source of the one circle layer that Mapbox and MapLibre each draw. */
 export const discFeatures = (discs: readonly Discs[]): FeatureCollection<MultiPoint> => ({
   type: 'FeatureCollection',
-  features: discs.map(({ colour, grow, hills }, level) => ({
+  features: discs.map(({ hills, ...disc }, level) => ({
     type: 'Feature',
-    properties: { colour, grow, level },
+    properties: {
+      colour: disc.colour,
+      far: discRadius(FAR.zoom, disc),
+      near: discRadius(NEAR.zoom, disc),
+      level,
+    },
     geometry: { type: 'MultiPoint', coordinates: hills.map(({ lon, lat }) => [lon, lat]) },
   })),
 });
 
 type Property = ['get', string];
-type Radius = ['+', number, Property | ['*', number, Property]];
 
 /** That layer's style, in the expressions that the two share. */
 export const CIRCLES: {
   colour: Property;
   sortKey: Property;
-  radius: ['interpolate', ['linear'], ['zoom'], number, Radius, number, Radius];
+  radius: ['interpolate', ['linear'], ['zoom'], number, Property, number, Property];
 } = {
   colour: ['get', 'colour'],
   sortKey: ['get', 'level'],
@@ -104,8 +125,8 @@ export const CIRCLES: {
     ['linear'],
     ['zoom'],
     FAR.zoom,
-    ['+', FAR.radius, ['*', FAR.growth, ['get', 'grow']]],
+    ['get', 'far'],
     NEAR.zoom,
-    ['+', NEAR.radius, ['get', 'grow']],
+    ['get', 'near'],
   ],
 };

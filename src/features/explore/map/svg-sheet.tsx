@@ -100,7 +100,7 @@ export function SvgSheet({ camera, size, sheet, hills, discs }: Props): ReactEle
           d={disc.hills.map((hill) => dots.get(hill)).join('')}
           fill="none"
           stroke={disc.colour}
-          strokeWidth={2 * discRadius(camera.zoom, disc.grow)}
+          strokeWidth={2 * discRadius(camera.zoom, disc)}
           strokeLinecap="round"
         />
       ))}

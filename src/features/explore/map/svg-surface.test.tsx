@@ -9,7 +9,7 @@ const mockMapboxLoaded = jest.fn();
 jest.mock('@rnmapbox/maps', () => mockMapboxLoaded());
 
 const NEVIS = pinOf('Ben Nevis', 'great');
-const SCAFELL = pinOf('Scafell Pike', 'poor', true);
+const SCAFELL = pinOf('Scafell Pike', 'poor', 'caution');
 const TRYFAN = pinOf('Tryfan', 'none');
 const pins = [NEVIS, SCAFELL, TRYFAN];
 
@@ -49,7 +49,8 @@ test('with no token, the pins are drawn over the coast and Mapbox is never loade
 
 test('the legend names every kind of pin', async () => {
   await showMap({ pins });
-  for (const key of ['Great', 'Good', 'Fair', 'Poor', 'Unknown', 'Hazard']) {
+  const colours = ['Great', 'Good', 'Fair', 'Poor', 'Danger', 'Caution'];
+  for (const key of [...colours, 'Stale', 'Out of date', 'Partial', 'Unknown']) {
     expect(screen.getByText(key)).toBeTruthy();
   }
 });
@@ -107,7 +108,7 @@ test('new scores leave the map where it is, and new hills are fitted', async () 
   fireEvent.press(screen.getByLabelText('Zoom in'));
   expect(map.visible()).toEqual(['Scafell Pike']);
 
-  map.update({ pins: [{ ...TRYFAN, band: 'great' }, SCAFELL, { ...NEVIS, band: 'fair' }] });
+  map.update({ pins: [{ ...TRYFAN, style: 'great' }, SCAFELL, { ...NEVIS, style: 'fair' }] });
   expect(map.visible()).toEqual(['Scafell Pike']);
 
   map.update({ pins: [NEVIS, pinOf('Ben Hope')] });

@@ -1,12 +1,25 @@
 import type { Hill, HillId, Position } from '@/core/hills/hill';
-import type { Band } from '@/core/score/rules/bands';
+import type { ScoreLook } from '@/core/picks/score-look';
 import type { Camera, Size } from './camera';
-import type { Discs } from './pins';
 
-export interface MapPin {
+export interface PinKind extends Pick<ScoreLook, 'style' | 'flag'> {
+  isStale: boolean;
+  isPartial: boolean;
+}
+
+export interface MapPin extends PinKind {
   hill: Hill;
-  band: Band | 'none';
-  hazard: boolean;
+}
+
+/** A pin is a stack of discs, each a `share` of a plain dot's radius and `grow` points more. */
+export interface Disc {
+  colour: string;
+  share: number;
+  grow: number;
+}
+
+export interface Discs extends Disc {
+  hills: readonly Hill[];
 }
 
 export interface HillMapProps {
@@ -17,7 +30,7 @@ export interface HillMapProps {
   /** The selected hill's row is laid over the foot of the map, and its pin must stay clear of it. */
   cardHeight: number;
   onSelect(id: HillId | null): void;
-  onVisibleHills(ids: HillId[]): void;
+  onVisibleHills(hills: readonly Hill[]): void;
 }
 
 /** A surface (Mapbox, MapLibre or SVG) only draws and moves. MapFrame decides everything else. */

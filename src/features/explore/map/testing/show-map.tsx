@@ -6,10 +6,12 @@ import { HillMap } from '../hill-map';
 
 export const SIZE = { width: 390, height: 540 };
 
-export const pinOf = (name, band = 'good', hazard = false) => ({
+export const pinOf = (name, style = 'good', flag = null) => ({
   hill: HILLS.find((hill) => hill.name === name),
-  band,
-  hazard,
+  style,
+  flag,
+  isStale: false,
+  isPartial: false,
 });
 
 /** Renders the map at a phone's size. `visible()` names the hills that it last said were in view. */
@@ -33,9 +35,6 @@ export async function showMap(initial) {
   return {
     onSelect: props.onSelect,
     update: (changes) => screen.rerender(tree(changes)),
-    visible: () =>
-      HILLS.filter(({ id }) => props.onVisibleHills.mock.lastCall[0].includes(id)).map(
-        ({ name }) => name,
-      ),
+    visible: () => props.onVisibleHills.mock.lastCall[0].map(({ name }) => name),
   };
 }

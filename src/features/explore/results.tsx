@@ -1,0 +1,58 @@
+import { type ReactElement, useEffect, useState } from 'react';
+import type { Hill } from '@/core/hills/hill';
+import type { Checking } from '@/core/picks/checking-words';
+import { useChecking } from '@/hooks/use-checking';
+import { useFooterOfView } from '@/hooks/use-forecast-footer';
+import { useWantForecasts } from '@/hooks/use-forecasts';
+import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
+import { rankingShown } from '@/shared/store/activity';
+import { ForecastFooter } from '@/shared/ui/forecast-footer';
+import { FarAreaNotice } from './far-area-notice';
+import { NoPicks } from './no-picks';
+import { PickList } from './pick-list';
+import { PickMap } from './pick-map';
+import { type Picks, usePicks } from './use-picks';
+
+/** Apart from the controls, so that arriving forecasts redraw none of them. */
+export function Results(): ReactElement {
+  const dispatch = useAppDispatch();
+  const picks = usePicks();
+  const isSettled = useAppSelector((state) => state.forecasts.isRankingCurrent);
+  const checking = useChecking(picks.candidates, picks.dates, isSettled);
+
+  const hasRanking = checking.saved > 0;
+  useEffect(() => {
+    if (hasRanking) dispatch(rankingShown());
+  }, [hasRanking, dispatch]);
+
+  return (
+    <>
+      <FarAreaNotice nearest={picks.candidates[0]} nearTo={picks.nearTo} />
+      <Viewport picks={picks} checking={checking} />
+    </>
+  );
+}
+
+/** Knows which hills are in view: they are fetched first, and the footer gives their age. */
+function Viewport({ picks, checking }: { picks: Picks; checking: Checking }): ReactElement {
+  const mode = useAppSelector((state) => state.view.mode);
+  const [inView, setInView] = useState<readonly Hill[]>([]);
+  const isEmpty = picks.hills.length === 0;
+  useWantForecasts('visible', isEmpty ? [] : inView.map(({ id }) => id));
+  const shown = isEmpty || inView.length === 0 ? picks.candidates : inView;
+  const footer = useFooterOfView(shown, picks.dates, checking);
+
+  // A new question gets a new list, which starts at the top and draws one screenful first.
+  const view =
+    mode === 'list' ? (
+      <PickList key={picks.question} picks={picks} onInView={setInView} />
+    ) : (
+      <PickMap picks={picks} onInView={setInView} />
+    );
+  return (
+    <>
+      {isEmpty ? <NoPicks checking={checking} /> : view}
+      <ForecastFooter {...footer} />
+    </>
+  );
+}
