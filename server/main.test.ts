@@ -3,10 +3,11 @@ import { once } from 'node:events';
 import { cpSync, existsSync, mkdirSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import which from 'which';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { bundleServer } from './bundle';
 import { favouritesOf, post } from './testing/http';
-import { createScratchDatabase, runSql, TEST_DATABASE_URL } from './testing/postgres';
+import { createScratchDatabase, lockTable, runSql, TEST_DATABASE_URL } from './testing/postgres';
 import { freePortPair, startProgram } from './testing/program';
 
 const TRANSFER = { status: 'free_forever', favourites: favouritesOf('a-private-hill') };
@@ -23,8 +24,8 @@ beforeAll(() => {
 });
 afterAll(() => [dist, scratch].forEach((folder) => rmSync(folder, { recursive: true })));
 
-async function start(env = {}) {
-  const program = await startProgram(programPath, { DATA_DIR, ...env });
+async function start(env = {}, args = []) {
+  const program = await startProgram(programPath, { DATA_DIR, ...env }, args);
   onTestFinished(() => program.stop('SIGKILL'));
   return program;
 }
@@ -46,6 +47,40 @@ async function expectCodesToSurviveAKill(env) {
 
 describe('on the embedded database', () => {
   test('codes survive kill -9', () => expectCodesToSurviveAKill({}));
+
+  describe.skipIf(!which.sync('strace', { nothrow: true }))('under strace', () => {
+    /** Returns a function that ends the trace and gives its text. */
+    async function trace({ pid }, ...options) {
+      const strace = spawn('strace', ['-y', ...options, '-p', String(pid)]);
+      const closed = once(strace, 'close');
+      let text = '';
+      strace.stderr.on('data', (chunk) => (text += chunk));
+      await vi.waitFor(() => expect(text).toContain('attached'), { timeout: 10_000 });
+      return async () => {
+        strace.kill();
+        await closed;
+        return text;
+      };
+    }
+
+    test('the log is on disk before a create or a redeem is answered', async () => {
+      const program = await start();
+      const endTrace = await trace(program, '-e', 'trace=pwrite64,fsync,write,writev');
+      await redeem(program.url, await newCode(program.url));
+      const steps = (await endTrace()).match(/^\w+(?=\(\d+<[^>]*pg_wal)|HTTP\/1.1 \d+/gm);
+      expect(steps.join()).toMatch(/pwrite64,fsync,HTTP\/1.1 201,.*pwrite64,fsync,HTTP\/1.1 200$/);
+    });
+
+    test('a failed fsync hands out no code, and stops the server with its codes whole', async () => {
+      const program = await start();
+      const code = await newCode(program.url);
+      await trace(program, '-e', 'trace=fsync', '-e', 'inject=fsync:error=EIO');
+      await expect(newCode(program.url)).rejects.toThrow('fetch failed');
+      await program.stop();
+      expect(program.output()).toContain('Writing to disk failed: EIO');
+      expect((await redeem((await start()).url, code)).body).toEqual(TRANSFER);
+    });
+  });
 
   test('a kill while the database is first being written does no harm', async () => {
     const env = { DATA_DIR: join(scratch, 'interrupted'), PORT: String(await freePortPair()) };
@@ -100,13 +135,25 @@ describe('on the embedded database', () => {
 
     const code = await newCode(demoUrl);
     expect((await redeem(url, code)).status).toBe(404);
+    expect((await redeem(demoUrl, await newCode(url))).status).toBe(404);
     expect((await redeem(demoUrl, code)).body).toEqual(TRANSFER);
+  });
+
+  test.each([
+    [{ DEMO: 'false' }, []],
+    [{ DEMO: 'true' }, ['--no-demo']],
+  ])('%o with the flags %o leaves the demo’s port shut', async (env, args) => {
+    const { url, demoUrl, output } = await start(env, args);
+    expect((await fetch(`${url}/health`)).status).toBe(200);
+    await expect(fetch(demoUrl)).rejects.toMatchObject({ cause: { code: 'ECONNREFUSED' } });
+    expect(output()).not.toContain('Demo');
   });
 });
 
 test.each([
   [{ PORT: '70000' }, /PORT.*from 1 to 65534/],
   [{ TRUST_PROXY: 'yes' }, /TRUST_PROXY.*whole number/],
+  [{ DEMO: 'maybe' }, /DEMO.*true or false/],
   [{ GRANT_FREE_FOREVER: 'maybe' }, /GRANT_FREE_FOREVER/],
 ])('the setting %o is refused by name', async (env, message) => {
   await expect(start(env)).rejects.toMatchObject(refusal(message));
@@ -129,6 +176,17 @@ describe.skipIf(!TEST_DATABASE_URL)('on PostgreSQL', () => {
       Array.from({ length: 50 }, (_, i) => redeem(servers[1 + (i % 2)].url, code)),
     );
     expect(answers.map(({ status }) => status).sort()).toEqual([200, ...Array(49).fill(404)]);
+  });
+
+  test('a locked table gets a 503 while the app still waits, and costs no code', async () => {
+    const env = await newDatabase();
+    const { url } = await start(env);
+    const code = await newCode(url);
+    const unlock = await lockTable(env.DATABASE_URL, 'sync_codes');
+    const health = fetch(`${url}/health`, { signal: AbortSignal.timeout(15_000) });
+    const answers = await Promise.all([redeem(url, code), health]).finally(unlock);
+    expect(answers.map(({ status }) => status)).toEqual([503, 503]);
+    expect((await redeem(url, code)).body).toEqual(TRANSFER);
   });
 
   test('the server outlives its connections, and its health follows the database', async () => {

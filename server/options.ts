@@ -1,10 +1,12 @@
 import { Command, InvalidArgumentError, Option } from 'commander';
 import envPaths from 'env-paths';
+import { z } from 'zod';
 import { description, version } from '../package.json';
 
 export interface Options {
   port: number;
   host: string;
+  demo: boolean;
   dataDir: string;
   databaseUrl?: string;
   trustProxy: number;
@@ -14,6 +16,12 @@ const wholeNumber = (min: number, max: number) => (text: string) => {
   if (/^\d+$/.test(text) && Number(text) >= min && Number(text) <= max) return Number(text);
   throw new InvalidArgumentError(`Give a whole number from ${min} to ${max}.`);
 };
+
+function onUnlessFalse(text: string): boolean {
+  const { data } = z.stringbool().safeParse(text.trim() || 'true');
+  if (data === undefined) throw new InvalidArgumentError('Give true or false.');
+  return data;
+}
 
 // A blank HOST would otherwise mean every network, and a blank DATA_DIR the working folder.
 const textOr = (fallback: string) => (text: string) => text.trim() || fallback;
@@ -30,6 +38,11 @@ const OPTIONS = [
     .env('HOST')
     .argParser(textOr(LOOPBACK))
     .default(LOOPBACK),
+  new Option('--demo <true|false>', 'also serve the demo, on invented weather')
+    .env('DEMO')
+    .argParser(onUnlessFalse)
+    .default(true),
+  new Option('--no-demo', 'the same as --demo false'),
   new Option('--data-dir <folder>', 'folder of the embedded database')
     .env('DATA_DIR')
     .argParser(textOr(USER_DATA_DIR))

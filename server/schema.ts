@@ -6,7 +6,7 @@ export const syncCodes = pgTable(
   'sync_codes',
   {
     codeHash: text('code_hash').primaryKey(),
-    /** Null once the code has expired. Not jsonb, which refuses some strings that JSON allows. */
+    /** Null once confirmed or expired. Not jsonb, which refuses some strings that JSON allows. */
     transfer: json('transfer').$type<Transfer>(),
     expiresAt: timestamp('expires_at', { withTimezone: true }).notNull(),
     redeemedAt: timestamp('redeemed_at', { withTimezone: true }),

@@ -43,11 +43,14 @@ test.each(['/', '/sw.js', '/map-worker.mjs'])('%s is checked on every use', asyn
   expect((await get(path, { headers: { 'If-None-Match': headers.get('ETag') } })).status).toBe(304);
 });
 
-test('a missing file is a 404 that is not kept, never the page', async () => {
-  const response = await get('/_expo/static/entry-of-an-old-build.js');
-  expect(response.status).toBe(404);
-  expect(response.headers.get('Cache-Control')).toBe('no-cache');
-});
+test.each(['/_expo/static/old-entry.js', '/_expo/static/js', '/assets/nope', '/assets/', '/a.png'])(
+  '%s is a 404 that is not kept, never the page',
+  async (path) => {
+    const response = await get(path);
+    expect(response.status).toBe(404);
+    expect(response.headers.get('Cache-Control')).toBe('no-cache');
+  },
+);
 
 test('the service worker changes when the config does, and only then', async () => {
   const worker = async (config) => (await get('/sw.js', { config })).text();

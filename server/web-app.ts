@@ -11,6 +11,8 @@ import { CONFIG_SLOT, PAGE_REVISION_SLOT } from './page-slots';
 // Expo puts a hash of its content in the name of every file in these folders.
 const isHashedFile = (c: Context): boolean => /^\/(_expo\/static|assets)\//.test(c.req.path);
 
+const isScreen = (c: Context): boolean => !isHashedFile(c) && !c.req.path.includes('.');
+
 const cacheHeaders: MiddlewareHandler = async (c, next) => {
   await next();
   const isLasting = c.res.ok && isHashedFile(c);
@@ -34,13 +36,10 @@ export function createWebApp(folder: string, config: AppConfig): Hono {
     return c.body(filled('sw.js', PAGE_REVISION_SLOT, revision));
   };
 
-  return (
-    new Hono()
-      .get('*', cacheHeaders, except(isHashedFile, etag()))
-      .on('GET', ['/', '/index.html'], sendPage)
-      .get('/sw.js', sendWorker)
-      .get('*', serveStatic({ root: folder, precompressed: true }))
-      // Any other path is a screen's, unless it names a file.
-      .get('*', (c) => (c.req.path.includes('.') ? c.notFound() : sendPage(c)))
-  );
+  return new Hono()
+    .get('*', cacheHeaders, except(isHashedFile, etag()))
+    .on('GET', ['/', '/index.html'], sendPage)
+    .get('/sw.js', sendWorker)
+    .get('*', serveStatic({ root: folder, precompressed: true }))
+    .get('*', (c) => (isScreen(c) ? sendPage(c) : c.notFound()));
 }

@@ -1,3 +1,4 @@
+import { PGlite } from '@electric-sql/pglite';
 import { sql } from 'drizzle-orm';
 import {
   afterAll,
@@ -10,7 +11,7 @@ import {
   vi,
 } from 'vitest';
 import { DAY_MS, MINUTE_MS } from '@/core/calendar/uk-clock';
-import { openInMemory, openPostgres } from '../database';
+import { openPglite, openPostgres } from '../database';
 import { syncCodes } from '../schema';
 import { favouritesOf, post } from '../testing/http';
 import { createScratchDatabase, TEST_DATABASE_URL } from '../testing/postgres';
@@ -34,7 +35,7 @@ async function openScratchPostgres() {
   return { db, close: () => close().then(drop) };
 }
 
-describe('on PGlite', () => testTheApi(openInMemory));
+describe('on PGlite', () => testTheApi(() => openPglite(new PGlite())));
 describe.skipIf(!TEST_DATABASE_URL)('on PostgreSQL', () => testTheApi(openScratchPostgres));
 
 function testTheApi(open) {
@@ -57,7 +58,20 @@ function testTheApi(open) {
       create,
       newCode: async (body) => (await create(body)).body.code,
       redeem: (code, headers) => post(`${standIn.url}/sync-codes/redeem`, { code }, headers),
+      confirm: (code, headers) => post(`${standIn.url}/sync-codes/confirm`, { code }, headers),
     };
+  }
+
+  /** Makes every query fail until the returned function is called, and silences the log. */
+  async function breakTheTable() {
+    const log = vi.spyOn(console, 'error').mockImplementation(() => {});
+    const mend = () => database.db.execute(sql`alter table if exists moved rename to sync_codes`);
+    await database.db.execute(sql`alter table sync_codes rename to moved`);
+    onTestFinished(async () => {
+      log.mockRestore();
+      await mend();
+    });
+    return { log, mend };
   }
 
   describe('a code', () => {
@@ -117,11 +131,11 @@ function testTheApi(open) {
   });
 
   describe('a retry', () => {
-    test('with the same key gets the same answer for 10 minutes from the first', async () => {
+    test('with the same key gets the same answer until the code expires', async () => {
       const { newCode, redeem, clock, sweep } = await start();
       const code = await newCode();
       await redeem(code, retryKey('mine'));
-      await clock.advance(10 * MINUTE_MS - 1);
+      await clock.advance(30 * DAY_MS - 1);
       await sweep();
       expect(await redeem(code, retryKey('mine'))).toEqual(REDEEMED);
       await clock.advance(1);
@@ -137,6 +151,23 @@ function testTheApi(open) {
       expect(await redeem(keyed)).toEqual(NOT_FOUND);
       expect(await redeem(unkeyed, retryKey(''))).toEqual(NOT_FOUND);
       expect(await redeem(keyed, retryKey('mine'))).toEqual(REDEEMED);
+    });
+
+    test('ends when the winner confirms, which nobody else can do', async () => {
+      const { newCode, redeem, confirm, sweep } = await start();
+      const code = await newCode();
+      const answers = [await confirm(code, retryKey('mine')), await confirm(code)];
+      await redeem(code, retryKey('mine'));
+      answers.push(await confirm(code, retryKey('theirs')), await confirm(code));
+      await sweep();
+      expect(await redeem(code, retryKey('mine'))).toEqual(REDEEMED);
+
+      answers.push(await confirm(code, retryKey('mine')), await confirm(WRONG_CODE));
+      expect(answers).toEqual(Array(6).fill({ status: 200, body: {} }));
+      expect(await storedText()).not.toContain('not-in-catalogue');
+      expect(await redeem(code, retryKey('mine'))).toEqual(NOT_FOUND);
+      await sweep();
+      expect(await storedText()).toBe('[]');
     });
 
     test('still works when the code expires in between', async () => {
@@ -162,27 +193,23 @@ function testTheApi(open) {
       }
     });
 
-    test('loses favourites 10 minutes after their code is used, or when it expires', async () => {
+    test('keeps favourites only while some phone could still get them', async () => {
       const { newCode, redeem, clock, sweep } = await start();
-      await redeem(await newCode({ status: 'free', favourites: favouritesOf('was-used') }));
-      await newCode({ status: 'free', favourites: favouritesOf('never-used') });
-      await clock.advance(10 * MINUTE_MS);
+      const codeFor = (hillId) => newCode({ status: 'free', favourites: favouritesOf(hillId) });
+      await redeem(await codeFor('used-with-no-key'));
+      await redeem(await codeFor('unconfirmed'), retryKey('mine'));
+      await codeFor('never-used');
+      const heldHills = async () => [...(await storedText()).matchAll(/"hillId":"(.*?)"/g)];
       await sweep();
-      expect(await storedText()).not.toContain('was-used');
-      expect(await storedText()).toContain('never-used');
+      expect((await heldHills()).map(([, id]) => id).sort()).toEqual(['never-used', 'unconfirmed']);
       await clock.advance(30 * DAY_MS);
       await sweep();
-      expect(await storedText()).not.toContain('never-used');
+      expect(await heldHills()).toEqual([]);
     });
 
     test('failing gives a 503, and a log line with nothing from the request', async () => {
       const { create } = await start();
-      const log = vi.spyOn(console, 'error').mockImplementation(() => {});
-      await database.db.execute(sql`alter table sync_codes rename to moved`);
-      onTestFinished(async () => {
-        log.mockRestore();
-        await database.db.execute(sql`alter table moved rename to sync_codes`);
-      });
+      const { log } = await breakTheTable();
       expect(await create()).toEqual({ status: 503, body: { error: 'unavailable' } });
       expect(log.mock.calls).toEqual([
         [expect.stringMatching(/^\S+ POST \/sync-codes failed: 42P01$/)],
@@ -247,6 +274,17 @@ function testTheApi(open) {
       expect(await redeem(await newCode())).toEqual(REDEEMED);
     });
 
+    test('is not charged for tries that the database failed', async () => {
+      const { create, newCode, redeem } = await start();
+      const code = await newCode();
+      const { mend } = await breakTheTable();
+      await times(130, () => Promise.all([redeem(code), create()]));
+      await mend();
+      expect(await redeem(code)).toEqual(REDEEMED);
+      expect(withStatus(await times(61, () => redeem(WRONG_CODE)), 404)).toHaveLength(60);
+      expect(withStatus(await times(61, () => create()), 201)).toHaveLength(59);
+    });
+
     test('may create 60 codes, whatever it says it is forwarding', async () => {
       const { create } = await start();
       const answers = await times(61, (i) => create(TRANSFER, from(`203.0.113.${i}`)));
@@ -258,6 +296,19 @@ function testTheApi(open) {
       await times(60, (i) => redeem(WRONG_CODE, from(`198.51.100.${i}, 203.0.113.1`)));
       expect(await redeem(WRONG_CODE, from('203.0.113.1'))).toEqual(LIMITED);
       expect(await redeem(WRONG_CODE, from('203.0.113.2'))).toEqual(NOT_FOUND);
+    });
+
+    test.each([
+      ['203.0.113.1:#', '203.0.113.1'],
+      ['[2001:DB8::#]:#', '[2001:db8::1]'],
+      ['[::ffff:203.0.113.1]:#', '203.0.113.1'],
+      ['2001:db8:0:0:0:0:0:1:#', '2001:db8::203.0.113.1'],
+      ['_hidden#', 'unknown'],
+    ])('written as %s is the same as %s', async (form, same) => {
+      const { redeem } = await start({ proxyCount: 1 });
+      await times(60, (i) => redeem(WRONG_CODE, from(form.replaceAll('#', String(4000 + i)))));
+      expect(await redeem(WRONG_CODE, from(same))).toEqual(LIMITED);
+      expect(await redeem(WRONG_CODE, from('203.0.113.2:4000'))).toEqual(NOT_FOUND);
     });
 
     test('on IPv6 is its whole /64', async () => {

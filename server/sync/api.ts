@@ -3,7 +3,9 @@ import { bodyLimit } from 'hono/body-limit';
 import { HTTPException } from 'hono/http-exception';
 import { RateLimiterMemory, type RateLimiterRes } from 'rate-limiter-flexible';
 import { z } from 'zod';
+import { SECOND_MS } from '@/core/calendar/uk-clock';
 import {
+  CONFIRM_PATH,
   CREATE_PATH,
   REDEEM_PATH,
   redeemRequestSchema,
@@ -44,28 +46,33 @@ const limitSize = bodyLimit({
 });
 
 export function createSyncApi(codes: CodeStore, proxyCount: number): Hono {
-  const creations = new RateLimiterMemory(CREATE_LIMIT);
-  const guesses = new RateLimiterMemory(GUESS_LIMIT);
-
-  const limitBy =
-    (limiter: RateLimiterMemory): MiddlewareHandler =>
-    (c, next) =>
-      limiter.consume(clientAddress(c, proxyCount)).then(next, (spent: RateLimiterRes) => {
-        c.header('Retry-After', String(Math.ceil(spent.msBeforeNext / 1000)));
-        return refuse(c, 'limited');
+  /** Every try is charged first, so that a burst cannot outrun the limit, then refunded if due. */
+  function limit(allowance: typeof GUESS_LIMIT, chargedStatuses: number[]): MiddlewareHandler {
+    const limiter = new RateLimiterMemory(allowance);
+    return async (c, next) => {
+      const address = clientAddress(c, proxyCount);
+      await limiter.consume(address).then(next, (spent: RateLimiterRes) => {
+        c.header('Retry-After', String(Math.ceil(spent.msBeforeNext / SECOND_MS)));
+        c.res = refuse(c, 'limited');
       });
+      if (!chargedStatuses.includes(c.res.status)) await limiter.reward(address);
+    };
+  }
 
   return new Hono()
-    .post(CREATE_PATH, limitSize, limitBy(creations), async (c) =>
+    .post(CREATE_PATH, limitSize, limit(CREATE_LIMIT, [201, 400]), async (c) =>
       c.json(await codes.create(await readBody(c, transferSchema)), 201),
     )
-    .post(REDEEM_PATH, limitSize, limitBy(guesses), async (c) => {
+    .post(REDEEM_PATH, limitSize, limit(GUESS_LIMIT, [400, 404, 410]), async (c) => {
       const { code } = await readBody(c, redeemRequestSchema);
       const answer = await codes.redeem(code, c.req.header(RETRY_KEY_HEADER));
-      if (typeof answer === 'string') return refuse(c, answer);
-      // Every try is charged first, so that a burst cannot outrun the limit. A right one is refunded.
-      await guesses.reward(clientAddress(c, proxyCount));
-      return c.json(answer);
+      return typeof answer === 'string' ? refuse(c, answer) : c.json(answer);
+    })
+    .post(CONFIRM_PATH, limitSize, async (c) => {
+      const { code } = await readBody(c, redeemRequestSchema);
+      await codes.confirm(code, c.req.header(RETRY_KEY_HEADER) ?? '');
+      // The same for any code and key, so it is no way to try guesses.
+      return c.json({});
     })
     .get('/health', async (c) => {
       await codes.ping();

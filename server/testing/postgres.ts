@@ -9,6 +9,14 @@ export async function runSql(url, statement) {
   await client.query(statement).finally(() => client.end());
 }
 
+/** Holds every query of the table up until the returned function is called. */
+export async function lockTable(url, table) {
+  const client = new pg.Client(url);
+  await client.connect();
+  await client.query(`begin; lock table ${table}`);
+  return () => client.end();
+}
+
 /** An empty database on the test server, so that test files cannot disturb each other. */
 export async function createScratchDatabase() {
   const name = `test_${randomUUID().replaceAll('-', '')}`;

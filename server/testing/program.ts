@@ -16,6 +16,7 @@ export async function freePortPair(): Promise<number> {
 }
 
 export interface Program {
+  pid: number | undefined;
   url: string;
   demoUrl: string;
   /** Everything printed so far. */
@@ -25,10 +26,14 @@ export interface Program {
 }
 
 /** Resolves once the server is ready, and rejects with what it printed if it ends instead. */
-export async function startProgram(path: string, env: Record<string, string>): Promise<Program> {
+export async function startProgram(
+  path: string,
+  env: Record<string, string>,
+  args: string[] = [],
+): Promise<Program> {
   const port = Number(env.PORT ?? (await freePortPair()));
   // None of the developer's own settings, such as DATABASE_URL, reaches it.
-  const child = spawn(process.execPath, [path], {
+  const child = spawn(process.execPath, [path, ...args], {
     env: { NODE_ENV: 'test', ...env, PORT: String(port) },
   });
   const closed = once(child, 'close');
@@ -43,6 +48,7 @@ export async function startProgram(path: string, env: Record<string, string>): P
     closed.then(([exitCode]) => reject(Object.assign(new Error(output), { exitCode })));
   });
   return {
+    pid: child.pid,
     url: `http://127.0.0.1:${port}`,
     demoUrl: `http://127.0.0.1:${port + 1}`,
     output: () => output,

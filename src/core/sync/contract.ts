@@ -7,6 +7,7 @@ import { bareCode } from './code';
 
 export const CREATE_PATH = '/sync-codes';
 export const REDEEM_PATH = '/sync-codes/redeem';
+export const CONFIRM_PATH = '/sync-codes/confirm';
 export const RETRY_KEY_HEADER = 'Idempotency-Key';
 
 export const CODE_LIFETIME_DAYS = 30;
