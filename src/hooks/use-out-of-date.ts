@@ -1,25 +1,15 @@
-import { useMemo } from 'react';
-import { weakMapMemoize } from 'reselect';
 import type { UkDate } from '@/core/calendar/uk-clock';
 import { outOfDateOn } from '@/core/forecast/out-of-date';
 import { HILLS } from '@/core/hills/catalogue';
 import type { HillId } from '@/core/hills/hill';
 import { useAppSelector } from './use-store';
 
-/** Worked out once for each batch and date, however many rows ask. */
-const rememberedOn = weakMapMemoize(outOfDateOn);
-
 /** For a screen that ranks or maps many hills. It changes with every batch. */
 export function useOutOfDate(dates: readonly UkDate[]): (hillId: HillId) => boolean {
   const forecasts = useAppSelector((state) => state.forecasts.byHillId);
-  return useMemo(() => {
-    const days = dates.map((date) => rememberedOn(HILLS, forecasts, date));
-    return (hillId) => days.some((day) => day.has(hillId));
-  }, [forecasts, dates]);
+  return outOfDateOn(HILLS, forecasts, dates);
 }
 
 /** Whether newer forecasts nearby contradict this hill's score on any of the dates. */
 export const useIsOutOfDate = (hillId: HillId, dates: readonly UkDate[]): boolean =>
-  useAppSelector(({ forecasts }) =>
-    dates.some((date) => rememberedOn(HILLS, forecasts.byHillId, date).has(hillId)),
-  );
+  useAppSelector(({ forecasts }) => outOfDateOn(HILLS, forecasts.byHillId, dates)(hillId));

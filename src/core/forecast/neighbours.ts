@@ -1,103 +1,101 @@
-/** Pairs each hill with the nearest hills that have a newer forecast, in one pass of the catalogue. */
+/**
+ * Averages what is known at some hills into an estimate at any hill. Each known hill is shared
+ * among the four nearest points of three grids, so the cost does not grow with how many are known.
+ */
 
 import { weakMapMemoize } from 'reselect';
 import type { Hill } from '@/core/hills/hill';
 
 const KM_PER_DEGREE = { north: 111, east: 64 };
 
-/** Weather changes as much in this many metres of climb as in a kilometre across country. */
-const CLIMB_M_PER_KM = 8;
-
-/** In the same weather, a higher top is windier, colder and more often in cloud. */
-export const POINTS_LOST_PER_M = 0.02;
-
-/**
- * A Z-order curve keeps near places near each other in a list, so a sweep along it finds every
- * hill a neighbour. A curve has seams, so several are laid, each shifted.
- */
-const CURVE_SHIFTS_KM = [0, 205, 410, 615, 819];
-const CELL_KM = 2;
-const CELLS_ACROSS = 1024;
-
-/** Binary digits read as octal lie three bits apart, ready to be interleaved. */
-const SPREAD_BITS = Array.from({ length: CELLS_ACROSS }, (_, cell) =>
-  parseInt(cell.toString(2), 8),
-);
-
 export const eastKm = ({ lon }: Hill): number => (lon + 180) * KM_PER_DEGREE.east;
 export const northKm = ({ lat }: Hill): number => (lat + 90) * KM_PER_DEGREE.north;
 
-interface Site {
-  index: number;
-  x: number;
-  y: number;
-  z: number;
-}
-
-function alongCurve(sites: readonly Site[], shiftKm: number): Site[] {
-  const bits = (km: number): number =>
-    SPREAD_BITS[Math.floor((km + shiftKm) / CELL_KM) % CELLS_ACROSS] ?? 0;
-  return sites
-    .map((site) => ({ site, key: bits(site.y) * 4 + bits(site.x) * 2 + bits(site.z) }))
-    .sort((a, b) => a.key - b.key)
-    .map(({ site }) => site);
-}
-
-const curvesThrough = weakMapMemoize((hills: readonly Hill[]): Site[][] => {
-  const sites = hills.map((hill, index) => ({
-    index,
-    x: eastKm(hill),
-    y: northKm(hill),
-    z: hill.heightM / CLIMB_M_PER_KM,
-  }));
-  return CURVE_SHIFTS_KM.flatMap((shiftKm) => {
-    const curve = alongCurve(sites, shiftKm);
-    return [curve, [...curve].reverse()];
-  });
-});
-
-export interface Dated {
-  hill: Hill;
-  /** NaN leaves the hill out. */
-  atMs: number;
-}
-
-/** `apartKm2` counts height as distance, and `acrossKm2` does not. */
-type Meet<T> = (older: T, newer: T, apartKm2: number, acrossKm2: number) => void;
+/** In the same weather a higher top is windier, colder and cloudier, and keeps this share of a score. */
+export const shareKeptAt = (heightM: number): number => 1 - heightM / 5000;
 
 /**
- * Introduces each item to the nearest one, each way along each curve, that is newer by more than
- * `gapMs`. There is an item for each of `hills`, in the same order.
+ * A region, a range and a hillside. Each grid corrects the estimate before it, which counts for
+ * `inertia` hills, so one odd forecast moves little but its own hillside.
  */
-export function meetNewerNeighbours<T extends Dated>(
-  hills: readonly Hill[],
-  items: readonly T[],
-  gapMs: number,
-  meet: Meet<T>,
-): void {
-  for (const curve of curvesThrough(hills)) {
-    // The sites passed that no nearer one outdates, newest at the bottom.
-    const passed: Site[] = [];
-    const passedAtMs: number[] = [];
-    let top = -1;
-    for (let step = 0, count = curve.length; step < count; step++) {
-      const site = curve[step] as Site;
-      const item = items[site.index] as T;
-      const { atMs } = item;
-      if (atMs !== atMs) continue;
-      while (top >= 0 && (passedAtMs[top] as number) <= atMs) top--;
-      let found = top;
-      while (found >= 0 && (passedAtMs[found] as number) <= atMs + gapMs) found--;
-      if (found >= 0) {
-        const other = passed[found] as Site;
-        const dx = site.x - other.x;
-        const dy = site.y - other.y;
-        const dz = site.z - other.z;
-        const acrossKm2 = dx * dx + dy * dy;
-        meet(item, items[other.index] as T, acrossKm2 + dz * dz + 1, acrossKm2);
+const GRIDS = [
+  { spacingKm: 65, inertia: 0.22 },
+  { spacingKm: 22, inertia: 1 },
+  { spacingKm: 8, inertia: 0.4 },
+];
+const INERTIAS = GRIDS.map(({ inertia }) => inertia);
+const CORNERS = 4;
+const POINTS_A_HILL = GRIDS.length * CORNERS;
+const MOST_ROWS = 10_000;
+
+/** For each hill in turn, the grid points around it and its share of each. */
+const pointsAround = weakMapMemoize((catalogue: readonly Hill[]) => {
+  const pointByKey = new Map<number, number>();
+  const points: number[] = [];
+  const shares: number[] = [];
+  for (const hill of catalogue) {
+    GRIDS.forEach(({ spacingKm }, grid) => {
+      const x = eastKm(hill) / spacingKm;
+      const y = northKm(hill) / spacingKm;
+      for (let corner = 0; corner < CORNERS; corner++) {
+        const column = Math.floor(x) + (corner & 1);
+        const row = Math.floor(y) + (corner >> 1);
+        const key = (column * MOST_ROWS + row) * GRIDS.length + grid;
+        const point = pointByKey.get(key) ?? pointByKey.size;
+        pointByKey.set(key, point);
+        points.push(point);
+        shares.push((1 - Math.abs(x - column)) * (1 - Math.abs(y - row)));
       }
-      passed[++top] = site;
-      passedAtMs[top] = atMs;
-    }
+    });
   }
+  return { points, shares, pointCount: pointByKey.size };
+});
+
+/** Two figures that are averaged alike, since a second pass would cost as much again. */
+interface Pair {
+  first: number;
+  second: number;
+}
+
+/** A hill is given by its index in the catalogue. */
+interface Neighbourhood {
+  add(hillIndex: number, known: Pair, weight?: number): void;
+  /** What the hills added say of this one. Where none is near, it is `otherwise`. */
+  around(hillIndex: number, otherwise: Pair): Pair;
+}
+
+export function createNeighbourhood(catalogue: readonly Hill[]): Neighbourhood {
+  const { points, shares, pointCount } = pointsAround(catalogue);
+  const sums = new Array<(Pair & { weight: number }) | undefined>(pointCount);
+
+  return {
+    add(hillIndex, { first, second }, weight = 1) {
+      for (let at = hillIndex * POINTS_A_HILL, end = at + POINTS_A_HILL; at < end; at++) {
+        const sum = (sums[points[at] ?? 0] ??= { first: 0, second: 0, weight: 0 });
+        const share = weight * (shares[at] ?? 0);
+        sum.first += share * first;
+        sum.second += share * second;
+        sum.weight += share;
+      }
+    },
+
+    around(hillIndex, { first, second }) {
+      for (let grid = 0, at = hillIndex * POINTS_A_HILL; grid < GRIDS.length; grid++) {
+        let weight = INERTIAS[grid] ?? 0;
+        first *= weight;
+        second *= weight;
+        for (const end = at + CORNERS; at < end; at++) {
+          const sum = sums[points[at] ?? 0];
+          if (!sum) continue;
+          const share = shares[at] ?? 0;
+          first += share * sum.first;
+          second += share * sum.second;
+          weight += share * sum.weight;
+        }
+        first /= weight;
+        second /= weight;
+      }
+      return { first, second };
+    },
+  };
 }

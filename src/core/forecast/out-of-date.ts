@@ -1,71 +1,78 @@
 /** Finds the old scores that newer forecasts nearby contradict. It needs no clock and no signal. */
 
+import { weakMapMemoize } from 'reselect';
 import type { UkDate } from '@/core/calendar/uk-clock';
 import type { Hill, HillId } from '@/core/hills/hill';
 import { MAX_AGE_MS } from './freshness';
-import { hazardLevelOn, type HillForecast, scoreOn } from './hill-forecast';
-import { type Dated, meetNewerNeighbours, POINTS_LOST_PER_M } from './neighbours';
+import { fetchedAtMsOn, type HillForecast } from './hill-forecast';
+import { createNeighbourhood, shareKeptAt } from './neighbours';
+import { meritOf } from './ranking';
 
-/** A neighbour further off, or this much higher, may well have other weather. */
-export const WITNESS = { withinKm: 60, mostHigherM: 200 };
+/** The estimate starts from the hill's own merit, so its neighbours fall short by more than this. */
+const CONTRADICTED_BY_POINTS = 7;
 
-/** The points that the neighbours fall short by, or the share of them with a serious hazard. */
-export const CONTRADICTS = { pointsWorse: 12, dangerousShare: 0.3 };
+/** Cloud or a gale on higher tops says little of a lower one, which is allowed this much. */
+const ALLOWED_POINTS_PER_M = 0.04;
 
-interface Account extends Dated {
-  score: number | null;
-  isDangerous: boolean;
-  /** Sums over its newer neighbours, each weighted by nearness. */
-  weight: number;
-  scoredWeight: number;
-  dangerousWeight: number;
-  points: number;
+type Forecasts = Readonly<Record<HillId, HillForecast>>;
+
+interface Scored {
+  hill: Hill;
+  hillIndex: number;
+  merit: number;
+  atMs: number;
 }
 
-function accountOf(hill: Hill, forecast: HillForecast | undefined, date: UkDate): Account {
-  const score = forecast ? scoreOn(forecast, date) : null;
-  const isDangerous = !!forecast && hazardLevelOn(forecast, date) === 'serious';
-  const atMs = forecast && (score !== null || isDangerous) ? forecast.fetchedAtMs : NaN;
-  return {
-    hill,
-    atMs,
-    score,
-    isDangerous,
-    weight: 0,
-    scoredWeight: 0,
-    dangerousWeight: 0,
-    points: 0,
-  };
+function newestFirst(catalogue: readonly Hill[], forecasts: Forecasts, date: UkDate): Scored[] {
+  const dates = [date] as const;
+  const scored: Scored[] = [];
+  catalogue.forEach((hill, hillIndex) => {
+    const forecast = forecasts[hill.id];
+    const merit = meritOf(forecast, dates);
+    if (!forecast || merit === null) return;
+    scored.push({ hill, hillIndex, merit, atMs: fetchedAtMsOn(forecast, date) });
+  });
+  return scored.sort((a, b) => b.atMs - a.atMs);
 }
 
-function hear(own: Account, witness: Account, apartKm2: number, acrossKm2: number): void {
-  const higherM = witness.hill.heightM - own.hill.heightM;
-  if (acrossKm2 > WITNESS.withinKm ** 2 || higherM > WITNESS.mostHigherM) return;
-  const weight = 1 / apartKm2;
-  own.weight += weight;
-  if (witness.isDangerous) own.dangerousWeight += weight;
-  if (witness.score === null) return;
-  own.scoredWeight += weight;
-  own.points += weight * (witness.score + POINTS_LOST_PER_M * higherM);
+function meritAtHeight(heightM: number, theirMerit: number, theirHeightM: number): number {
+  return theirHeightM > heightM
+    ? theirMerit + ALLOWED_POINTS_PER_M * (theirHeightM - heightM)
+    : (theirMerit * shareKeptAt(heightM)) / shareKeptAt(theirHeightM);
 }
 
-function isContradicted(own: Account): boolean {
-  if (own.weight === 0 || own.score === null) return false;
-  return (
-    own.score - own.points / own.scoredWeight >= CONTRADICTS.pointsWorse ||
-    (!own.isDangerous && own.dangerousWeight / own.weight >= CONTRADICTS.dangerousShare)
-  );
-}
+/** Remembered, since every row on a screen asks about the same forecasts. */
+const contradictedOn = weakMapMemoize(
+  (catalogue: readonly Hill[], forecasts: Forecasts, date: UkDate): ReadonlySet<HillId> => {
+    const scored = newestFirst(catalogue, forecasts, date);
+    const contradicted = new Set<HillId>();
+    let newer: ReturnType<typeof createNeighbourhood> | undefined;
+    let newerCount = 0;
 
+    for (const { hill, hillIndex, merit, atMs } of scored) {
+      for (
+        let next = scored[newerCount];
+        next && next.atMs > atMs + MAX_AGE_MS.current;
+        next = scored[++newerCount]
+      ) {
+        newer ??= createNeighbourhood(catalogue);
+        newer.add(next.hillIndex, { first: next.merit, second: next.hill.heightM });
+      }
+      if (!newer) continue;
+      const theirs = newer.around(hillIndex, { first: merit, second: hill.heightM });
+      const expected = meritAtHeight(hill.heightM, theirs.first, theirs.second);
+      if (merit - expected >= CONTRADICTED_BY_POINTS) contradicted.add(hill.id);
+    }
+    return contradicted;
+  },
+);
+
+/** A test of whether a hill's score is out of date on any of `dates`. */
 export function outOfDateOn(
   catalogue: readonly Hill[],
-  forecasts: Readonly<Record<HillId, HillForecast>>,
-  date: UkDate,
-): ReadonlySet<HillId> {
-  const timesMs = Object.values(forecasts).map(({ fetchedAtMs }) => fetchedAtMs);
-  if (Math.max(...timesMs) - Math.min(...timesMs) <= MAX_AGE_MS.current) return new Set();
-
-  const accounts = catalogue.map((hill) => accountOf(hill, forecasts[hill.id], date));
-  meetNewerNeighbours(catalogue, accounts, MAX_AGE_MS.current, hear);
-  return new Set(accounts.filter(isContradicted).map(({ hill }) => hill.id));
+  forecasts: Forecasts,
+  dates: readonly UkDate[],
+): (hillId: HillId) => boolean {
+  const days = dates.map((date) => contradictedOn(catalogue, forecasts, date));
+  return (hillId) => days.some((day) => day.has(hillId));
 }

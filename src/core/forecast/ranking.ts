@@ -12,7 +12,7 @@ export function scoreFor(forecast: HillForecast | undefined, dates: ChosenDates)
   return dates.length === 1 ? first : weekendScore(first, scoreOn(forecast, dates[1]));
 }
 
-const BEST_SCORE = 100;
+export const BEST_SCORE = 100;
 
 /**
  * Best score first, and hills without one last. Ties keep the order given, which for the catalogue
@@ -30,6 +30,15 @@ export function rankByScore(
 export const hasSeriousHazard = (forecast: HillForecast | undefined, dates: ChosenDates): boolean =>
   !!forecast && dates.some((date) => hazardLevelOn(forecast, date) === 'serious');
 
+/** Puts even a dangerous 100 among the Poor, so that it falls below nearly every pick. */
+const DANGEROUS_SHARE = 1 / 3;
+
+/** A score and its hazards as one number, for comparing a hill with its neighbours. Never shown. */
+export function meritOf(forecast: HillForecast | undefined, dates: ChosenDates): number | null {
+  const score = scoreFor(forecast, dates);
+  return hasSeriousHazard(forecast, dates) ? (score ?? 0) * DANGEROUS_SHARE : score;
+}
+
 /** In the order listed. Only the first are recommended. */
 export const STANDINGS = ['pick', 'dangerous', 'outOfDate', 'unscored'] as const;
 export type Standing = (typeof STANDINGS)[number];
@@ -46,9 +55,9 @@ export function standingOf(
   { id }: Hill,
   { forecasts, dates, isOutOfDate }: RankingBasis,
 ): Standing {
+  if (isOutOfDate(id)) return 'outOfDate';
   if (hasSeriousHazard(forecasts[id], dates)) return 'dangerous';
-  if (scoreFor(forecasts[id], dates) === null) return 'unscored';
-  return isOutOfDate(id) ? 'outOfDate' : 'pick';
+  return scoreFor(forecasts[id], dates) === null ? 'unscored' : 'pick';
 }
 
 /** The one ranking, which the list shows and the loader keeps true. */

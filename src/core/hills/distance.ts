@@ -1,4 +1,4 @@
-import type { Position } from './hill';
+import type { Hill, Position } from './hill';
 
 const EARTH_RADIUS_KM = 6371.0088;
 const RADIANS_PER_DEGREE = Math.PI / 180;
@@ -11,4 +11,11 @@ export function distanceKm(a: Position, b: Position): number {
   const haversine = halfLat * halfLat + narrowing * halfLon * halfLon;
   // Rounding can carry opposite ends of the Earth just past 1.
   return 2 * EARTH_RADIUS_KM * Math.asin(Math.sqrt(Math.min(haversine, 1)));
+}
+
+export function nearestFirst(hills: readonly Hill[], position: Position): Hill[] {
+  return hills
+    .map((hill) => ({ hill, km: distanceKm(position, hill) }))
+    .sort((a, b) => a.km - b.km)
+    .map(({ hill }) => hill);
 }

@@ -1,12 +1,13 @@
 import { describe, expect, test } from 'vitest';
 import { buildForecast } from '@/core/forecast/hill-forecast';
+import { nearestFirst } from '@/core/hills/distance';
 import { modelHours } from '@/core/stand-in/model';
 import { fixedWeather } from '@/core/stand-in/weather';
 import { ageCaveats } from './age-words';
 import { coverageOf } from './coverage';
 import { filterHills } from './filters';
 import { outlookFor } from './outlook';
-import { nearestFirst, rankedList, scoringAtLeast } from './picks';
+import { rankedList, scoringAtLeast } from './picks';
 import { scoreLook } from './score-look';
 
 const NOW_MS = Date.parse('2027-01-06T08:00Z');

@@ -5,21 +5,13 @@ import {
   type Standing,
   STANDINGS,
 } from '@/core/forecast/ranking';
-import { distanceKm } from '@/core/hills/distance';
-import type { Hill, Position } from '@/core/hills/hill';
+import type { Hill } from '@/core/hills/hill';
 
 /** Says why the hills below it are not picks. */
 export type Heading = Exclude<Standing, 'pick'>;
 export type ListItem = Hill | Heading;
 
 export const isHeading = (item: ListItem): item is Heading => typeof item === 'string';
-
-export function nearestFirst(hills: readonly Hill[], position: Position): Hill[] {
-  return hills
-    .map((hill) => ({ hill, km: distanceKm(position, hill) }))
-    .sort((a, b) => a.km - b.km)
-    .map(({ hill }) => hill);
-}
 
 /** A hill with no score meets no minimum but zero. */
 export const scoringAtLeast = (

@@ -1,86 +1,57 @@
-/** Which hills of a result must be fetched before the head of its ranking can be trusted. */
+/** The hills that must be fetched before the head of a list can be trusted. None means that it can. */
 
 import type { Hill } from '@/core/hills/hill';
-import { eastKm, northKm } from '../neighbours';
-import type { Ranking } from '../ranking';
-import type { Guess } from './guesser';
+import { BEST_SCORE } from '../ranking';
+import { chooseScouts } from './scouts';
+import type { Survey } from './survey';
 
-export const HEAD = {
-  places: 10,
-  shown: 25,
-  nearest: 50,
-  squareKm: 35,
-  margin: 1,
-  hope: 1,
-  least: 20,
-};
+/** The places that must be right to within `points`, and the rows that must be current. */
+const HEAD = { places: 10, points: 1, rows: 15 };
+const NEAREST_COUNT = 50;
 
-export interface Prospects {
-  isDue(hill: Hill): boolean;
-  /** Null unless the hill has a current forecast. */
-  currentMerit(hill: Hill): number | null;
-  guess(hill: Hill): Guess;
+/** Until this many hills are checked, guesses are too rough to be worth following. */
+const SCOUTS_FIRST = 50;
+const OTHERS_A_SCOUT = 2;
+
+/** `others`, with a scout before every few of them. */
+function interleave(scouts: Hill[], others: Hill[]): Hill[] {
+  const mixed = scouts.flatMap((scout, index) => [
+    scout,
+    ...others.slice(index * OTHERS_A_SCOUT, (index + 1) * OTHERS_A_SCOUT),
+  ]);
+  return mixed.concat(others.slice(scouts.length * OTHERS_A_SCOUT));
 }
 
-const bestCase = ({ likely, doubt }: Guess): number => likely + doubt;
+export function contendersByScore(result: readonly Hill[], survey: Survey): Hill[] {
+  const due = survey.likeliestFirst(result.filter(survey.isDue));
+  if (due.length === 0) return [];
+  const merits = result.map(survey.currentMerit).filter((merit) => merit !== null);
+  const lastPlace = merits.sort((a, b) => b - a)[HEAD.places - 1] ?? -Infinity;
 
-export function likeliestFirst(hills: readonly Hill[], { guess }: Prospects): Hill[] {
-  return hills
-    .map((hill) => ({ hill, key: bestCase(guess(hill)) }))
-    .sort((a, b) => b.key - a.key)
-    .map(({ hill }) => hill);
-}
-
-const squareOf = (hill: Hill): number =>
-  Math.floor(eastKm(hill) / HEAD.squareKm) * 1000 + Math.floor(northKm(hill) / HEAD.squareKm);
-
-/** The first of `due` in each square of the map that has no current forecast, fullest square first. */
-function scouts(result: readonly Hill[], due: readonly Hill[], prospects: Prospects): Hill[] {
-  const seen = new Set(
-    result.filter((hill) => prospects.currentMerit(hill) !== null).map(squareOf),
+  const { pick, dangerous } = survey.rank(result);
+  const couldFall = pick.concat(dangerous).slice(0, HEAD.rows).filter(survey.isDue);
+  const couldRise = due.filter(
+    (hill) => Math.min(BEST_SCORE, survey.bestCase(hill)) > lastPlace + HEAD.points,
   );
-  const unseen = new Map<number, { scout: Hill; count: number }>();
-  for (const hill of due) {
-    const square = squareOf(hill);
-    if (seen.has(square)) continue;
-    const entry = unseen.get(square);
-    if (entry) entry.count++;
-    else unseen.set(square, { scout: hill, count: 1 });
-  }
-  return [...unseen.values()].sort((a, b) => b.count - a.count).map(({ scout }) => scout);
+  const scouts = chooseScouts(result, due, survey.isChecked);
+  const firstScouts = scouts.splice(0, SCOUTS_FIRST - merits.length);
+  return [...new Set(firstScouts.concat(interleave(scouts, couldFall.concat(couldRise))))];
 }
 
-export function contendersByScore(
-  result: readonly Hill[],
-  ranking: Ranking,
-  prospects: Prospects,
-): Hill[] {
-  const { isDue, currentMerit, guess } = prospects;
-  const due = likeliestFirst(result.filter(isDue), prospects);
-  const merits = result.map(currentMerit).filter((merit) => merit !== null);
-  const toBeat = merits.sort((a, b) => b - a)[HEAD.places - 1] ?? -Infinity;
-
-  const couldFall = [...ranking.pick, ...ranking.dangerous].slice(0, HEAD.shown).filter(isDue);
-  const couldRise = due.filter((hill) => {
-    const { likely, doubt } = guess(hill);
-    return Math.min(100, likely + HEAD.hope * doubt) > toBeat + HEAD.margin;
-  });
-  const contenders = [...scouts(result, due, prospects), ...couldFall, ...couldRise];
-  return contenders.length === 0 ? [] : [...new Set([...contenders, ...due.slice(0, HEAD.least)])];
-}
-
-/** Nearest first, until enough of them meet the minimum score. */
+/** The nearest hills, and then outwards as far as it takes to fill the head with ones good enough. */
 export function contendersByDistance(
   outwards: readonly Hill[],
   minScore: number,
-  prospects: Prospects,
+  survey: Survey,
 ): Hill[] {
-  const { isDue, currentMerit, guess } = prospects;
-  const couldBeListed = (hill: Hill, place: number): boolean =>
-    place < HEAD.nearest || (currentMerit(hill) ?? bestCase(guess(hill))) >= minScore;
-  if (minScore === 0) return outwards.slice(0, HEAD.nearest).filter(isDue);
-  const head = outwards.filter(couldBeListed).slice(0, HEAD.nearest + HEAD.shown);
-  return [
-    ...new Set([...head.filter(isDue), ...scouts(outwards, outwards.filter(isDue), prospects)]),
-  ];
+  const nearest = outwards.slice(0, NEAREST_COUNT);
+  if (minScore === 0) return nearest.filter(survey.isDue);
+
+  const couldBeListed = outwards.filter((hill) => survey.bestCase(hill) >= minScore);
+  const head = nearest.concat(couldBeListed.slice(0, NEAREST_COUNT)).filter(survey.isDue);
+  const isShort = couldBeListed.length < HEAD.rows;
+  const scouts = isShort
+    ? chooseScouts(outwards, outwards.filter(survey.isDue), survey.isChecked)
+    : [];
+  return [...new Set(head.concat(scouts))];
 }

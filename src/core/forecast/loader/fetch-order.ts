@@ -1,166 +1,108 @@
 /** Which hills are due, and in what order. A first visit and a return take the same path. */
 
 import { lruMemoize } from 'reselect';
-import { weekFrom } from '@/core/calendar/day-choice';
-import { MINUTE_MS, ukDateAt } from '@/core/calendar/uk-clock';
-import { distanceKm } from '@/core/hills/distance';
-import type { Hill, HillId, Position } from '@/core/hills/hill';
-import { ageMs, coveringSinceMs, MAX_AGE_MS } from '../freshness';
-import type { HillForecast } from '../hill-forecast';
-import { outOfDateOn } from '../out-of-date';
-import { hasSeriousHazard, rankHills, scoreFor } from '../ranking';
-import {
-  contendersByDistance,
-  contendersByScore,
-  likeliestFirst,
-  type Prospects,
-} from './contenders';
+import { MINUTE_MS } from '@/core/calendar/uk-clock';
+import { nearestFirst } from '@/core/hills/distance';
+import type { Hill, HillId } from '@/core/hills/hill';
+import { MAX_AGE_MS } from '../freshness';
+import { contendersByDistance, contendersByScore } from './contenders';
 import type { Demand } from './demand';
-import { guessAll } from './guesser';
 import type { Priority } from './quota';
+import { createSecondChoices } from './second-choices';
+import { createSurveyor, type Held } from './survey';
 
+/** More hills than this in view is a zoomed-out map, which is served as a filter's result is. */
 const MOST_IN_VIEW = 100;
-const SECOND_CHOICE_KM = 15;
-const REFRESH_LASTS_MS = 10 * MINUTE_MS;
-export const DANGER = { share: 0.33 };
 
+/** A result with fewer hills checked than this is what the minute's reserve is kept for. */
+const BARE_UNDER_HILLS = 50;
+
+/** Long enough to fetch every hill. */
+const REFRESH_LASTS_MS = 10 * MINUTE_MS;
+
+/** Hills that are due for the same reason. */
 export interface Queue {
   priority: Priority;
   length: number;
+  /** Ordering is the costly part, so it waits until there is quota. */
   inOrder(): Hill[];
 }
 
-interface Situation {
-  demand: Demand;
-  forecasts: ReadonlyMap<HillId, HillForecast>;
-  nowMs: number;
-  refreshAskedAtMs: number;
-  isSetAside(hillId: HillId): boolean;
-}
-
 export interface Plan {
+  /** The queues that have a hill in them, most pressing first, each worked out only if it is reached. */
   queues: Iterable<Queue>;
-  isRankingCurrent?: () => boolean;
+  isRankingCurrent(): boolean;
 }
 
-const asListed = (priority: Priority, hills: Hill[]): Queue => ({
-  priority,
-  length: hills.length,
-  inOrder: () => hills,
-});
+interface Situation extends Held {
+  demand: Demand;
+  refreshAskedAtMs: number;
+}
 
-export function createFetchOrder(hills: readonly Hill[]): (situation: Situation) => Plan {
-  const byId = new Map(hills.map((hill) => [hill.id, hill]));
+function* queue(
+  priority: Priority,
+  hills: Hill[],
+  arrange = (due: Hill[]) => due,
+): Generator<Queue> {
+  if (hills.length > 0) yield { priority, length: hills.length, inOrder: () => arrange(hills) };
+}
+
+export function createFetchOrder(catalogue: readonly Hill[]): (situation: Situation) => Plan {
+  const byId = new Map(catalogue.map((hill) => [hill.id, hill]));
   const hillsOf = (ids: readonly HillId[]): Hill[] =>
     [...new Set(ids)].map((id) => byId.get(id)).filter((hill) => hill !== undefined);
-  const lastOld = new Map<HillId, HillForecast>();
-  const anchors = new Set<Hill>();
-  const secondChoices = new Set<Hill>();
-  const outwardsFrom = lruMemoize((position: Position) =>
-    hills
-      .map((hill) => ({ hill, km: distanceKm(position, hill) }))
-      .sort((a, b) => a.km - b.km)
-      .map(({ hill }) => hill),
-  );
+  const surveyOf = createSurveyor(catalogue);
+  const secondChoicesOf = createSecondChoices(catalogue);
+  const outwardsFrom = lruMemoize(nearestFirst);
 
-  return ({ demand, forecasts, nowMs, refreshAskedAtMs, isSetAside }) => {
-    const { dates, nearTo } = demand;
-    const chosenSinceMs = coveringSinceMs(dates);
-    const isOver = ({ id }: Hill, maxAgeMs: number, sinceMs = chosenSinceMs): boolean => {
-      const atMs = forecasts.get(id)?.fetchedAtMs ?? -Infinity;
-      return atMs < sinceMs || ageMs(atMs, nowMs) > maxAgeMs;
-    };
-    const due = (among: readonly Hill[], maxAgeMs: number, sinceMs?: number): Hill[] =>
-      among.filter((hill) => isOver(hill, maxAgeMs, sinceMs) && !isSetAside(hill.id));
-    const merit = (forecast?: HillForecast): number | null => {
-      const score = scoreFor(forecast, dates);
-      return score !== null && hasSeriousHazard(forecast, dates) ? score * DANGER.share : score;
-    };
-    const currentMerit = (hill: Hill) =>
-      isOver(hill, MAX_AGE_MS.current) ? null : merit(forecasts.get(hill.id));
-    const guesses = lruMemoize(() =>
-      guessAll(hills, (hill) => ({ now: currentMerit(hill), before: merit(lastOld.get(hill.id)) })),
-    );
-    for (const forecast of forecasts.values())
-      if (ageMs(forecast.fetchedAtMs, nowMs) > MAX_AGE_MS.current)
-        lastOld.set(forecast.hillId, forecast);
-    const prospects: Prospects = {
-      isDue: (hill) => isOver(hill, MAX_AGE_MS.current) && !isSetAside(hill.id),
-      currentMerit,
-      guess: (hill) => guesses()(hill),
-    };
-    const isZoomedOut = demand.visible.length > MOST_IN_VIEW;
-    const result = hillsOf(demand.filtered);
-    const outwards = (among: readonly Hill[], from: Position) => {
-      const set = new Set(among);
-      return outwardsFrom(from).filter((hill) => set.has(hill));
-    };
-    const byScore = (among: Hill[]): Hill[] => {
-      if (!among.some(prospects.isDue)) return [];
-      const record = Object.fromEntries(forecasts);
-      const days = dates.map((date) => outOfDateOn(hills, record, date));
-      const ranking = rankHills(among, {
-        forecasts: record,
-        dates,
-        isOutOfDate: (id) => days.some((day) => day.has(id)),
-      });
-      return contendersByScore(among, ranking, prospects);
-    };
+  /** The last result wanted, which is still worth having while another screen is on top. */
+  let result: Hill[] = [];
+
+  return (situation) => {
+    const { demand, nowMs, refreshAskedAtMs } = situation;
+    const { nearTo } = demand;
+    const survey = surveyOf(situation, demand.dates);
+    const { isDue, isDueForWeek, olderThan } = survey;
+
+    if (demand.filtered.length > 0) result = hillsOf(demand.filtered);
+    const open = hillsOf(demand.open);
+    const favourites = hillsOf(demand.favourites);
+    const secondChoices = secondChoicesOf([...open, ...favourites]);
+    const visible = hillsOf(demand.visible);
+    const [rows, pins] = visible.length > MOST_IN_VIEW ? [[], visible] : [visible, []];
+
+    function inListOrder(hills: Hill[]): Hill[] {
+      if (!nearTo) return survey.likeliestFirst(hills);
+      const wanted = new Set(hills);
+      return outwardsFrom(catalogue, nearTo).filter((hill) => wanted.has(hill));
+    }
+
     const contenders = lruMemoize(() =>
       nearTo
-        ? contendersByDistance(outwards(result, nearTo), demand.minScore, prospects)
-        : byScore(result),
+        ? contendersByDistance(inListOrder(result), demand.minScore, survey)
+        : contendersByScore(result, survey),
     );
-    const asked = lruMemoize(() =>
-      Math.abs(nowMs - refreshAskedAtMs) < REFRESH_LASTS_MS ? due(result, MAX_AGE_MS.current) : [],
-    );
-    const inTurn = (priority: Priority, among: Hill[]): Queue => ({
-      priority,
-      length: among.length,
-      inOrder: () => (nearTo ? outwards(among, nearTo) : likeliestFirst(among, prospects)),
-    });
+    const isBare = !!nearTo || result.filter(survey.isChecked).length < BARE_UNDER_HILLS;
+    const isRefreshing = Math.abs(nowMs - refreshAskedAtMs) < REFRESH_LASTS_MS;
+    const askedAgain = isRefreshing ? result.filter(isDue) : [];
 
-    function* all(): Generator<Queue> {
-      yield asListed(
-        'open',
-        due(hillsOf(demand.open), MAX_AGE_MS.current, coveringSinceMs(weekFrom(ukDateAt(nowMs)))),
-      );
-      yield asListed(
-        'watched',
-        due(
-          hillsOf([...(isZoomedOut ? [] : demand.visible), ...demand.favourites]),
-          MAX_AGE_MS.current,
-        ),
-      );
-      if (isZoomedOut && demand.visible.length < result.length)
-        yield asListed('ranking', byScore(hillsOf(demand.visible)));
-      const isBare =
-        nearTo || result.filter((hill) => !isOver(hill, MAX_AGE_MS.current)).length < 50;
-      yield asListed(isBare ? 'watched' : 'ranking', contenders());
-      for (const anchor of hillsOf([...demand.open, ...demand.favourites])) {
-        if (anchors.has(anchor)) continue;
-        anchors.add(anchor);
-        for (const hill of hills)
-          if (distanceKm(anchor, hill) <= SECOND_CHOICE_KM) secondChoices.add(hill);
-      }
-      yield asListed('saving', due([...secondChoices], MAX_AGE_MS.kept));
-      yield inTurn('saving', due(result, Infinity));
-      yield inTurn('saving', asked());
-      yield inTurn('spare', due(result, MAX_AGE_MS.kept));
-      yield inTurn('spare', due(hills, MAX_AGE_MS.stale));
+    function* queues(): Generator<Queue> {
+      yield* queue('open', open.filter(isDueForWeek));
+      yield* queue('watched', [...rows.filter(isDue), ...favourites.filter(isDueForWeek)]);
+      yield* queue(isBare ? 'watched' : 'ranking', contenders());
+      if (pins.length !== result.length) yield* queue('ranking', contendersByScore(pins, survey));
+      yield* queue('saving', olderThan(MAX_AGE_MS.kept, secondChoices));
+      yield* queue('saving', olderThan(Infinity, pins), inListOrder);
+      yield* queue('saving', olderThan(Infinity, result), inListOrder);
+      yield* queue('saving', askedAgain, inListOrder);
+      yield* queue('spare', secondChoices.filter(isDue));
+      yield* queue('spare', olderThan(MAX_AGE_MS.kept, result), inListOrder);
+      yield* queue('spare', olderThan(MAX_AGE_MS.stale, catalogue), inListOrder);
     }
-    for (const anchor of hillsOf(demand.open)) {
-      if (anchors.has(anchor)) continue;
-      anchors.add(anchor);
-      for (const hill of hills)
-        if (distanceKm(anchor, hill) <= SECOND_CHOICE_KM) secondChoices.add(hill);
-    }
+
     return {
-      queues: (function* () {
-        for (const queue of all()) if (queue.length > 0) yield queue;
-      })(),
-      isRankingCurrent:
-        result.length === 0 ? undefined : () => contenders().length === 0 && asked().length === 0,
+      queues: queues(),
+      isRankingCurrent: () => result.length > 0 && askedAgain.length + contenders().length === 0,
     };
   };
 }

@@ -1,92 +1,95 @@
-/** Guesses what each hill would score if it were fetched now. A guess is never shown. */
+/** Guesses the best that a hill might score if it were fetched now. A guess is never shown. */
 
 import type { Hill } from '@/core/hills/hill';
-import { type Dated, meetNewerNeighbours, POINTS_LOST_PER_M } from '../neighbours';
+import { createNeighbourhood, shareKeptAt } from '../neighbours';
+import { BEST_SCORE } from '../ranking';
 
-export const TUNE = { far: 1.5, spread: 0.5, moved: 8, slope: 1, steadyFar: 0.2 };
+/** A hill can beat what its neighbours suggest by this share, and by more where none is near. */
+const LUCK = { anywhere: 0.15, unexplored: 0.06 };
 
-export interface Known {
-  /** From a current forecast. */
+/** A top this far above the others fetched says less of them, by a factor of e for each `fadeM`. */
+const OUTLIER = { aboveM: 100, fadeM: 200 };
+
+/** An old score counts for half once its neighbours have moved by this many points. */
+const HALF_TRUSTED_AT_POINTS = 8;
+
+/** An old score can move by this much more than its neighbours, for each point that they have. */
+const EXTRA_MOVE = 0.7;
+
+/** A hill's merit by its current forecast, and by the old one that it has or had. */
+export interface Merits {
   now: number | null;
-  /** From the last forecast that is over an hour old, even if it has since been replaced. */
   before: number | null;
 }
 
-interface Tally extends Dated, Known {
-  nearestKm2: number;
-  weight: number;
-  sum: number;
-  squares: number;
-  movedWeight: number;
-  movedSum: number;
-  movedSquares: number;
+interface Checked {
+  hillIndex: number;
+  heightM: number;
+  now: number;
+  before: number | null;
 }
 
-function hear(own: Tally, other: Tally, apartKm2: number): void {
-  const weight = 1 / apartKm2;
-  const now = other.now ?? 0;
-  const guess = now + TUNE.slope * POINTS_LOST_PER_M * (other.hill.heightM - own.hill.heightM);
-  if (apartKm2 < own.nearestKm2) own.nearestKm2 = apartKm2;
-  own.weight += weight;
-  own.sum += weight * guess;
-  own.squares += weight * guess * guess;
-  if (other.before === null) return;
-  const moved = now - other.before;
-  own.movedWeight += weight;
-  own.movedSum += weight * moved;
-  own.movedSquares += weight * moved * moved;
-}
+const sum = (values: number[]): number => values.reduce((total, value) => total + value, 0);
 
-export interface Guess {
-  likely: number;
-  doubt: number;
-}
+/** From current forecasts alone, each brought down to sea level so that they can be compared. */
+function bestCaseFromNeighbours(catalogue: readonly Hill[], checked: Checked[]) {
+  const usualHeightM = sum(checked.map(({ heightM }) => heightM)) / checked.length;
+  const neighbourhood = createNeighbourhood(catalogue);
+  const country = { total: BEST_SCORE, weight: 1 };
+  for (const { hillIndex, heightM, now } of checked) {
+    const atSeaLevel = now / shareKeptAt(heightM);
+    const weight = Math.min(1, Math.exp((usualHeightM + OUTLIER.aboveM - heightM) / OUTLIER.fadeM));
+    neighbourhood.add(hillIndex, { first: atSeaLevel, second: 0 }, weight);
+    country.total += weight * atSeaLevel;
+    country.weight += weight;
+  }
+  const unexplored = { first: country.total / country.weight, second: LUCK.unexplored };
 
-const spreadOf = (squares: number, mean: number): number =>
-  Math.sqrt(Math.max(0, squares - mean * mean));
-
-function guessFrom(own: Tally): Guess {
-  if (own.weight === 0)
-    return { likely: own.before ?? 100 - POINTS_LOST_PER_M * own.hill.heightM, doubt: 0 };
-  const far = TUNE.far * own.nearestKm2 ** 0.25;
-  const around = own.sum / own.weight;
-  const aroundDoubt = far + TUNE.spread * spreadOf(own.squares / own.weight, around);
-  if (own.before === null) return { likely: around, doubt: aroundDoubt };
-
-  const moved = own.movedWeight ? own.movedSum / own.movedWeight : 0;
-  const movedSquares = own.movedWeight
-    ? own.movedSquares / own.movedWeight
-    : (around - own.before) ** 2;
-  const trust = 1 / (1 + movedSquares / TUNE.moved ** 2);
-  const movedDoubt = TUNE.steadyFar * far + TUNE.spread * spreadOf(movedSquares, moved);
-  return {
-    likely: trust * (own.before + moved) + (1 - trust) * around,
-    doubt: trust * movedDoubt + (1 - trust) * aroundDoubt,
+  return (hillIndex: number, heightM: number): number => {
+    const { first: atSeaLevel, second: luck } = neighbourhood.around(hillIndex, unexplored);
+    return atSeaLevel * shareKeptAt(heightM) * (1 + LUCK.anywhere + luck);
   };
 }
 
-export function guessAll(
+/** How far the hills checked have moved since their old forecasts: on balance, and either way. */
+function movesOfNeighbours(catalogue: readonly Hill[], checked: Checked[]) {
+  const neighbourhood = createNeighbourhood(catalogue);
+  const sizes: number[] = [];
+  for (const { hillIndex, now, before } of checked) {
+    if (before === null) continue;
+    sizes.push(Math.abs(now - before));
+    neighbourhood.add(hillIndex, { first: now - before, second: Math.abs(now - before) });
+  }
+  const unexplored = { first: 0, second: sum(sizes) / (sizes.length || 1) };
+  return (hillIndex: number) => neighbourhood.around(hillIndex, unexplored);
+}
+
+export type BestCase = (hill: Hill) => number;
+
+export function guessBestCases(
   catalogue: readonly Hill[],
-  knownOf: (hill: Hill) => Known,
-): (hill: Hill) => Guess {
-  const tallies = catalogue.map((hill): Tally => {
-    const { now, before } = knownOf(hill);
-    const atMs = now === null ? 0 : 1;
-    return {
-      hill,
-      atMs,
-      now,
-      before,
-      nearestKm2: Infinity,
-      weight: 0,
-      sum: 0,
-      squares: 0,
-      movedWeight: 0,
-      movedSum: 0,
-      movedSquares: 0,
-    };
+  meritsOf: (hill: Hill) => Merits,
+): BestCase {
+  const merits = catalogue.map(meritsOf);
+  const checked: Checked[] = [];
+  merits.forEach(({ now, before }, hillIndex) => {
+    const heightM = catalogue[hillIndex]?.heightM ?? 0;
+    if (now !== null) checked.push({ hillIndex, heightM, now, before });
   });
-  meetNewerNeighbours(catalogue, tallies, 0, hear);
-  const guesses = new Map(tallies.map((tally) => [tally.hill, guessFrom(tally)]));
-  return (hill) => guesses.get(hill) ?? { likely: 0, doubt: 0 };
+  const fromNeighbours = bestCaseFromNeighbours(catalogue, checked);
+  const moves = movesOfNeighbours(catalogue, checked);
+
+  function guess(hillIndex: number, { heightM }: Hill): number {
+    const { now, before } = merits[hillIndex] as Merits;
+    if (now !== null) return now;
+    const afresh = fromNeighbours(hillIndex, heightM);
+    if (before === null) return afresh;
+    const { first: moved, second: size } = moves(hillIndex);
+    const trust = 1 / (1 + (size / HALF_TRUSTED_AT_POINTS) ** 4);
+    return trust * (before + moved + EXTRA_MOVE * size) + (1 - trust) * afresh;
+  }
+
+  const bestCases = new Map<Hill, number>();
+  catalogue.forEach((hill, hillIndex) => bestCases.set(hill, guess(hillIndex, hill)));
+  return (hill) => bestCases.get(hill) ?? 0;
 }

@@ -107,7 +107,7 @@ export function startLoader(options: LoaderOptions): Loader {
   async function serveNext(): Promise<number> {
     await within(clock, STORAGE_WAIT_MS.beforeRequest, quota.sync());
     const { queues, isRankingCurrent } = plan();
-    if (isRankingCurrent) report({ isRankingCurrent: isRankingCurrent() });
+    report({ isRankingCurrent: isRankingCurrent() });
     const retryAtMs = pauses.current()?.retryAtMs ?? 0;
     if (retryAtMs > clock.nowMs()) return retryAtMs;
 
@@ -158,7 +158,8 @@ export function startLoader(options: LoaderOptions): Loader {
     },
 
     foregroundChanged() {
-      if (!isInForeground()) return;
+      // Nobody can say how old the ranking will be when the user comes back.
+      if (!isInForeground()) return report({ isRankingCurrent: false });
       batchSize.forgetSpeed();
       retryNow();
     },

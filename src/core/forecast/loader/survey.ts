@@ -1,0 +1,97 @@
+/** What the forecasts held say about each hill at one moment, for the dates chosen. */
+
+import { lruMemoize } from 'reselect';
+import { type ChosenDates, weekFrom } from '@/core/calendar/day-choice';
+import { ukDateAt } from '@/core/calendar/uk-clock';
+import type { Hill, HillId } from '@/core/hills/hill';
+import { ageMs, coveringSinceMs, MAX_AGE_MS } from '../freshness';
+import { fetchedAtMsOn, type HillForecast, isOfCurrentRules } from '../hill-forecast';
+import { outOfDateOn } from '../out-of-date';
+import { meritOf, rankHills, type Ranking } from '../ranking';
+import { type BestCase, guessBestCases } from './guesser';
+
+export interface Held {
+  forecasts: ReadonlyMap<HillId, HillForecast>;
+  nowMs: number;
+  isSetAside(hillId: HillId): boolean;
+}
+
+export interface Survey {
+  /** The service has answered for it within the hour. */
+  isChecked(hill: Hill): boolean;
+  isDue(hill: Hill): boolean;
+  /** Due, or lacking the week's last day. */
+  isDueForWeek(hill: Hill): boolean;
+  /** Those whose forecast is over this age, or is missing, too short or from older rules. */
+  olderThan(maxAgeMs: number, among: readonly Hill[]): Hill[];
+  currentMerit(hill: Hill): number | null;
+  bestCase: BestCase;
+  likeliestFirst(hills: readonly Hill[]): Hill[];
+  /** As the list shows them. */
+  rank(hills: readonly Hill[]): Ranking;
+}
+
+export function createSurveyor(
+  catalogue: readonly Hill[],
+): (held: Held, dates: ChosenDates) => Survey {
+  /** Kept once replaced, to show how far each hill has moved. */
+  const oldForecasts = new Map<HillId, HillForecast>();
+
+  return ({ forecasts, nowMs, isSetAside }, dates) => {
+    const chosenSinceMs = coveringSinceMs(dates);
+    const weekSinceMs = coveringSinceMs(weekFrom(ukDateAt(nowMs)));
+    const serves = (forecast: HillForecast | undefined, maxAgeMs: number): boolean =>
+      !!forecast &&
+      forecast.fetchedAtMs >= chosenSinceMs &&
+      ageMs(forecast.fetchedAtMs, nowMs) <= maxAgeMs &&
+      isOfCurrentRules(forecast);
+
+    const checked = new Set<HillId>();
+    const merits = new Map<HillId, number | null>();
+    forecasts.forEach((forecast, hillId) => {
+      if (!serves(forecast, MAX_AGE_MS.current)) return void oldForecasts.set(hillId, forecast);
+      checked.add(hillId);
+      // A day kept from an earlier answer is not current, though asking again would not help.
+      const isCurrent = dates.every(
+        (date) => ageMs(fetchedAtMsOn(forecast, date), nowMs) <= MAX_AGE_MS.current,
+      );
+      if (isCurrent) merits.set(hillId, meritOf(forecast, dates));
+    });
+
+    const isDue = ({ id }: Hill): boolean => !checked.has(id) && !isSetAside(id);
+    const currentMerit = ({ id }: Hill): number | null => merits.get(id) ?? null;
+    const bestCases = lruMemoize(() =>
+      guessBestCases(catalogue, (hill) => ({
+        now: currentMerit(hill),
+        before: meritOf(oldForecasts.get(hill.id), dates),
+      })),
+    );
+
+    return {
+      isChecked: ({ id }) => checked.has(id),
+      isDue,
+      isDueForWeek: (hill) =>
+        isDue(hill) ||
+        (!isSetAside(hill.id) && (forecasts.get(hill.id)?.fetchedAtMs ?? 0) < weekSinceMs),
+      olderThan: (maxAgeMs, among) =>
+        among.filter((hill) => isDue(hill) && !serves(forecasts.get(hill.id), maxAgeMs)),
+      currentMerit,
+      bestCase: (hill) => bestCases()(hill),
+
+      likeliestFirst(hills) {
+        if (hills.length === 0) return [];
+        const bestCase = bestCases();
+        return hills
+          .map((hill) => ({ hill, key: bestCase(hill) }))
+          .sort((a, b) => b.key - a.key)
+          .map(({ hill }) => hill);
+      },
+
+      rank(hills) {
+        const byHillId = Object.fromEntries(forecasts);
+        const isOutOfDate = outOfDateOn(catalogue, byHillId, dates);
+        return rankHills(hills, { forecasts: byHillId, dates, isOutOfDate });
+      },
+    };
+  };
+}
