@@ -22,17 +22,24 @@ function startOfRegularHours(times: readonly unknown[]): number | undefined {
   return times.every((time, hour) => time === startS + hour * HOUR_S) ? startS : undefined;
 }
 
+/** With no JIT, the built-ins prove this in half a loop's time. */
+const areAllWithin = (values: unknown[], { min, max }: Variable): values is number[] =>
+  values.every(Number.isFinite) &&
+  Math.min(...(values as number[])) >= min &&
+  Math.max(...(values as number[])) <= max;
+
 function possibleOrNull(values: unknown[], variable: Variable): Series {
-  const { min, max, slackBelow = 0, slackAbove = 0 } = variable;
-  // Nearly every array is sound, and with no JIT the built-ins prove it in half a loop's time.
-  const numbers = values as number[];
-  if (values.every(Number.isFinite) && Math.min(...numbers) >= min && Math.max(...numbers) <= max) {
-    return numbers;
+  // Nearly every array is sound, but for the nulls at its end where a model stops.
+  const count = values.findLastIndex(Number.isFinite) + 1;
+  const known = count === values.length ? values : values.slice(0, count);
+  if (areAllWithin(known, variable)) {
+    return known === values ? known : ([...values].fill(null, count) as Series);
   }
+
+  const { min, max, slackBelow = 0, slackAbove = 0 } = variable;
+  const [lowest, highest] = [min - slackBelow, max + slackAbove];
   return values.map((value) =>
-    typeof value === 'number' && value >= min - slackBelow && value <= max + slackAbove
-      ? clamp(value, min, max)
-      : null,
+    typeof value === 'number' && value >= lowest && value <= highest ? clamp(value, min, max) : null,
   );
 }
 

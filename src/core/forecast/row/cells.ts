@@ -19,8 +19,7 @@ export const cell = (value: number | null): string => CELLS[value ?? UNKNOWN] ??
 /** A flagged cell holds up to 4,000, and a yes or no besides. */
 const FLAG = 4001;
 
-export const flaggedCell = (value: number | null, flag: boolean): string =>
-  cell(flag ? FLAG + (value ?? FLAG) : value);
+export const flagged = (value: number | null): number => FLAG + (value ?? FLAG);
 
 export const digitAt = (text: string, at: number): number => text.charCodeAt(at) - FIRST_CODE;
 

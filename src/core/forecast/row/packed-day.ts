@@ -4,6 +4,7 @@
  * its meaning for good, so add only at the end of a list, and let zero or absence mean unknown.
  */
 
+import { remember } from '@/core/score/remember';
 import { type DayScore, GAPS, type JudgedDay } from '@/core/score/rules/day-score';
 import type { Factors } from '@/core/score/rules/factors';
 import { HAZARD_LEVELS, type HazardLevel, LEVEL_OF } from '@/core/score/rules/hazard-levels';
@@ -39,7 +40,7 @@ import {
   createCellReader,
   digit,
   digitAt,
-  flaggedCell,
+  flagged,
 } from './cells';
 
 /** Never change or reuse one: saved rows hold them. */
@@ -120,11 +121,16 @@ const packFactors = (factors: Factors): string =>
 const unpackFactors = (read: CellReader): Factors =>
   Object.fromEntries(FACTORS.map((factor) => [factor, read.cell()])) as Factors;
 
+function packFreezing({ freezingAboveSummitM, freezingEstimated }: DayReadings): number | null {
+  const tens = toTens(freezingAboveSummitM, MOST_HEIGHT_M);
+  return freezingEstimated ? flagged(tens) : tens;
+}
+
 const packReadings = (readings: DayReadings): string =>
   cell(toTens(readings.lowestVisibilityM, 0)) +
   cell(readings.meanCloudCoverPct) +
   cell(toTens(readings.cloudAboveSummitM, MOST_HEIGHT_M)) +
-  flaggedCell(toTens(readings.freezingAboveSummitM, MOST_HEIGHT_M), readings.freezingEstimated) +
+  cell(packFreezing(readings)) +
   cell(readings.deepestSnowCm) +
   cell(tenthsUp(readings.wettest48hMm)) +
   cell(tenthsUp(readings.rain48hMm)) +
@@ -149,15 +155,18 @@ function unpackReadings(read: CellReader): DayReadings {
 }
 
 /** Straight from the summit hour: making a reading of it first would add a tenth to a batch's time. */
-function packHour(hour: SummitHour): string {
+function appendHour(text: string, hour: SummitHour): string {
   const temp = tempTenths(hour.tempC);
-  const sky = visibilityGrade(hour) * CLOUD_GRADES + cloudGrade(hour);
+  const precip = tenthsUp(hour.precipMm);
+  const { thunder } = hour;
+  const thunderGrade = thunder === 'none' ? 1 : THUNDERS.indexOf(thunder);
   return (
-    cell(speedTenths(hour.windKmh)) +
+    text +
+    (cell(speedTenths(hour.windKmh)) +
     cell(speedTenths(hour.gustKmh)) +
     cell(temp === null ? null : temp + TEMP_OFFSET) +
-    flaggedCell(tenthsUp(hour.precipMm), hour.fallsAs === 'freezingRain') +
-    digit(THUNDERS.indexOf(hour.thunder) * SKY_GRADES + sky)
+    cell(hour.fallsAs === 'freezingRain' ? flagged(precip) : precip) +
+    digit(thunderGrade * SKY_GRADES + visibilityGrade(hour) * CLOUD_GRADES + cloudGrade(hour)))
   );
 }
 
@@ -183,15 +192,20 @@ function unpackHour(read: CellReader, hour: number): HourReading {
 
 /** As runs, since the wind keeps to one point for hours. */
 function packDirections(hours: readonly SummitHour[]): string {
-  const grades = hours.map(({ windFromDeg }) => compassGrade(windFromDeg));
   let text = '';
+  let runGrade = 0;
   let runHours = 0;
-  grades.forEach((grade, index) => {
-    if (++runHours < LONGEST_RUN_HOURS && grade === grades[index + 1]) return;
-    text += digit(grade * LONGEST_RUN_HOURS + runHours - 1);
-    runHours = 0;
+  const run = (): string => digit(runGrade * LONGEST_RUN_HOURS + runHours - 1);
+  hours.forEach(({ windFromDeg }) => {
+    const grade = compassGrade(windFromDeg);
+    if (runHours === LONGEST_RUN_HOURS || (grade !== runGrade && runHours > 0)) {
+      text += run();
+      runHours = 0;
+    }
+    runGrade = grade;
+    runHours++;
   });
-  return text;
+  return text + run();
 }
 
 const unpackDirections = (read: CellReader): HourReading['windFrom'][] =>
@@ -200,8 +214,12 @@ const unpackDirections = (read: CellReader): HourReading['windFrom'][] =>
     return Array.from({ length: (run % LONGEST_RUN_HOURS) + 1 }, () => point);
   });
 
-const packHazard = ({ kind, hours }: Hazard): string =>
-  digit(HAZARD_IDS[kind]) + cell(toBits(hours, hoursOpenTo(kind)));
+/** Days share their lists of hours, so each list is packed once. */
+const packHours = remember((hours: readonly number[]): string =>
+  cell(toBits(hours, hours.some(isInWindow) ? WINDOW_HOURS : OUTSIDE_HOURS)),
+);
+
+const packHazard = ({ kind, hours }: Hazard): string => digit(HAZARD_IDS[kind]) + packHours(hours);
 
 function unpackHazard(read: CellReader): Hazard {
   const kind = KIND_BY_ID[read.digit()] ?? HAZARD_KINDS[0];
@@ -214,7 +232,7 @@ export const packDay = (day: JudgedDay, hours: readonly SummitHour[]): string =>
   (day.factors ? packFactors(day.factors) : '') +
   cell(toBits(day.gaps, GAPS)) +
   packReadings(day.readings) +
-  hours.reduce((text, hour) => text + packHour(hour), '') +
+  hours.reduce(appendHour, '') +
   day.hazards.reduce((text, hazard) => text + packHazard(hazard), '') +
   packDirections(hours);
 

@@ -59,19 +59,21 @@ export function scoreFactors(day: SummitDay, window: readonly SummitHour[]): Fac
   let cloud = 0;
   let temp = 0;
   let wintry = false;
-  for (const hour of window) {
-    if (hour.windMissing || hour.gustMissing) return null;
-    if (hour.windKmh === null || hour.gustKmh === null || hour.tempC === null) return null;
-    totalWindKmh += hour.windKmh;
-    if (hour.gustKmh > highestGustKmh) highestGustKmh = hour.gustKmh;
+  const isComplete = window.every((hour) => {
+    const { windKmh, gustKmh, tempC } = hour;
+    if (hour.gustMissing || windKmh === null || gustKmh === null || tempC === null) return false;
+    totalWindKmh += windKmh;
+    if (gustKmh > highestGustKmh) highestGustKmh = gustKmh;
     // The model's visibility is for its own ground, so it means nothing without the cloud above.
     if (!hour.cloudMissing) {
       visibility += visibilityPoints(hour.visibilityM);
       cloud += cloudPoints(hour);
     }
-    temp += feelsLikePoints(feelsLikeC(hour.tempC, hour.windKmh));
+    temp += feelsLikePoints(feelsLikeC(tempC, windKmh));
     wintry ||= isWintry(hour, day.heightM);
-  }
+    return true;
+  });
+  if (!isComplete) return null;
   const dryness = day.precip48hMm.reduce<number>((total, mm) => total + drynessPoints(mm), 0);
   const hours = window.length;
   return {

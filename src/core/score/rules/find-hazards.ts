@@ -2,7 +2,7 @@
 
 import { isWintry, snowLies } from './factors';
 import { type Hazard, type HazardKind, worseFirst } from './hazards';
-import { EVENING, hasAtLeast, hasHour, type HourSet, listHours, MORNING, SCORED } from './hour-set';
+import { EVENING, hasHour, type HourSet, listHours, MORNING, SCORED } from './hour-set';
 import {
   COLD_AND_WET,
   FRESH_SNOW_MM,
@@ -17,6 +17,9 @@ import { driftingHours, findSpells, heavyFallHours, type Spells } from './spells
 import type { SummitDay, SummitHour } from './summit';
 
 type Raise = (kind: HazardKind, hours: HourSet) => void;
+
+const lasts = (spell: HourSet, leastHours: number): boolean =>
+  spell !== 0 && listHours(spell).length >= leastHours;
 
 /** A morning or evening that only continues a hazard in the window is no second hazard. */
 const apartFrom = (scored: HourSet): HourSet =>
@@ -39,12 +42,12 @@ function raiseWind(
   raise: Raise,
 ): void {
   const gale = spells.gale & SCORED;
-  const strong = spells.strongWind & SCORED;
-  raise(spells.storm & SCORED ? 'stormForceGale' : 'gale', gale);
+  raise(spells.storm ? 'stormForceGale' : 'gale', gale);
   // Beside a gale, a strong wind is news only if it lasts longer.
-  if (strong !== gale) raise('strongWind', strong);
-  if (spells.gale === gale) return;
-  raise('galeOutsideWindow', spells.gale & (apartFrom(gale) | worseGustHours(day, window)));
+  if (spells.strongWind !== gale) raise('strongWind', spells.strongWind);
+  const apart = spells.gale & apartFrom(gale);
+  const runsOn = spells.gale & ~(SCORED | apart);
+  raise('galeOutsideWindow', apart | (runsOn && runsOn & worseGustHours(day, window)));
 }
 
 function heavyKind(hours: HourSet, { snow, rain }: Spells) {
@@ -60,15 +63,14 @@ function raiseHeavyFall(day: SummitDay, spells: Spells, raise: Raise): void {
   raise(`${heavyKind(outside, spells)}OutsideWindow`, outside);
 }
 
-/** For a serious hazard that needs only its spell to last `leastHours`. */
+/** A spell too short to count in the window may still reach outside it. */
 function raiseSpell(
   kind: 'thunder' | 'whiteout' | 'freezingRain',
   spell: HourSet,
   leastHours: number,
   raise: Raise,
 ): void {
-  if (!hasAtLeast(spell, leastHours)) return;
-  const scored = hasAtLeast(spell & SCORED, leastHours) ? spell & SCORED : 0;
+  const scored = lasts(spell & SCORED, leastHours) ? spell & SCORED : 0;
   raise(kind, scored);
   raise(`${kind}OutsideWindow`, spell & apartFrom(scored));
 }
@@ -84,30 +86,26 @@ function frozenGround(day: SummitDay, window: readonly SummitHour[]): HazardKind
 /** Worst first. */
 export function findHazards(day: SummitDay, window: readonly SummitHour[]): Hazard[] {
   const spells = findSpells(day);
+  const { thunder, whiteout, freezingRain, coldAndWet, wetRock } = spells;
   const hazards: Hazard[] = [];
   const raise: Raise = (kind, hours) => {
     if (hours) hazards.push({ kind, hours: listHours(hours) });
   };
-  const raiseIfScored = (kind: HazardKind, spell: HourSet, leastHours = 1): void => {
-    if (hasAtLeast(spell & SCORED, leastHours)) raise(kind, spell & SCORED);
-  };
 
-  raiseWind(day, window, spells, raise);
-  raiseSpell('thunder', spells.thunder, 1, raise);
-  raiseSpell('whiteout', spells.whiteout, WHITEOUT.hours, raise);
-  raiseSpell('freezingRain', spells.freezingRain, 1, raise);
+  if (spells.strongWind | spells.gale) raiseWind(day, window, spells, raise);
+  if (thunder) raiseSpell('thunder', thunder, 1, raise);
+  if (lasts(whiteout, WHITEOUT.hours)) raiseSpell('whiteout', whiteout, WHITEOUT.hours, raise);
+  if (freezingRain) raiseSpell('freezingRain', freezingRain, 1, raise);
   if (spells.steadyFall) raiseHeavyFall(day, spells, raise);
-  raiseIfScored('severeChill', spells.chill);
-  raiseIfScored('coldAndWet', spells.coldAndWet, COLD_AND_WET.hours);
-  if (day.technical) raiseIfScored('wetRock', spells.wetRock, WET_ROCK.hours);
+  if (lasts(coldAndWet, COLD_AND_WET.hours)) raise('coldAndWet', coldAndWet);
+  if (day.technical && lasts(wetRock, WET_ROCK.hours)) raise('wetRock', wetRock);
+  raise('severeChill', spells.chill);
   raise('driftingSnow', driftingHours(day, spells));
-  raiseIfScored('heat', spells.heat);
+  raise('heat', spells.heat);
 
   const frozen = frozenGround(day, window);
-  if (frozen) hazards.push({ kind: frozen, hours: [] });
-  if (day.rain48hMm >= SPATE_RAIN_MM) hazards.push({ kind: 'riversInSpate', hours: [] });
-  if (spells.meltingSnow & SCORED && day.rain48hMm >= THAW.rain48hMm) {
-    hazards.push({ kind: 'thaw', hours: [] });
-  }
+  if (frozen) hazards.push({ kind: frozen, hours: listHours(0) });
+  if (day.rain48hMm >= SPATE_RAIN_MM) hazards.push({ kind: 'riversInSpate', hours: listHours(0) });
+  if (spells.melting && day.rain48hMm >= THAW.rain48hMm) hazards.push({ kind: 'thaw', hours: listHours(0) });
   return hazards.sort(worseFirst);
 }

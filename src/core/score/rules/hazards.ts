@@ -44,8 +44,9 @@ export interface Hazard {
   hours: readonly number[];
 }
 
-export const worseFirst = (a: Hazard, b: Hazard): number =>
-  HAZARD_KINDS.indexOf(a.kind) - HAZARD_KINDS.indexOf(b.kind);
+const RANK_OF = Object.fromEntries(HAZARD_KINDS.map((kind, rank) => [kind, rank])) as Record<HazardKind, number>;
+
+export const worseFirst = (a: Hazard, b: Hazard): number => RANK_OF[a.kind] - RANK_OF[b.kind];
 
 export const isOutsideWindow = (kind: HazardKind): boolean => kind.endsWith('OutsideWindow');
 

@@ -1,4 +1,6 @@
+import { remember } from '../remember';
 import { WATCH, WINDOW } from './limits';
+import { WATCHED_HOURS } from './summit';
 
 /** Some of a day's hours, as one bit for each: 09:00 is `1 << 9`. A batch makes thousands. */
 export type HourSet = number;
@@ -11,14 +13,7 @@ export const EVENING = hoursFrom(WINDOW.lastHour + 1, WATCH.lastHour);
 
 export const hasHour = (set: HourSet, hour: number): boolean => (set & (1 << hour)) !== 0;
 
-/** Earliest first. */
-export function listHours(set: HourSet): number[] {
-  const hours: number[] = [];
-  for (let hour = WATCH.firstHour; set >> hour > 0; hour++) {
-    if (set & (1 << hour)) hours.push(hour);
-  }
-  return hours;
-}
-
-export const hasAtLeast = (set: HourSet, count: number): boolean =>
-  set !== 0 && listHours(set).length >= count;
+/** Earliest first. The same set always gives the same list. */
+export const listHours = remember((set: HourSet): readonly number[] =>
+  WATCHED_HOURS.filter((hour) => hasHour(set, hour)),
+);

@@ -17,8 +17,10 @@ export function fallKind(tempC: number | null, isFreezingRain: boolean): FallKin
   return tempC <= snowFallsUpToC ? 'snow' : 'rain';
 }
 
-export const isFreezingRainCode = (weatherCode: number | null | undefined): boolean =>
-  FREEZING_RAIN_CODES.includes(weatherCode ?? 0);
+const IS_FREEZING_RAIN = Array.from({ length: 100 }, (_, code) => FREEZING_RAIN_CODES.includes(code));
+
+export const isFreezingRainCode = (weatherCode: number | null): boolean =>
+  weatherCode !== null && IS_FREEZING_RAIN[weatherCode] === true;
 
 /** All in millimetres of water. */
 export interface RecentFall {
@@ -44,8 +46,9 @@ export function recentFall(model: ModelHours, first: number, last: number): Rece
     const fallMm = precipMm[index];
     if (fallMm) {
       totalMm += fallMm;
-      const isSnow = fallsAsSnow(tempC[index]) && !isFreezingRainCode(weatherCode[index]);
-      if (isSnow && index >= snowFrom) snowMm += fallMm;
+      // Written out, since this runs for hundreds of hours of every hill.
+      const isCold = index >= snowFrom && (tempC[index] ?? Infinity) <= snowFallsUpToC;
+      if (isCold && !IS_FREEZING_RAIN[weatherCode[index] ?? 0]) snowMm += fallMm;
     } else if (fallMm !== 0) {
       lastUnknown = index;
     }

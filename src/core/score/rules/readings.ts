@@ -58,19 +58,21 @@ export interface DayReadings {
   snow48hMm: number;
 }
 
-const { ceil, floor } = Math;
+const { ceil, floor, round } = Math;
+const MOST_TENTHS = MOST_AMOUNT * 10;
+const { toC: warmestComfortC } = FEELS_LIKE;
 
 /** A speed in whole tenths, rounded down so that it never reaches a limit which the wind did not. */
 export const speedTenths = (kmh: number | null): number | null =>
-  kmh && (kmh < MOST_AMOUNT ? floor(kmh * 10 + SLACK) : MOST_AMOUNT * 10);
+  kmh && (kmh < MOST_AMOUNT ? floor(kmh * 10 + SLACK) : MOST_TENTHS);
 
 /** A fall in whole tenths, so that a trace is never dry. */
 export const tenthsUp = (amount: number | null): number | null =>
-  amount && (amount < MOST_AMOUNT ? ceil(amount * 10 - SLACK) : MOST_AMOUNT * 10);
+  amount && (amount < MOST_AMOUNT ? ceil(amount * 10 - SLACK) : MOST_TENTHS);
 
 /** In whole tenths, away from comfort. */
 export const tempTenths = (tempC: number | null): number | null =>
-  tempC && (tempC > FEELS_LIKE.toC ? ceil(tempC * 10 - SLACK) : floor(tempC * 10 + SLACK));
+  tempC && (tempC > warmestComfortC ? ceil(tempC * 10 - SLACK) : floor(tempC * 10 + SLACK));
 
 /** Adding zero turns −0 into 0. */
 const fromTenths = (tenths: number | null): number | null =>
@@ -89,7 +91,7 @@ export function cloudGrade(hour: SummitHour): 0 | 1 | 2 | 3 {
 }
 
 export const compassGrade = (fromDeg: number | null): number =>
-  fromDeg === null ? 0 : (Math.round(fromDeg / 45) % 8) + 1;
+  fromDeg === null ? 0 : (round(fromDeg / 45) % 8) + 1;
 
 export const readHour = (summit: SummitHour): HourReading => ({
   hour: summit.hour,

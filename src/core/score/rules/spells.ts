@@ -1,9 +1,8 @@
-/** The hours, from 06:00 to 21:00, in which each hazardous condition holds. */
+/** The hours in which each hazardous condition holds. */
 
 import { exact } from '../arithmetic';
-import { snowLies } from './factors';
 import { feelsLikeC } from './feels-like';
-import { EVENING, hoursFrom, type HourSet, MORNING, SCORED } from './hour-set';
+import { EVENING, hoursFrom, type HourSet, listHours, MORNING, SCORED } from './hour-set';
 import {
   COLD_AND_WET,
   DRIFTING_SNOW,
@@ -22,85 +21,74 @@ import {
 } from './limits';
 import type { SummitDay, SummitHour } from './summit';
 
-const noSpells = () => ({
-  storm: 0,
-  gale: 0,
-  strongWind: 0,
-  thunder: 0,
-  whiteout: 0,
-  freezingRain: 0,
-  snow: 0,
-  rain: 0,
-  steadyFall: 0,
-  downpour: 0,
-  chill: 0,
-  coldAndWet: 0,
-  wetRock: 0,
-  driftingWind: 0,
-  meltingSnow: 0,
-  heat: 0,
-});
+/** The first group covers 06:00 to 21:00, and the second only the scored hours. */
+export type Spells = Record<
+  | ('gale' | 'thunder' | 'whiteout' | 'freezingRain' | 'snow' | 'rain' | 'steadyFall' | 'downpour')
+  | ('storm' | 'strongWind' | 'chill' | 'coldAndWet' | 'wetRock' | 'driftingWind' | 'melting' | 'heat'),
+  HourSet
+>;
 
-export type Spells = Record<keyof ReturnType<typeof noSpells>, HourSet>;
+// With no JIT, looking these up in every hour would be much of a batch's time.
+const UNKNOWN = NaN;
+const { gustKmh: galeKmh } = GALE;
+const { gust: strongGustKmh } = STRONG_WIND_KMH;
+const { steady: steadyMm, overInAnHour: downpourOverMm } = HEAVY_FALL_MM;
+const { firstHour: firstWatched } = WATCH;
+const { snowLiesOverM, freezesBelowC } = WINTER;
 
 /** An unknown value is NaN here, which meets no limit. */
 export function findSpells(day: SummitDay): Spells {
-  const spells = noSpells();
+  // prettier-ignore
+  let gale = 0, thunder = 0, whiteout = 0, freezingRain = 0, snow = 0, rain = 0, steadyFall = 0, downpour = 0,
+    storm = 0, strongWind = 0, chill = 0, coldAndWet = 0, wetRock = 0, driftingWind = 0, melting = 0, heat = 0;
   const strongWindKmh = day.technical ? STRONG_WIND_KMH.windIfTechnical : STRONG_WIND_KMH.wind;
 
   day.hours.forEach((summit) => {
     const hour = 1 << summit.hour;
-    const { fallsAs, thunder } = summit;
-    const gustKmh = summit.gustKmh ?? NaN;
-    const windKmh = summit.windKmh ?? NaN;
-    const tempC = summit.tempC ?? NaN;
-    const precipMm = summit.precipMm ?? NaN;
-    const isOnSnow = snowLies(summit.snowDepthM);
+    const { fallsAs, thunder: chance } = summit;
+    const gustKmh = summit.gustKmh ?? UNKNOWN;
+    const precipMm = summit.precipMm ?? UNKNOWN;
+    const isOnSnow = (summit.snowDepthM ?? UNKNOWN) > snowLiesOverM;
 
-    if (gustKmh >= STRONG_WIND_KMH.gust || windKmh >= strongWindKmh) {
-      spells.strongWind |= hour;
-      if (gustKmh >= GALE.gustKmh) spells.gale |= hour;
-      if (gustKmh >= STORM_FORCE_GUST_KMH) spells.storm |= hour;
-    }
-    if (thunder === 'possible' || thunder === 'likely') spells.thunder |= hour;
-    if (fallsAs === 'freezingRain') spells.freezingRain |= hour;
-
+    if (gustKmh >= galeKmh) gale |= hour;
+    if (chance === 'possible' || chance === 'likely') thunder |= hour;
+    if (fallsAs === 'freezingRain') freezingRain |= hour;
     if (precipMm > 0) {
-      if (precipMm >= HEAVY_FALL_MM.steady) spells.steadyFall |= hour;
-      if (precipMm > HEAVY_FALL_MM.overInAnHour) spells.downpour |= hour;
-      if (fallsAs === 'snow') spells.snow |= hour;
-      else if (fallsAs !== null) {
-        spells.rain |= hour;
-        if (precipMm >= WET_ROCK.rainMm) spells.wetRock |= hour;
-        const isRaw = tempC <= COLD_AND_WET.upToC && windKmh >= COLD_AND_WET.windKmh;
-        if (isRaw && precipMm >= COLD_AND_WET.rainMm) spells.coldAndWet |= hour;
-      }
+      if (fallsAs === 'snow') snow |= hour;
+      else if (fallsAs !== null) rain |= hour;
+      if (precipMm >= steadyMm) steadyFall |= hour;
+      if (precipMm > downpourOverMm) downpour |= hour;
     }
+    if (isOnSnow || (snow & hour && precipMm >= WHITEOUT.snowfallMm)) {
+      const isBlind = summit.inCloud || (summit.visibilityM ?? UNKNOWN) < WHITEOUT.visibilityUnderM;
+      if (isBlind) whiteout |= hour;
+    }
+    if (!(hour & SCORED)) return;
 
-    if (isOnSnow || (fallsAs === 'snow' && precipMm >= WHITEOUT.snowfallMm)) {
-      const isBlind = summit.inCloud || (summit.visibilityM ?? NaN) < WHITEOUT.visibilityUnderM;
-      if (isBlind) spells.whiteout |= hour;
+    const windKmh = summit.windKmh ?? UNKNOWN;
+    const tempC = summit.tempC ?? UNKNOWN;
+    if (gustKmh >= STORM_FORCE_GUST_KMH) storm |= hour;
+    if (gustKmh >= strongGustKmh || windKmh >= strongWindKmh) strongWind |= hour;
+    if (rain & hour) {
+      if (precipMm >= WET_ROCK.rainMm) wetRock |= hour;
+      const isRaw = tempC <= COLD_AND_WET.upToC && windKmh >= COLD_AND_WET.windKmh;
+      if (isRaw && precipMm >= COLD_AND_WET.rainMm) coldAndWet |= hour;
     }
-    if (isOnSnow && tempC > THAW.overC) spells.meltingSnow |= hour;
-    if (tempC <= DRIFTING_SNOW.upToC && windKmh >= DRIFTING_SNOW.windKmh) {
-      spells.driftingWind |= hour;
-    }
+    if (isOnSnow && tempC > THAW.overC) melting |= hour;
+    if (tempC <= DRIFTING_SNOW.upToC && windKmh >= DRIFTING_SNOW.windKmh) driftingWind |= hour;
     // Only freezing air can chill so much, and the index is slow to work out.
-    if (tempC < WINTER.freezesBelowC && feelsLikeC(tempC, summit.windKmh ?? 0) <= SEVERE_CHILL_C) {
-      spells.chill |= hour;
-    }
-    if (tempC >= HEAT_C) spells.heat |= hour;
+    if (tempC < freezesBelowC && feelsLikeC(tempC, windKmh || 0) <= SEVERE_CHILL_C) chill |= hour;
+    if (tempC >= HEAT_C) heat |= hour;
   });
-  return spells;
+  // prettier-ignore
+  return {
+    gale, thunder, whiteout, freezingRain, snow, rain, steadyFall, downpour,
+    storm, strongWind, chill, coldAndWet, wetRock, driftingWind, melting, heat,
+  };
 }
 
 const fallMm = (hours: readonly SummitHour[], set: HourSet): number =>
-  exact(
-    hours.reduce(
-      (total, { hour, precipMm }) => total + (set & (1 << hour) ? (precipMm ?? 0) : 0),
-      0,
-    ),
-  );
+  exact(listHours(set).reduce((total, hour) => total + (hours[hour - firstWatched]?.precipMm ?? 0), 0));
 
 const WINDOW_SPAN = WINDOW.lastHour - WINDOW.firstHour;
 const FIRST_NINE_HOURS = hoursFrom(WATCH.firstHour, WATCH.firstHour + WINDOW_SPAN);
@@ -121,7 +109,7 @@ export function heavyFallHours({ hours }: SummitDay, { steadyFall, downpour }: S
 
 /** The scored hours of drifting wind, from when there is enough fresh snow for it to move. */
 export function driftingHours(day: SummitDay, { driftingWind, snow }: Spells): HourSet {
-  if (!(driftingWind & SCORED) || day.snow48hMm < DRIFTING_SNOW.snow48hMm) return 0;
+  if (!driftingWind || day.snow48hMm < DRIFTING_SNOW.snow48hMm) return 0;
   const spareMm = exact(day.snow48hMm - DRIFTING_SNOW.snow48hMm);
   let first: number = WINDOW.firstHour;
   while (fallMm(day.hours, snow & hoursFrom(first + 1, WINDOW.lastHour)) > spareMm) first++;

@@ -7,29 +7,33 @@ const { level925M, level850M, missing925Ratio, missing850Ratio, gustRatio } = SU
 
 type Speed = number | null;
 
-function profileKmh(heightM: number, at10m: number, given925: Speed, given850: Speed): number {
-  const at925 = given925 ?? missing925Ratio * at10m;
-  const at850 = given850 ?? Math.max(missing850Ratio * at10m, at925);
-  const throughLevels =
-    heightM <= level925M
-      ? at10m + (at925 - at10m) * (heightM / level925M)
-      : at925 + (at850 - at925) * ((heightM - level925M) / (level850M - level925M));
-  // The 925 hPa level is often underground, most of all in a deep low, where it reads too calm.
-  const least = given850 === null ? at10m : at10m + (given850 - at10m) * (heightM / level850M);
-  return exact(Math.max(at10m, throughLevels, least));
-}
+/** Gives the summit's wind from the three levels. The height's part of the sum is done once. */
+export function summitWindAt(heightM: number): (at10m: Speed, at925: Speed, at850: Speed) => Speed {
+  const isLow = heightM <= level925M;
+  const share = isLow ? heightM / level925M : (heightM - level925M) / (level850M - level925M);
+  const shareOf850 = heightM / level850M;
 
-/** Without the 10 m wind it is unknown, unless the levels above show that it is hazardous. */
-export function summitWindKmh(heightM: number, at10m: Speed, at925: Speed, at850: Speed): Speed {
-  if (at10m !== null) return profileKmh(heightM, at10m, at925, at850);
-  const implied10m = at925 === null ? (at850 ?? 0) / missing850Ratio : at925 / missing925Ratio;
-  const windKmh = profileKmh(heightM, implied10m, at925, at850);
-  return windKmh >= STRONG_WIND_KMH.windIfTechnical ? windKmh : null;
+  return function windKmh(at10m, given925, given850): Speed {
+    if (at10m === null) {
+      // It is then unknown, unless the levels above show that it is hazardous.
+      const implied10m = given925 === null ? (given850 ?? 0) / missing850Ratio : given925 / missing925Ratio;
+      const impliedKmh = windKmh(implied10m, given925, given850) ?? 0;
+      return impliedKmh >= STRONG_WIND_KMH.windIfTechnical ? impliedKmh : null;
+    }
+    const at925 = given925 ?? missing925Ratio * at10m;
+    const at850 = given850 ?? Math.max(missing850Ratio * at10m, at925);
+    const throughLevels = isLow ? at10m + (at925 - at10m) * share : at925 + (at850 - at925) * share;
+    // The 925 hPa level is often underground, most of all in a deep low, where it reads too calm.
+    const least = given850 === null ? at10m : at10m + (given850 - at10m) * shareOf850;
+    const atSummit = throughLevels > least ? throughLevels : least;
+    return atSummit > at10m ? exact(atSummit) : at10m;
+  };
 }
 
 /** Unknown if either source is, unless the other alone is hazardous. */
 export function summitGustKmh(windKmh: Speed, at10m: Speed): Speed {
-  const atLeast = Math.max(at10m ?? 0, gustRatio * (windKmh ?? 0));
+  const fromWind = gustRatio * (windKmh ?? 0);
+  const atLeast = at10m !== null && at10m > fromWind ? at10m : fromWind;
   return (windKmh !== null && at10m !== null) || atLeast >= STRONG_WIND_KMH.gust ? atLeast : null;
 }
 
@@ -42,7 +46,6 @@ const isGale = ({ gustKmh }: GustHour): boolean => (gustKmh ?? 0) >= GALE.gustKm
 
 /** A gap in a gale is no lull: its hours take the lesser of the gusts on either side. */
 export function bridgeGales<Hour extends GustHour>(hours: Hour[]): Hour[] {
-  if (!hours.some(({ gustMissing }) => gustMissing)) return hours;
   const isTelling = (hour: Hour): boolean => !hour.gustMissing || isGale(hour);
   return hours.map((hour, index) => {
     if (isTelling(hour)) return hour;

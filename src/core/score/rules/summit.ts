@@ -3,6 +3,7 @@
 import { HOUR_MS, type UkDate, ukHourMs } from '@/core/calendar/uk-clock';
 import { SLACK } from '../arithmetic';
 import type { ModelHours } from '../model-hours';
+import { remember } from '../remember';
 import { SUMMIT_CLOUD, THUNDER_CODES, THUNDER_POSSIBLE, WATCH, WINDOW } from './limits';
 import {
   type FallKind,
@@ -11,7 +12,7 @@ import {
   recentFall,
   type RecentFall,
 } from './precipitation';
-import { bridgeGales, summitGustKmh, summitWindKmh } from './summit-wind';
+import { bridgeGales, summitGustKmh, summitWindAt } from './summit-wind';
 
 export interface ScoredHill {
   heightM: number;
@@ -69,84 +70,102 @@ export const WATCHED_HOURS = Array.from(
 const { fineModelGround, coarseModelGround, noBaseUpToCoverPct } = SUMMIT_CLOUD;
 const { riseMPerHumidityPct, visibilityInCloudM } = SUMMIT_CLOUD;
 
-function summitCloudBaseM(model: ModelHours, index: number, heightM: number): number | null {
-  const aboveGroundM = model.cloudBaseM[index];
-  if (aboveGroundM) return fineModelGround * heightM + aboveGroundM;
+const { capeOverJPerKg, precipOverMm } = THUNDER_POSSIBLE;
+const { from: firstThunderCode, to: lastThunderCode } = THUNDER_CODES;
+
+/** For an hour in which the model gives no base above its ground. */
+function impliedCloudBaseM(model: ModelHours, index: number, heightM: number): number | null {
   // A base of zero means either a clear sky or cloud on the ground. The cover tells them apart.
   const lowCoverPct = model.lowCloudCoverPct[index] ?? model.cloudCoverPct[index] ?? null;
   if (lowCoverPct === null) return null;
   if (lowCoverPct <= noBaseUpToCoverPct) return Infinity;
-  if (aboveGroundM === 0) return fineModelGround * heightM;
+  if (model.cloudBaseM[index] === 0) return fineModelGround * heightM;
   // Only the 2 km model gives a base, and it ends after about two days.
   const humidityPct = model.humidityPct[index] ?? null;
   if (humidityPct === null) return null;
   return coarseModelGround * heightM + riseMPerHumidityPct * (100 - humidityPct);
 }
 
-/** The fine model's code seldom shows UK thunder, so wet and unstable air counts too. */
-function thunderChance(model: ModelHours, index: number): ThunderChance | null {
-  const code = model.weatherCode[index] ?? null;
-  if (code !== null && code >= THUNDER_CODES.from && code <= THUNDER_CODES.to) return 'likely';
-  const noneByCode = code === null ? null : 'none';
-  const precipMm = model.precipMm[index] ?? null;
-  if (precipMm !== null && precipMm <= THUNDER_POSSIBLE.precipOverMm) return noneByCode;
-
-  // The fall is for the hour between these two stamps.
-  const before = model.capeJPerKg[index - 1] ?? null;
-  const after = model.capeJPerKg[index] ?? null;
-  if (Math.max(before ?? 0, after ?? 0) > THUNDER_POSSIBLE.capeOverJPerKg) {
-    return precipMm === null ? null : 'possible';
+/** For an hour that is wet, or may be. The fall is for the hour between two stamps, so both count. */
+function thunderFromCape({ capeJPerKg, precipMm }: ModelHours, index: number): ThunderChance | null {
+  const before = capeJPerKg[index - 1] ?? null;
+  const after = capeJPerKg[index] ?? null;
+  if ((before ?? 0) > capeOverJPerKg || (after ?? 0) > capeOverJPerKg) {
+    return precipMm[index] ? 'possible' : null;
   }
-  return before === null || after === null ? null : noneByCode;
+  return before === null || after === null ? null : 'none';
 }
 
-function summitHour(model: ModelHours, index: number, hour: number, heightM: number): SummitHour {
-  const at10m = model.wind10mKmh[index] ?? null;
-  const at925 = model.wind925hPaKmh[index] ?? null;
-  const at850 = model.wind850hPaKmh[index] ?? null;
-  const gustAt10m = model.gust10mKmh[index] ?? null;
-  const windKmh = summitWindKmh(heightM, at10m, at925, at850);
-  const tempC = model.tempC[index] ?? null;
+/** `shift` is what turns an hour into its index. */
+function summitHours(model: ModelHours, shift: number, heightM: number): SummitHour[] {
+  const { wind10mKmh: winds10m, wind925hPaKmh: winds925, wind850hPaKmh: winds850 } = model;
+  const { gust10mKmh: gusts10m, wind925hPaFromDeg: directions, weatherCode: codes } = model;
+  const { cloudBaseM: bases, cloudCoverPct: covers, visibilityM: visibilities, tempC: temps } = model;
+  const { precipMm: falls, snowDepthM: snowDepths, freezingLevelM: freezingLevels } = model;
+  const windOn = summitWindAt(heightM);
+  let hasWindGaps = false;
 
-  const cloudBaseM = summitCloudBaseM(model, index, heightM);
-  const inCloud = cloudBaseM === null ? null : cloudBaseM - heightM < SLACK;
-  const cloudCoverPct = model.cloudCoverPct[index] ?? null;
-  const visibilityM = model.visibilityM[index] ?? null;
+  const hours = WATCHED_HOURS.map((hour): SummitHour => {
+    const index = shift + hour;
+    const at10m = winds10m[index] ?? null;
+    const at925 = winds925[index] ?? null;
+    const at850 = winds850[index] ?? null;
+    const gustAt10m = gusts10m[index] ?? null;
+    const windKmh = windOn(at10m, at925, at850);
+    const gustMissing = at10m === null || gustAt10m === null;
+    hasWindGaps ||= gustMissing;
 
-  return {
-    hour,
-    windKmh,
-    windMissing: at10m === null,
-    gustMissing: at10m === null || gustAt10m === null,
-    windEstimated: at925 === null || at850 === null,
-    gustKmh: summitGustKmh(windKmh, gustAt10m),
-    windFromDeg: model.wind925hPaFromDeg[index] ?? null,
-    tempC,
-    // The model's figure is for its own ground, which may be under the cloud.
-    visibilityM:
-      inCloud && (visibilityM ?? 0) > visibilityInCloudM ? visibilityInCloudM : visibilityM,
-    cloudCoverPct,
-    cloudBaseM,
-    cloudEstimated: inCloud === true && (model.cloudBaseM[index] ?? null) === null,
-    inCloud,
-    cloudMissing: inCloud === null || (!inCloud && cloudCoverPct === null),
-    precipMm: model.precipMm[index] ?? null,
-    fallsAs: fallKind(tempC, isFreezingRainCode(model.weatherCode[index])),
-    snowDepthM: model.snowDepthM[index] ?? null,
-    freezingLevelM: model.freezingLevelM[index] ?? null,
-    thunder: thunderChance(model, index),
-  };
+    const givenBaseM = bases[index] ?? null;
+    const cloudBaseM = givenBaseM
+      ? fineModelGround * heightM + givenBaseM
+      : impliedCloudBaseM(model, index, heightM);
+    const inCloud = cloudBaseM === null ? null : cloudBaseM - heightM < SLACK;
+    const cloudCoverPct = covers[index] ?? null;
+    const visibilityM = visibilities[index] ?? null;
+
+    const tempC = temps[index] ?? null;
+    const precipMm = falls[index] ?? null;
+    const code = codes[index] ?? null;
+    // The fine model's code seldom shows UK thunder, so wet and unstable air counts too.
+    let thunder = precipMm === null || precipMm > precipOverMm ? thunderFromCape(model, index) : 'none';
+    if (code === null) thunder = thunder === 'possible' ? thunder : null;
+    else if (code >= firstThunderCode && code <= lastThunderCode) thunder = 'likely';
+
+    return {
+      hour,
+      windKmh,
+      windMissing: at10m === null,
+      gustMissing,
+      windEstimated: at925 === null || at850 === null,
+      gustKmh: summitGustKmh(windKmh, gustAt10m),
+      windFromDeg: directions[index] ?? null,
+      tempC,
+      // The model's figure is for its own ground, which may be under the cloud.
+      visibilityM:
+        inCloud && (visibilityM ?? 0) > visibilityInCloudM ? visibilityInCloudM : visibilityM,
+      cloudCoverPct,
+      cloudBaseM,
+      cloudEstimated: inCloud === true && givenBaseM === null,
+      inCloud,
+      cloudMissing: inCloud === null || (!inCloud && cloudCoverPct === null),
+      precipMm,
+      fallsAs: fallKind(tempC, isFreezingRainCode(code)),
+      snowDepthM: snowDepths[index] ?? null,
+      freezingLevelM: freezingLevels[index] ?? null,
+      thunder,
+    };
+  });
+  return hasWindGaps ? bridgeGales(hours) : hours;
 }
+
+const watchStartMs = remember((date: UkDate): number => ukHourMs(date, WATCH.firstHour));
 
 export function summitDay(hill: ScoredHill, model: ModelHours, date: UkDate): SummitDay {
   const { heightM, technical } = hill;
   // The clocks change at night, so from 06:00 an hour's index is its number plus this.
   // It is whole already, but rounding makes it an integer to the engine, which indexes faster.
-  const shift =
-    Math.round((ukHourMs(date, WATCH.firstHour) - model.startMs) / HOUR_MS) - WATCH.firstHour;
-  const hours = bridgeGales(
-    WATCHED_HOURS.map((hour) => summitHour(model, shift + hour, hour, heightM)),
-  );
+  const shift = Math.round((watchStartMs(date) - model.startMs) / HOUR_MS) - WATCH.firstHour;
+  const hours = summitHours(model, shift, heightM);
   const { precip48hMm, rain48hMm, snow48hMm } = recentFall(
     model,
     shift + WINDOW.firstHour,
