@@ -1,9 +1,9 @@
-import { readFileSync } from 'node:fs';
 import * as fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { weekFrom } from '@/core/calendar/day-choice';
 import { ukHourMs } from '@/core/calendar/uk-clock';
 import { scoreDay } from '@/core/score/rules/day-score';
+import { LEVEL_OF } from '@/core/score/rules/hazard-levels';
 import { summitDay } from '@/core/score/rules/summit';
 import {
   anyPatterns,
@@ -14,13 +14,12 @@ import {
   type Pattern,
   SEEDED,
 } from '@/core/score/testing/days';
-import { summarise } from '@/core/score/words/summary';
 import {
   buildForecast,
-  chartOn,
   dayOn,
   fromRow,
-  hasHazardOn,
+  hazardLevelOn,
+  isPartialOn,
   scoreOn,
   toRow,
 } from './hill-forecast';
@@ -38,14 +37,14 @@ describe('the days kept', () => {
   test('are the seven from the UK date of the fetch', () => {
     const forecast = fetchedOn(SATURDAY, at(24 + 12, { gust: 85 }));
     expect(weekScores(forecast)).toEqual([100, 30, 100, 100, 100, 100, 100]);
-    expect([SATURDAY, SUNDAY].map((date) => hasHazardOn(forecast, date))).toEqual([false, true]);
+    expect([SATURDAY, SUNDAY].map((date) => hazardLevelOn(forecast, date))).toEqual([
+      null,
+      'serious',
+    ]);
     for (const date of ['2027-01-08', '2027-01-16']) {
-      expect([scoreOn, hasHazardOn, dayOn, chartOn].map((read) => read(forecast, date))).toEqual([
-        null,
-        false,
-        undefined,
-        undefined,
-      ]);
+      expect(
+        [scoreOn, isPartialOn, dayOn, hazardLevelOn].map((read) => read(forecast, date)),
+      ).toEqual([null, false, undefined, null]);
     }
   });
 
@@ -79,35 +78,16 @@ describe('the days kept', () => {
   test('have no score, and are never calm, once the wind is null', () => {
     const forecast = fetchedOn(SATURDAY, during(48, WEEK_HOURS, { wind: null }));
     expect(weekScores(forecast)).toEqual([100, 100, null, null, null, null, null]);
-    expect(chartOn(forecast, MONDAY)[0]).toMatchObject({ windKmh: null, gustKmh: null });
+    expect(dayOn(forecast, MONDAY).hours[0]).toMatchObject({ windKmh: null, gustKmh: null });
   });
 
   test('make no forecast unless one has a score or a hazard', () => {
     expect(fetchedOn(SATURDAY, { wind: null })).toBeUndefined();
     expect(fetchedOn(SUNDAY, during(0, WEEK_HOURS, { wind: null }))).toBeUndefined();
-    expect(hasHazardOn(fetchedOn(SATURDAY, { wind: null, weatherCode: 95 }), SATURDAY)).toBe(true);
+    expect(hazardLevelOn(fetchedOn(SATURDAY, { wind: null, weatherCode: 95 }), SATURDAY)).toBe(
+      'serious',
+    );
   });
-});
-
-test('the chart runs from 06:00 to 21:00, with its gaps', () => {
-  const chart = chartOn(
-    fetchedOn(
-      SATURDAY,
-      at(6, { ...IN_CLOUD, tempC: -3.4, precipMm: 1.2 }),
-      at(21, { cloudCoverPct: null, lowCloudCoverPct: null }),
-    ),
-    SATURDAY,
-  );
-  expect(chart).toHaveLength(16);
-  expect(chart[0]).toEqual({
-    hour: 6,
-    windKmh: 10,
-    gustKmh: 15,
-    tempC: -3.4,
-    precipMm: 1.2,
-    inCloud: true,
-  });
-  expect([chart[1].inCloud, chart[15]]).toMatchObject([false, { hour: 21, inCloud: null }]);
 });
 
 describe('a stored row', () => {
@@ -118,9 +98,10 @@ describe('a stored row', () => {
     const scored = scoreDay(summitDay(hill, hours, SATURDAY));
     expect(reopened).toEqual(forecast);
     expect(dayOn(reopened, SATURDAY)).toEqual(scored);
-    expect([scoreOn(reopened, SATURDAY), hasHazardOn(reopened, SATURDAY)]).toEqual([
+    expect([scoreOn, isPartialOn, hazardLevelOn].map((read) => read(reopened, SATURDAY))).toEqual([
       scored.score,
-      scored.hazards.length > 0,
+      scored.partial,
+      LEVEL_OF[scored.hazards[0]?.kind] ?? null,
     ]);
   };
 
@@ -155,9 +136,12 @@ describe('a stored row', () => {
       snowDepthM: 20,
       freezingLevelM: -5000,
     },
+    { precipMm: 400, weatherCode: 67, freezingLevelM: null, tempC: 60 },
+    at(12, { precipMm: null, weatherCode: 67 }),
+    (hour) => ({ wind925hPaFromDeg: hour % 3 ? (hour + 72) * 2 : null }),
   ])('holds the extremes that the adapter lets through, case %#', (pattern) => survives([pattern]));
 
-  test('fits 2,177 hills and their keys in 4 MB, even with every hazard on every day', () => {
+  test('fits 2,177 hills and their keys in 4 MB, even with 14 hazards on every day', () => {
     const everything = (hour: number) => {
       const clock = (hour + 72) % 24;
       if (clock < 9 || clock > 17) return { gust: 90, weatherCode: 95, precipMm: 5 };
@@ -166,7 +150,7 @@ describe('a stored row', () => {
       return { ...IN_CLOUD, wind: 70, weatherCode: 95, precipMm: 5, tempC };
     };
     const forecast = fetchedOn(SUNDAY, everything);
-    expect(dayOn(forecast, SATURDAY).hazards).toHaveLength(12);
+    expect(dayOn(forecast, SATURDAY).hazards).toHaveLength(14);
     expect(2177 * (Buffer.byteLength(toRow(forecast)) + 20)).toBeLessThanOrEqual(4_000_000);
   });
 
@@ -191,22 +175,5 @@ describe('a stored row', () => {
 
   test("is refused under another hill's key", () => {
     expect(fromRow('279', row)).toBeUndefined();
-  });
-
-  test('from the first release still opens', () => {
-    const saved = readFileSync(new URL('./fixtures/row-v1.txt', import.meta.url), 'utf8').trimEnd();
-    const forecast = fromRow('278', saved);
-    expect(forecast.fetchedAtMs).toBe(Date.parse('2027-01-10T07:00Z'));
-    const days = [SATURDAY, ...weekFrom(SUNDAY)].map((date) => dayOn(forecast, date));
-    expect(days.map((day) => [day.score, summarise(day, 'mph')])).toEqual([
-      [100, 'Dry, with clear skies and light winds.'],
-      [30, 'Gale-force gusts to 53 mph around 12:00 could knock you over.'],
-      [58, 'Whiteout likely all day, hiding edges and slopes; cold on top, feeling like −7 °C.'],
-      [85, 'Dry, with light winds; visibility data missing.'],
-      [85, 'Gale by 19:00, so be down well before; cloud possible on the summit after midday.'],
-      [95, 'Poor visibility all day, down to 2 km.'],
-      [91, 'Heavy rain all day will soak you.'],
-      [null, 'Rivers in spate may be impassable; forecast incomplete.'],
-    ]);
   });
 });

@@ -49,10 +49,11 @@ function forecastOf(hillId: HillId, row: string): HillForecast | undefined {
  * The week ahead; and on a Sunday, yesterday too, which the weekend still needs. Remembered, since
  * a whole batch shares them.
  */
-const datesToKeep = lruMemoize((today: UkDate): readonly [UkDate, ...UkDate[]] => {
+const datesToKeep = lruMemoize((nowMs: number): { today: UkDate; dates: [UkDate, ...UkDate[]] } => {
+  const today = ukDateAt(nowMs);
   const [saturday] = weekendFrom(today);
   const [, ...ahead] = weekFrom(today);
-  return saturday < today ? [saturday, today, ...ahead] : [today, ...ahead];
+  return { today, dates: saturday < today ? [saturday, today, ...ahead] : [today, ...ahead] };
 });
 
 /** Undefined when the hours give no score and no hazard for any day from today. */
@@ -61,8 +62,7 @@ export function buildForecast(
   hours: ModelHours,
   fetchedAtMs: number,
 ): HillForecast | undefined {
-  const today = ukDateAt(fetchedAtMs);
-  const dates = datesToKeep(today);
+  const { today, dates } = datesToKeep(fetchedAtMs);
   let tellsSomething = false;
   const packedDays = dates.map((date) => {
     const day = summitDay(hill, hours, date);

@@ -72,6 +72,22 @@ test('winter has its calm, sunny, foggy, stormy and snowy hours, and summer no l
   expect(month('2026-07-01').filter((hour) => hour.snowDepthM > 0)).toEqual([]);
 });
 
+test("summer has thundery hours, which the 2 km model's code misses and the global model's shows", () => {
+  const nowMs = Date.parse('2027-07-07T00:00Z');
+  const weeks = WEATHERS.flatMap((weather) =>
+    [LOCHNAGAR, BEINN_EIGHE, BEN_NEVIS].map((crag) => modelHours(weather, crag, nowMs)),
+  );
+  const count = (first, last, test) =>
+    weeks.flatMap((week) =>
+      week.precipMm.filter((_, hour) => hour >= first && hour <= last && test(week, hour)),
+    ).length;
+  const isUnstable = (week, hour) => week.capeJPerKg[hour] > 640 && week.precipMm[hour] > 1;
+  const hasCode = (week, hour) => week.weatherCode[hour] === 95;
+  expect(count(0, 120, hasCode)).toBeLessThan(count(0, 120, isUnstable) / 4);
+  expect(count(122, 239, hasCode)).toBeGreaterThanOrEqual(count(122, 239, isUnstable));
+  expect(count(122, 239, hasCode)).toBeGreaterThan(0);
+});
+
 // The Met Office's 2 km wind at 2,116 hills on 20 November 2025.
 test.each([
   { fromKm: 0, toKm: 2, realKmh: 1.9 },

@@ -39,7 +39,9 @@ function possibleOrNull(values: unknown[], variable: Variable): Series {
   const { min, max, slackBelow = 0, slackAbove = 0 } = variable;
   const [lowest, highest] = [min - slackBelow, max + slackAbove];
   return values.map((value) =>
-    typeof value === 'number' && value >= lowest && value <= highest ? clamp(value, min, max) : null,
+    typeof value === 'number' && value >= lowest && value <= highest
+      ? clamp(value, min, max)
+      : null,
   );
 }
 

@@ -48,8 +48,8 @@ describe('values', () => {
   test.each([
     ['freezing_level_height', 'm', 'freezingLevelM', -100_000, 0],
     ['wind_speed_925hPa', 'km/h', 'wind925hPaKmh', -1, 278],
-    ['cloud_cover', '%', 'cloudCoverPct', 101, 100],
-    ['precipitation', 'mm', 'precipMm', -0.1, 92],
+    ['cloud_cover', '%', 'cloudCoverPct', 106, 100],
+    ['precipitation', 'mm', 'precipMm', -1.1, 92],
     ['temperature_2m', '°C', 'tempC', 273.15, -27.2],
     ['visibility', 'm', 'visibilityM', '20000', 0],
     ['snow_depth', 'm', 'snowDepthM', [0], 2.11],
@@ -64,6 +64,26 @@ describe('values', () => {
       expect(hours[series]).toEqual([null, extreme, null]);
     },
   );
+
+  test.each([
+    ['relative_humidity_2m', '%', 'humidityPct', [102, 120, 121], [100, 100, null]],
+    ['relative_humidity_2m', '%', 'humidityPct', [-1, 0, 100], [null, 0, 100]],
+    ['cloud_cover', '%', 'cloudCoverPct', [-5, 105, -6], [0, 100, null]],
+    ['cloud_cover_low', '%', 'lowCloudCoverPct', [-5, 105, 106], [0, 100, null]],
+    ['visibility', 'm', 'visibilityM', [-20, -1000, -1001], [0, 0, null]],
+    ['precipitation', 'mm', 'precipMm', [-0.1, -1, -1.1], [0, 0, null]],
+    ['snow_depth', 'm', 'snowDepthM', [-0.01, -0.1, -0.11], [0, 0, null]],
+    ['cape', 'J/kg', 'capeJPerKg', [-10, 350, -101], [0, 350, null]],
+    ['wind_direction_925hPa', '°', 'wind925hPaFromDeg', [0, 360, 361], [0, 360, null]],
+  ])('a near miss in %s is read as its bound, case %#', (name, unit, series, given, expected) => {
+    const { hours } = readOne({ hourly: { [name]: given }, units: { [name]: unit } });
+    expect(hours[series]).toEqual(expected);
+  });
+
+  test('rubbish after the last number is unknown', () => {
+    const { hours } = readOne({ hourly: { temperature_2m: [1, 'x', false] } });
+    expect(hours.tempC).toEqual([1, null, null]);
+  });
 
   test('a number too large to hold is unknown', () => {
     const text = JSON.stringify(location()).replace('null,85', 'null,1e999');

@@ -163,10 +163,10 @@ function appendHour(text: string, hour: SummitHour): string {
   return (
     text +
     (cell(speedTenths(hour.windKmh)) +
-    cell(speedTenths(hour.gustKmh)) +
-    cell(temp === null ? null : temp + TEMP_OFFSET) +
-    cell(hour.fallsAs === 'freezingRain' ? flagged(precip) : precip) +
-    digit(thunderGrade * SKY_GRADES + visibilityGrade(hour) * CLOUD_GRADES + cloudGrade(hour)))
+      cell(speedTenths(hour.gustKmh)) +
+      cell(temp === null ? null : temp + TEMP_OFFSET) +
+      cell(hour.fallsAs === 'freezingRain' ? flagged(precip) : precip) +
+      digit(thunderGrade * SKY_GRADES + visibilityGrade(hour) * CLOUD_GRADES + cloudGrade(hour)))
   );
 }
 

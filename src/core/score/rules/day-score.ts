@@ -3,7 +3,7 @@
 import type { UkDate } from '@/core/calendar/uk-clock';
 import { type Factors, scoreFactors, weightedScore } from './factors';
 import { findHazards } from './find-hazards';
-import { hasGale, type Hazard } from './hazards';
+import { hasGale, type Hazard, worseFirst } from './hazards';
 import { GALE } from './limits';
 import { type DayReadings, type HourReading, readDay, readHour } from './readings';
 import { type SummitDay, type SummitHour, windowOf } from './summit';
@@ -21,6 +21,7 @@ export const GAPS = [
 ] as const;
 export type Gap = (typeof GAPS)[number];
 
+/** What is decided for every day of a batch. The rest of a DayScore waits until it is shown. */
 export interface JudgedDay {
   date: UkDate;
   /** From 0 to 100, after the gust cap. Null when the forecast is incomplete. */
@@ -29,12 +30,13 @@ export interface JudgedDay {
   /** There are gaps, which must be said wherever the score shows. */
   partial: boolean;
   gaps: readonly Gap[];
-  /** Most serious first. */
   hazards: readonly Hazard[];
   readings: DayReadings;
 }
 
 export interface DayScore extends JudgedDay {
+  /** Worst first. */
+  hazards: readonly Hazard[];
   /** 06:00 to 21:00. */
   hours: readonly HourReading[];
   /** An earlier version of the app scored it, so today's weights and limits may not explain it. */
@@ -73,8 +75,8 @@ export function judgeDay(day: SummitDay): JudgedDay {
   };
 }
 
-export const scoreDay = (day: SummitDay): DayScore => ({
-  ...judgeDay(day),
-  hours: day.hours.map(readHour),
-  byOlderRules: false,
-});
+export function scoreDay(day: SummitDay): DayScore {
+  const judged = judgeDay(day);
+  const hazards = [...judged.hazards].sort(worseFirst);
+  return { ...judged, hazards, hours: day.hours.map(readHour), byOlderRules: false };
+}

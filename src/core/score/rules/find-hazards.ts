@@ -1,7 +1,7 @@
 /** A day's hazards, from whatever hours are known. */
 
 import { isWintry, snowLies } from './factors';
-import { type Hazard, type HazardKind, worseFirst } from './hazards';
+import { type Hazard, type HazardKind } from './hazards';
 import { EVENING, hasHour, type HourSet, listHours, MORNING, SCORED } from './hour-set';
 import {
   COLD_AND_WET,
@@ -83,7 +83,7 @@ function frozenGround(day: SummitDay, window: readonly SummitHour[]): HazardKind
   return hasSnow ? 'snowAndIce' : 'icyGround';
 }
 
-/** Worst first. */
+/** In no order. */
 export function findHazards(day: SummitDay, window: readonly SummitHour[]): Hazard[] {
   const spells = findSpells(day);
   const { thunder, whiteout, freezingRain, coldAndWet, wetRock } = spells;
@@ -106,6 +106,7 @@ export function findHazards(day: SummitDay, window: readonly SummitHour[]): Haza
   const frozen = frozenGround(day, window);
   if (frozen) hazards.push({ kind: frozen, hours: listHours(0) });
   if (day.rain48hMm >= SPATE_RAIN_MM) hazards.push({ kind: 'riversInSpate', hours: listHours(0) });
-  if (spells.melting && day.rain48hMm >= THAW.rain48hMm) hazards.push({ kind: 'thaw', hours: listHours(0) });
-  return hazards.sort(worseFirst);
+  if (spells.melting && day.rain48hMm >= THAW.rain48hMm)
+    hazards.push({ kind: 'thaw', hours: listHours(0) });
+  return hazards;
 }

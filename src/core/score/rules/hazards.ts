@@ -44,7 +44,10 @@ export interface Hazard {
   hours: readonly number[];
 }
 
-const RANK_OF = Object.fromEntries(HAZARD_KINDS.map((kind, rank) => [kind, rank])) as Record<HazardKind, number>;
+const RANK_OF = Object.fromEntries(HAZARD_KINDS.map((kind, rank) => [kind, rank])) as Record<
+  HazardKind,
+  number
+>;
 
 export const worseFirst = (a: Hazard, b: Hazard): number => RANK_OF[a.kind] - RANK_OF[b.kind];
 

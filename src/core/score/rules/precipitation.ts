@@ -17,7 +17,9 @@ export function fallKind(tempC: number | null, isFreezingRain: boolean): FallKin
   return tempC <= snowFallsUpToC ? 'snow' : 'rain';
 }
 
-const IS_FREEZING_RAIN = Array.from({ length: 100 }, (_, code) => FREEZING_RAIN_CODES.includes(code));
+const IS_FREEZING_RAIN = Array.from({ length: 100 }, (_, code) =>
+  FREEZING_RAIN_CODES.includes(code),
+);
 
 export const isFreezingRainCode = (weatherCode: number | null): boolean =>
   weatherCode !== null && IS_FREEZING_RAIN[weatherCode] === true;

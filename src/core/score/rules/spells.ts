@@ -24,7 +24,16 @@ import type { SummitDay, SummitHour } from './summit';
 /** The first group covers 06:00 to 21:00, and the second only the scored hours. */
 export type Spells = Record<
   | ('gale' | 'thunder' | 'whiteout' | 'freezingRain' | 'snow' | 'rain' | 'steadyFall' | 'downpour')
-  | ('storm' | 'strongWind' | 'chill' | 'coldAndWet' | 'wetRock' | 'driftingWind' | 'melting' | 'heat'),
+  | (
+      | 'storm'
+      | 'strongWind'
+      | 'chill'
+      | 'coldAndWet'
+      | 'wetRock'
+      | 'driftingWind'
+      | 'melting'
+      | 'heat'
+    ),
   HourSet
 >;
 
@@ -88,7 +97,9 @@ export function findSpells(day: SummitDay): Spells {
 }
 
 const fallMm = (hours: readonly SummitHour[], set: HourSet): number =>
-  exact(listHours(set).reduce((total, hour) => total + (hours[hour - firstWatched]?.precipMm ?? 0), 0));
+  exact(
+    listHours(set).reduce((total, hour) => total + (hours[hour - firstWatched]?.precipMm ?? 0), 0),
+  );
 
 const WINDOW_SPAN = WINDOW.lastHour - WINDOW.firstHour;
 const FIRST_NINE_HOURS = hoursFrom(WATCH.firstHour, WATCH.firstHour + WINDOW_SPAN);

@@ -16,7 +16,8 @@ export function summitWindAt(heightM: number): (at10m: Speed, at925: Speed, at85
   return function windKmh(at10m, given925, given850): Speed {
     if (at10m === null) {
       // It is then unknown, unless the levels above show that it is hazardous.
-      const implied10m = given925 === null ? (given850 ?? 0) / missing850Ratio : given925 / missing925Ratio;
+      const implied10m =
+        given925 === null ? (given850 ?? 0) / missing850Ratio : given925 / missing925Ratio;
       const impliedKmh = windKmh(implied10m, given925, given850) ?? 0;
       return impliedKmh >= STRONG_WIND_KMH.windIfTechnical ? impliedKmh : null;
     }

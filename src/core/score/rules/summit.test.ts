@@ -1,5 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { at, type Changes, DATE, during, modelHours, summitOf } from '../testing/days';
+import { scoreDay } from './day-score';
 import { feelsLikeC } from './feels-like';
 import { summitDay } from './summit';
 
@@ -7,14 +8,14 @@ const noonOn = (heightM: number, changes: Changes) =>
   summitDay({ heightM, technical: false }, modelHours([changes]), DATE).hours[6];
 
 describe('summit wind', () => {
-  const levels = { wind10mKmh: 20, wind925hPaKmh: 50, wind850hPaKmh: 78 };
+  const levels = { wind10mKmh: 20, wind925hPaKmh: 50, wind850hPaKmh: 71 };
 
   test.each([
     [0, 20],
     [380, 35],
     [760, 50],
-    [1110, 64],
-    [1460, 78],
+    [1110, 60.5],
+    [1460, 71],
   ])('at %i m is %i km/h', (heightM, windKmh) => {
     expect(noonOn(heightM, levels)).toMatchObject({ hour: 12, windKmh, windEstimated: false });
   });
@@ -23,8 +24,15 @@ describe('summit wind', () => {
     expect(noonOn(1000, { wind: 5, wind10mKmh: 30 }).windKmh).toBe(30);
   });
 
+  test('is never below the line from 10 m to 850 hPa, since 925 hPa can be underground', () => {
+    const deepLow = { wind10mKmh: 40, gust: 70, wind925hPaKmh: 40, wind850hPaKmh: 85 };
+    expect(noonOn(730, deepLow).windKmh).toBe(62.5);
+    const day = summitDay({ heightM: 974, technical: false }, modelHours([deepLow]), DATE);
+    expect(scoreDay(day)).toMatchObject({ score: 30, hazards: [{ kind: 'gale' }] });
+  });
+
   test.each([
-    ['925 hPa', 760, { wind925hPaKmh: null }, 28],
+    ['925 hPa', 760, { wind925hPaKmh: null, wind850hPaKmh: 30 }, 28],
     ['850 hPa', 1460, { wind925hPaKmh: 25, wind850hPaKmh: null }, 36],
     ['850 hPa, under a stronger 925,', 1460, { wind850hPaKmh: null }, 50],
     ['pair of levels', 1110, { wind925hPaKmh: null, wind850hPaKmh: null }, 32],
@@ -40,9 +48,25 @@ describe('summit wind', () => {
   });
 
   test.each([
+    [{ wind925hPaKmh: 40 }, 760, 40],
+    [{ wind925hPaKmh: 39.9 }, 760, null],
+    [{ wind925hPaKmh: 70 }, 380, 60],
+    [{ wind850hPaKmh: 90 }, 0, 50],
+  ])('from %j alone, at %i m, is %s', (level, heightM, windKmh) => {
+    expect(noonOn(heightM, { wind: null, ...level })).toMatchObject({ windKmh, windMissing: true });
+  });
+
+  test.each([
+    [63.9, null],
+    [64, 64],
+  ])('a gust of %d with no wind is %s', (gust, gustKmh) => {
+    expect(noonOn(1000, { wind: null, gust })).toMatchObject({ gustKmh, gustMissing: true });
+  });
+
+  test.each([
     [40, 65],
     [70, 70],
-    [null, null],
+    [null, 65],
   ])('a model gust of %s in a summit wind of 50 is %s', (gust, gustKmh) => {
     expect(noonOn(1000, { wind: 50, gust }).gustKmh).toBe(gustKmh);
   });

@@ -87,7 +87,10 @@ function impliedCloudBaseM(model: ModelHours, index: number, heightM: number): n
 }
 
 /** For an hour that is wet, or may be. The fall is for the hour between two stamps, so both count. */
-function thunderFromCape({ capeJPerKg, precipMm }: ModelHours, index: number): ThunderChance | null {
+function thunderFromCape(
+  { capeJPerKg, precipMm }: ModelHours,
+  index: number,
+): ThunderChance | null {
   const before = capeJPerKg[index - 1] ?? null;
   const after = capeJPerKg[index] ?? null;
   if ((before ?? 0) > capeOverJPerKg || (after ?? 0) > capeOverJPerKg) {
@@ -100,7 +103,12 @@ function thunderFromCape({ capeJPerKg, precipMm }: ModelHours, index: number): T
 function summitHours(model: ModelHours, shift: number, heightM: number): SummitHour[] {
   const { wind10mKmh: winds10m, wind925hPaKmh: winds925, wind850hPaKmh: winds850 } = model;
   const { gust10mKmh: gusts10m, wind925hPaFromDeg: directions, weatherCode: codes } = model;
-  const { cloudBaseM: bases, cloudCoverPct: covers, visibilityM: visibilities, tempC: temps } = model;
+  const {
+    cloudBaseM: bases,
+    cloudCoverPct: covers,
+    visibilityM: visibilities,
+    tempC: temps,
+  } = model;
   const { precipMm: falls, snowDepthM: snowDepths, freezingLevelM: freezingLevels } = model;
   const windOn = summitWindAt(heightM);
   let hasWindGaps = false;
@@ -127,7 +135,8 @@ function summitHours(model: ModelHours, shift: number, heightM: number): SummitH
     const precipMm = falls[index] ?? null;
     const code = codes[index] ?? null;
     // The fine model's code seldom shows UK thunder, so wet and unstable air counts too.
-    let thunder = precipMm === null || precipMm > precipOverMm ? thunderFromCape(model, index) : 'none';
+    let thunder =
+      precipMm === null || precipMm > precipOverMm ? thunderFromCape(model, index) : 'none';
     if (code === null) thunder = thunder === 'possible' ? thunder : null;
     else if (code >= firstThunderCode && code <= lastThunderCode) thunder = 'likely';
 

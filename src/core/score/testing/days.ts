@@ -67,8 +67,16 @@ const weather = fc
     sometimes(fc.constantFrom(OVERCAST, IN_CLOUD, MAYBE_IN_CLOUD, { cloudCoverPct: 60 })),
     sometimes(fc.record({ precipMm: fc.oneof(tenths(0, 0.6), tenths(0, 6)) })),
     sometimes(
-      fc.constantFrom({}, { snowDepthM: 0.3 }, { freezingLevelM: 800 }, { weatherCode: 95 }),
+      fc.constantFrom(
+        {},
+        { snowDepthM: 0.3 },
+        { freezingLevelM: 800 },
+        { weatherCode: 95 },
+        { weatherCode: 66 },
+        { capeJPerKg: 600 },
+      ),
     ),
+    sometimes(fc.record({ wind925hPaFromDeg: fc.nat(360) })),
   )
   .map((parts): Changes => Object.assign({}, ...parts));
 
