@@ -18,23 +18,50 @@ import {
 const HOUR_MS = 3_600_000;
 const scrollTop = (page) => page.getByTestId('picks').evaluate((list) => list.scrollTop);
 
-test('hills are ranked by score, highest first', async ({ page }) => {
+test('picks are ranked by score, and start on hills over 600 m until an area is chosen', async ({
+  page,
+  world,
+}) => {
+  world.standIn.setWeather(
+    fixedWeather(({ lon }) => ({ wind10mKmh: 15 + Math.abs((lon * 40) % 12) })),
+  );
   await launch(page);
-  await chooseArea(page, 'Skye');
   await waitForScores(page);
+  await expect(button(page, 'Over 600 m')).toBeVisible();
+  await expect(rows(page).filter({ hasText: /[^,\d][1-5]?\d\d m ·/ })).toHaveCount(0);
+
+  await chooseArea(page, 'Arran');
+  await expect(button(page, 'Any height')).toBeVisible();
   await expect(shown(page, /^Checked/)).toHaveCount(0);
   const scores = await rowScores(page);
   expect(new Set(scores).size).toBeGreaterThan(1);
   expect(scores).toEqual([...scores].sort((a, b) => b - a));
+
+  await button(page, 'Any height').click();
+  await choice(page, 'Under 600 m').click();
+  await expect(shown(page, /^Goat ?fell$/i)).toHaveCount(0);
+  await waitForScores(page);
 });
 
-test('a calm, very wet day scores Great, and never without its hazard', async ({ page, world }) => {
-  world.standIn.setWeather(fixedWeather((_, timeMs) => (timeMs > START_MS ? { precipMm: 5 } : {})));
+test('a calm, very wet hill keeps its number, but is unpraised and follows the picks', async ({
+  page,
+  world,
+}) => {
+  // Arran's one hill under 400 m stays dry, and is breezy enough to score less.
+  world.standIn.setWeather(
+    fixedWeather(({ heightM }, timeMs) => {
+      if (heightM < 400) return { wind10mKmh: 38, gust10mKmh: 50, visibilityM: 3000 };
+      return timeMs > START_MS ? { precipMm: 5 } : {};
+    }),
+  );
   await launch(page);
-  await expect(rows(page).first()).toContainText(/Great.*Heavy rain/);
-  await rows(page).first().click();
-  await expect(page.getByTestId('day-1')).toHaveAccessibleName(/Great; Heavy rain/);
-  await expect(page.getByRole('heading', { name: 'Hazards' })).toBeVisible();
+  await chooseArea(page, 'Arran');
+  await expect(page.getByTestId('picks')).toContainText(
+    /^\d+(Great|Good|Fair).*Not picks: a serious hazard.*score\.[89]\d(?!Great).*Heavy rain/,
+  );
+  await expect(rows(page).filter({ hasText: 'Heavy rain' }).first()).toHaveAccessibleName(
+    /; [89]\d, serious hazard; Heavy rain/,
+  );
 });
 
 test('missing weather shows as partial, or as no score', async ({ page, world }) => {
@@ -50,18 +77,40 @@ test('missing weather shows as partial, or as no score', async ({ page, world })
   await expect(rows(page).first()).toContainText(/^—.*Forecast incomplete/);
 });
 
-test("a weekend shows both days, and names the hazard's", async ({ page, world }) => {
+test("a weekend leads with its worse day, and names the hazard's", async ({ page, world }) => {
   const sundayNoonMs = Date.parse('2027-01-10T12:00Z');
   world.standIn.setWeather(
     fixedWeather((_, timeMs) => (timeMs === sundayNoonMs ? { gust10mKmh: 85 } : {})),
   );
   await launch(page);
   await choice(page, 'Weekend').click();
-  await expect(rows(page).first()).toContainText(/^65Good.*Sun: Gale.*Sat 100.*Sun 30/);
+  await expect(rows(page).first()).toContainText(/^65(?!Good).*Sun: Gale.*Sun 30.*Sat 100/);
 
   await rows(page).first().click();
   await expect(page.getByTestId('detail-score')).toHaveText('65');
   await expect(page.getByTestId('hourly-chart')).toHaveCount(2);
+});
+
+test('on a narrow phone, no row loses its hazard, Technical or a word of its summary', async ({
+  page,
+  world,
+}) => {
+  world.standIn.setWeather(
+    fixedWeather({ wind10mKmh: 70, gust10mKmh: 120, tempC: -4, precipMm: 3, humidityPct: 100 }),
+  );
+  await launch(page);
+  await chooseArea(page, 'Skye');
+  await choice(page, 'Weekend').click();
+  await waitForScores(page);
+  const row = rows(page).filter({ hasText: 'Technical' }).first();
+  for (const width of [320, 360]) {
+    await page.setViewportSize({ width, height: 800 });
+    for (const badge of ['Technical', /^S..: Storm/, /^\+\d+$/]) {
+      await expect(row.getByText(badge)).toBeInViewport({ ratio: 1 });
+    }
+    const overflow = (text) => text.scrollHeight - text.clientHeight;
+    await expect.poll(() => row.getByTestId('row-summary').evaluate(overflow)).toBe(0);
+  }
 });
 
 test('a minimum score that no hill meets says so, and can be cleared', async ({ page, world }) => {
@@ -88,6 +137,48 @@ test('the day and filters survive a relaunch, and a date that has passed becomes
   await page.reload();
   await expect(choice(page, 'Today')).toBeChecked();
   await expect(chip(page, 'Corbett')).toBeChecked();
+});
+
+test('saved filters are in sight after a relaunch, and the Area sheet opens at the chosen area', async ({
+  page,
+}) => {
+  await launch(page);
+  await chip(page, 'Hide technical').click();
+  await chooseArea(page, 'Yorkshire Dales');
+  await page.reload();
+  await expect(button(page, 'Yorkshire Dales')).toBeInViewport({ ratio: 1 });
+  await expect(chip(page, 'Hide technical')).toBeInViewport();
+  await button(page, 'Yorkshire Dales').click();
+  await expect(choice(page, 'Yorkshire Dales')).toBeInViewport({ ratio: 1 });
+});
+
+test('Tomorrow becomes Today overnight, even when it was saved with no date', async ({
+  page,
+  world,
+}) => {
+  await launch(page);
+  await choice(page, 'Tomorrow').click();
+  await world.setTime(START_MS + 24 * HOUR_MS);
+  await expect(choice(page, 'Today')).toBeChecked();
+
+  const firstFormat = {
+    dayChoice: { day: 'tomorrow' },
+    classifications: [],
+    area: null,
+    minScore: 0,
+    hideTechnical: false,
+    mode: 'list',
+  };
+  await page.evaluate(
+    (view) => localStorage.setItem('persist:view:v1', JSON.stringify(view)),
+    firstFormat,
+  );
+  await page.reload();
+  await expect(choice(page, 'Tomorrow')).toBeChecked();
+  await expect(button(page, 'Any height')).toBeVisible();
+  await world.setTime(START_MS + 48 * HOUR_MS);
+  await page.reload();
+  await expect(choice(page, 'Today')).toBeChecked();
 });
 
 test('after 17:00 Explore offers tomorrow', async ({ page, world }) => {
@@ -150,9 +241,14 @@ test('Near me sorts by distance and shows km beside the score', async ({ page, c
       .allTextContents()
   ).map(parseFloat);
   expect(kms).toEqual([...kms].sort((a, b) => a - b));
+
+  await chooseArea(page, 'Skye');
+  await expect(shown(page, /^The area filter hides nearer hills/)).toBeVisible();
+  await button(page, 'All areas').click();
+  await expect(rows(page).first()).toContainText('Ben Nevis');
 });
 
-test('a position that never comes gives a message after a few seconds', async ({
+test('a position that never comes gives a message after half a minute', async ({
   page,
   context,
   world,
@@ -162,7 +258,9 @@ test('a position that never comes gives a message after a few seconds', async ({
   await launch(page);
   await chip(page, 'Near me').click();
   await expect(chip(page, 'Finding you…')).toBeVisible();
-  await world.setTime(world.nowMs() + 9000);
+  await world.setTime(world.nowMs() + 20_000);
+  await expect(chip(page, 'Finding you…')).toBeVisible();
+  await world.setTime(world.nowMs() + 11_000);
   await expect(chip(page, "Couldn't find you – try again")).toBeVisible();
   await expect(rows(page).getByText(/ km$/)).toHaveCount(0);
 });

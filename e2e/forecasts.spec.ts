@@ -22,7 +22,7 @@ const topScore = (page) => topRow(page).getByTestId(/^score-/);
 /** Waits until the first minute's quota is spent, after which the list holds still. */
 async function launchAndSettle(page) {
   await launch(page);
-  await expect(shown(page, /^Checked 3\d\d of 2,177 hills, likeliest first$/)).toBeVisible();
+  await expect(shown(page, /^Checked [23]\d\d of 1,269 hills$/)).toBeVisible();
   await waitForScores(page);
   await page.waitForTimeout(1500);
 }
@@ -33,9 +33,10 @@ test('a partial ranking says how far it has got, and carries on in the next minu
 }) => {
   await launchAndSettle(page);
   await expect(shown(page, /^Updated 08:0\d$/)).toBeVisible();
+  await expect(shown(page, /^Keep the app open to save hills/)).toBeVisible();
 
   await world.setTime(world.nowMs() + MINUTE_MS);
-  await expect(shown(page, /^Checked [67]\d\d of 2,177 hills/)).toBeVisible();
+  await expect(shown(page, /^Checked [4-7]\d\d of 1,269 hills$/)).toBeVisible();
   expect(world.standIn.requests.filter(({ status }) => status !== 200)).toEqual([]);
 });
 

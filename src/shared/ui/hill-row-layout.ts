@@ -15,7 +15,7 @@ export const ROW_SPACING = {
 const PILL_WIDTH = 52;
 /** In letters of mean width: the longest summary, and what wrapping at a word leaves of a line. */
 const SUMMARY_LETTERS = 90;
-const RAGGED_LETTERS = 3;
+const RAGGED_LETTERS = 3.5;
 const LETTER_WIDTH = 0.43 * TYPE.small.fontSize;
 
 export interface HillRowLayout {

@@ -66,7 +66,8 @@ interface Props {
 
 export function Icon(props: Props): ReactElement {
   const theme = useTheme();
-  const { name, tone = 'ink', color = theme[tone], size = 20, filled = false } = props;
+  const { name, tone = 'ink', size = 20, filled = false } = props;
+  const color = props.color ?? theme[tone];
   const Glyph = ICONS[name];
   return <Glyph size={size} color={color} fill={filled ? color : 'none'} />;
 }

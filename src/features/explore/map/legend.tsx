@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import { BAND_NAMES, BANDS } from '@/core/score/rules/bands';
 import { useTheme } from '@/shared/ui/appearance';
-import { Text } from '@/shared/ui/text';
+import { PINNED_MAX_SCALE, Text } from '@/shared/ui/text';
 import { space } from '@/shared/ui/theme';
 import { discsOf } from './pins';
 import type { PinKind } from './types';
@@ -13,18 +13,14 @@ type NamedKind = Partial<PinKind> & { name: string };
 const PLAIN: PinKind = { style: 'none', flag: null, isStale: false, isPartial: false };
 
 /** What a pin's colour says, and then how far to trust it. */
-const LINES: readonly (readonly NamedKind[])[] = [
-  [
-    ...BANDS.map(({ band }) => ({ name: BAND_NAMES[band], style: band })),
-    { name: 'Danger', style: 'danger', flag: 'serious' },
-    { name: 'Caution', flag: 'caution' },
-  ],
-  [
-    { name: 'Stale', style: 'great', isStale: true },
-    { name: 'Out of date', style: 'outOfDate' },
-    { name: 'Partial', style: 'good', isPartial: true },
-    { name: 'Unknown' },
-  ],
+const KEYS: readonly NamedKind[] = [
+  ...BANDS.map(({ band }) => ({ name: BAND_NAMES[band], style: band })),
+  { name: 'Danger', style: 'danger', flag: 'serious' },
+  { name: 'Caution', flag: 'caution' },
+  { name: 'Stale', style: 'great', isStale: true },
+  { name: 'Out of date', style: 'outOfDate' },
+  { name: 'Partial', style: 'good', isPartial: true },
+  { name: 'Unknown' },
 ];
 const DOT_RADIUS = 4.5;
 
@@ -38,7 +34,7 @@ function Key({ name, ...kind }: NamedKind): ReactElement {
           <Circle key={level} cx={half} cy={half} r={DOT_RADIUS * share + grow} fill={colour} />
         ))}
       </Svg>
-      <Text variant="tag" maxScale={1.4}>
+      <Text variant="tag" maxScale={PINNED_MAX_SCALE}>
         {name}
       </Text>
     </View>
@@ -49,24 +45,21 @@ export function Legend(): ReactElement {
   const theme = useTheme();
   return (
     <View style={[styles.legend, { backgroundColor: theme.paper, borderColor: theme.keyline }]}>
-      {LINES.map((keys, line) => (
-        <View key={line} style={styles.line}>
-          {keys.map((key) => (
-            <Key key={key.name} {...key} />
-          ))}
-        </View>
+      {KEYS.map((key) => (
+        <Key key={key.name} {...key} />
       ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  legend: { paddingVertical: space.xs, gap: space.xxs, borderBottomWidth: 1 },
-  line: {
+  legend: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-evenly',
     columnGap: space.xs,
+    paddingVertical: space.xs,
+    borderBottomWidth: 1,
   },
   key: { flexDirection: 'row', alignItems: 'center', gap: 3 },
 });
