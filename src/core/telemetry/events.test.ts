@@ -1,7 +1,15 @@
 import { readFileSync } from 'node:fs';
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { EVENTS, isUsageEvent, resultsBucket, waitBucket } from './events';
+import {
+  ageBucket,
+  EVENTS,
+  isLoggedEvent,
+  isUsageEvent,
+  resultsBucket,
+  waitBucket,
+} from './events';
+import REGISTRY_V1 from './fixtures/registry-v1.json';
 import { anyEvent } from './testing/any-event';
 
 test('every combination of listed values is accepted', () => {
@@ -13,6 +21,7 @@ test('no event has room for an extra field, or for a value of its own choosing',
     fc.property(anyEvent, fc.string({ minLength: 20 }), (event, text) => {
       for (const field of [...Object.keys(event), 'hillId']) {
         expect(isUsageEvent({ ...event, [field]: text })).toBe(false);
+        expect(isLoggedEvent({ ...event, [field]: text })).toBe(false);
       }
     }),
     { seed: 1 },
@@ -24,13 +33,25 @@ test.each([
   'app_launched',
   { name: 'constructor' },
   { name: 'view_changed' },
+  { name: 'app_launched', constructor: 'x' },
   { name: 'view_changed', lat: 56.8 },
   { name: 'search_made', results: 1 },
 ])('%j is refused', (candidate) => {
   expect(isUsageEvent(candidate)).toBe(false);
 });
 
-test('counts and waits fall into their buckets', () => {
+test('every value that the first release could log is still read, whatever fields were added', () => {
+  const logged = Object.entries(REGISTRY_V1).flatMap(([name, fields]) => [
+    { name },
+    ...Object.entries(fields).flatMap(([field, values]) =>
+      values.map((value) => ({ name, [field]: value })),
+    ),
+  ]);
+  expect(logged.filter((event) => !isLoggedEvent(event))).toEqual([]);
+});
+
+test('counts, waits and ages fall into their buckets', () => {
+  expect([-1, 3_600_000, Infinity].map(ageBucket)).toEqual(['under 1 h', '1-6 h', 'over 3 days']);
   expect([0, 1, 2, 9, 10].map(resultsBucket)).toEqual(['0', '1', '2-9', '2-9', '10+']);
   expect([999, 1000, 3000, 10_000].map(waitBucket)).toEqual([
     'under 1 s',
@@ -52,9 +73,8 @@ test("the privacy page's table is the registry", () => {
         .slice(1, -1)
         .map((cell) => cell.trim()),
     );
-  const registered = Object.entries(EVENTS).map(([name, { purpose, fields }]) => [
+  const registered = Object.entries(EVENTS).map(([name, { fields }]) => [
     `\`${name}\``,
-    purpose,
     Object.entries(fields)
       .map(([field, values]) => `\`${field}\`: ${values.join(', ')}`)
       .join('; '),

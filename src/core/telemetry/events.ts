@@ -1,10 +1,52 @@
 /**
  * Everything that can be recorded. A field takes one of the values listed and nothing else, so no
- * event has room for a place, a hill, a date or anything typed.
+ * event has room for a place, a hill, a date or anything typed. Events, fields and values are only
+ * ever added: a stored event that the registry no longer lists is dropped.
  */
 
-const RESULT_COUNTS = ['0', '1', '2-9', '10+'] as const;
-const WAITS = ['under 1 s', '1-3 s', '3-10 s', 'over 10 s'] as const;
+import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@/core/calendar/uk-clock';
+
+/** Each bucket, with the value at which the next one begins. */
+const RESULT_COUNTS = [
+  ['0', 1],
+  ['1', 2],
+  ['2-9', 10],
+  ['10+', Infinity],
+] as const;
+const WAITS = [
+  ['under 1 s', SECOND_MS],
+  ['1-3 s', 3 * SECOND_MS],
+  ['3-10 s', 10 * SECOND_MS],
+  ['over 10 s', Infinity],
+] as const;
+const LONG_WAITS = [
+  ['under 3 s', 3 * SECOND_MS],
+  ['3-10 s', 10 * SECOND_MS],
+  ['10-60 s', MINUTE_MS],
+  ['1-3 min', 3 * MINUTE_MS],
+  ['over 3 min', Infinity],
+] as const;
+const AGES = [
+  ['under 1 h', HOUR_MS],
+  ['1-6 h', 6 * HOUR_MS],
+  ['6-24 h', DAY_MS],
+  ['1-3 days', 3 * DAY_MS],
+  ['over 3 days', Infinity],
+] as const;
+
+type Buckets<Name> = readonly [...(readonly [Name, number])[], readonly [Name, number]];
+
+const namesOf = <Name>(buckets: Buckets<Name>): Name[] => buckets.map(([name]) => name);
+
+const bucketIn =
+  <Name>(buckets: Buckets<Name>) =>
+  (value: number): Name =>
+    buckets.reduceRight((higher, bucket) => (value < bucket[1] ? bucket : higher))[0];
+
+export const resultsBucket = bucketIn(RESULT_COUNTS);
+export const waitBucket = bucketIn(WAITS);
+export const longWaitBucket = bucketIn(LONG_WAITS);
+export const ageBucket = bucketIn(AGES);
 
 export const EVENTS = {
   app_launched: { purpose: 'The app was started.', fields: {} },
@@ -36,7 +78,9 @@ export const EVENTS = {
   },
   filter_changed: {
     purpose: 'Which filters get used. Never what they were set to.',
-    fields: { filter: ['classification', 'area', 'min_score', 'hide_technical', 'cleared'] },
+    fields: {
+      filter: ['classification', 'area', 'height', 'min_score', 'hide_technical', 'cleared'],
+    },
   },
   view_changed: {
     purpose: 'Whether the list or the map was chosen.',
@@ -44,7 +88,7 @@ export const EVENTS = {
   },
   search_made: {
     purpose: 'Roughly how many hills a search found. Never what was typed.',
-    fields: { results: RESULT_COUNTS },
+    fields: { results: namesOf(RESULT_COUNTS) },
   },
   hill_opened: {
     purpose: 'Where in the app a hill was opened from. Never which hill.',
@@ -57,7 +101,16 @@ export const EVENTS = {
   link_opened: {
     purpose: 'Which kinds of link get used, and whether they open. Never the address.',
     fields: {
-      kind: ['route_guide', 'map_route', 'mountain_forecast', 'directions', 'credit'],
+      kind: [
+        'route_guide',
+        'map_route',
+        'mountain_forecast',
+        'avalanche',
+        'directions',
+        'credit',
+        'hill_bagging_page',
+        'walklakes_page',
+      ],
       outcome: ['opened', 'offline', 'failed'],
     },
   },
@@ -80,15 +133,23 @@ export const EVENTS = {
       ],
     },
   },
+  visit_began: {
+    purpose: 'Roughly how old the newest saved forecast was when a visit began.',
+    fields: { cache_age: ['none', ...namesOf(AGES)] },
+  },
   first_ranking: {
     purpose: 'Roughly how long the first scores took to appear.',
-    fields: { wait: WAITS },
+    fields: { wait: namesOf(WAITS) },
+  },
+  ranking_current: {
+    purpose: 'Roughly how long a visit waited for an up-to-date ranking, or that it ended first.',
+    fields: { wait: [...namesOf(LONG_WAITS), 'left first'] },
   },
   sync_finished: {
     purpose: 'Whether making or entering a sync code worked. Never the code.',
     fields: {
       call: ['create', 'redeem'],
-      outcome: ['ok', 'not_found', 'expired', 'limited', 'unreachable'],
+      outcome: ['ok', 'not_found', 'expired', 'limited', 'unreachable', 'unsaved'],
     },
   },
 } as const satisfies Record<string, EventSpec>;
@@ -110,23 +171,19 @@ export type UsageEvent<Name extends EventName = EventName> = {
 
 const SPECS = new Map<unknown, EventSpec>(Object.entries(EVENTS));
 
-/** The types' rule again at run time: a known name, its own fields and no others, and listed values. */
-export function isUsageEvent(candidate: unknown): candidate is UsageEvent {
+/** A known name, and listed values alone. Fields that were added after it was logged may be missing. */
+export function isLoggedEvent(candidate: unknown): candidate is UsageEvent {
   const { name, ...values } = { ...(candidate as Record<string, string | boolean>) };
   const fields = SPECS.get(name)?.fields;
   return (
     fields !== undefined &&
-    Object.keys(values).length === Object.keys(fields).length &&
-    Object.entries(fields).every(([field, listed]) => listed.some((it) => it === values[field]))
+    Object.entries(values).every(
+      ([field, value]) => Object.hasOwn(fields, field) && fields[field]?.includes(value),
+    )
   );
 }
 
-export function resultsBucket(count: number): (typeof RESULT_COUNTS)[number] {
-  if (count < 2) return count === 0 ? '0' : '1';
-  return count < 10 ? '2-9' : '10+';
-}
-
-export function waitBucket(waitMs: number): (typeof WAITS)[number] {
-  if (waitMs < 3000) return waitMs < 1000 ? 'under 1 s' : '1-3 s';
-  return waitMs < 10_000 ? '3-10 s' : 'over 10 s';
-}
+/** The types' rule again at run time: a logged event that has every one of its fields. */
+export const isUsageEvent = (candidate: unknown): candidate is UsageEvent =>
+  isLoggedEvent(candidate) &&
+  Object.keys(EVENTS[candidate.name].fields).every((field) => field in candidate);

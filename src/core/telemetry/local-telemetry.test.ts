@@ -34,6 +34,12 @@ describe('recording', () => {
     expect((await launch({ storage: sampleStorage() })).telemetry.getLog()).toEqual(LOG_V1);
   });
 
+  test('an event from before one of its fields was added is kept', async () => {
+    const events = [{ ...LOG_V1.events[1], event: { name: 'link_opened', kind: 'credit' } }];
+    const storage = createMemoryStorage({ [KEY]: JSON.stringify({ ...LOG_V1, events }) });
+    expect((await launch({ storage })).saved().events).toEqual(events);
+  });
+
   test('events are numbered, timed to the hour, and written together', async () => {
     const { telemetry, storage, clock, saved } = await launch();
     const setItem = vi.spyOn(storage, 'setItem');

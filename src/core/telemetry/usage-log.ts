@@ -4,11 +4,11 @@ import { z } from 'zod';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/core/calendar/uk-clock';
 import { listOfValid } from '@/core/storage/parsing';
 import { type Crash, crashSchema } from './crash';
-import { isUsageEvent, type UsageEvent } from './events';
+import { isLoggedEvent, type UsageEvent } from './events';
 import type { Consent } from './telemetry';
 
 export const LOG_BOUNDS = { events: 500, crashes: 20, days: 30 } as const;
-const NEW_VISIT_AFTER_MS = 30 * MINUTE_MS;
+export const NEW_VISIT_AFTER_MS = 30 * MINUTE_MS;
 
 /** In UTC, as 2027-01-06T14:00Z. Hours in this form sort as text. */
 const hourSchema = z.iso.datetime({ precision: z.TimePrecision.Minute });
@@ -18,7 +18,7 @@ const loggedEventSchema = z.object({
   seq: z.int().positive(),
   visit: z.int().positive(),
   hour: hourSchema,
-  event: z.custom<UsageEvent>(isUsageEvent),
+  event: z.custom<UsageEvent>(isLoggedEvent),
 });
 export type LoggedEvent = z.infer<typeof loggedEventSchema>;
 

@@ -68,7 +68,7 @@ function NetworkUses(): ReactElement {
     <Section title="What does use the network">
       <Entry
         title="Forecasts"
-        text="Open-Meteo sees your internet address and which summits are asked about. Those you are looking at go first, so Near me hints at your area. Your position is never sent."
+        text="Open-Meteo sees your internet address and which summits are asked about. Hills that you open or star go first, so it could tell which they are. With Near me the nearest hills go first, which shows roughly where you are. Your position itself is never sent."
       />
       <Entry
         title="Map tiles"

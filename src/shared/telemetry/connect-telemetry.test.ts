@@ -1,16 +1,22 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test, vi } from 'vitest';
+import { HOUR_MS, MINUTE_MS } from '@/core/calendar/uk-clock';
 import { createFakeClock } from '@/core/testing/fake-clock';
 import { createMemoryStorage } from '@/core/testing/memory-storage';
 import { linkFollowed, rankingShown, searchMade, syncFinished } from '@/shared/store/activity';
 import * as favourites from '@/shared/store/favourites-slice';
-import { batchFinished } from '@/shared/store/forecasts-slice';
+import {
+  batchFinished,
+  cacheLoaded,
+  forecastsReceived,
+  rankingStatusChanged,
+} from '@/shared/store/forecasts-slice';
 import { nearMeAnswered } from '@/shared/store/near-me-slice';
 import { safetyAcknowledged, usageDataChosen } from '@/shared/store/settings-slice';
 import { createAppStore } from '@/shared/store/store';
 import * as view from '@/shared/store/view-slice';
+import { appSwitched, routeShown } from './actions';
 import { connectTelemetry } from './connect-telemetry';
-import { routeShown } from './derive-events';
 
 const SETTINGS = 'persist:settings:v1';
 
@@ -74,6 +80,7 @@ describe('events', () => {
     [view.dayChosen({ day: 'date', date: '2027-01-09' }), { name: 'day_chosen', day: 'date' }],
     [view.areaChosen('Cairngorms'), { name: 'filter_changed', filter: 'area' }],
     [view.classificationToggled('Munro'), { name: 'filter_changed', filter: 'classification' }],
+    [view.heightChosen('under'), { name: 'filter_changed', filter: 'height' }],
     [view.minScoreChosen(60), { name: 'filter_changed', filter: 'min_score' }],
     [view.hideTechnicalToggled(), { name: 'filter_changed', filter: 'hide_technical' }],
     [view.filtersCleared(), { name: 'filter_changed', filter: 'cleared' }],
@@ -86,6 +93,10 @@ describe('events', () => {
     [
       linkFollowed({ kind: 'directions', outcome: 'failed' }),
       { name: 'link_opened', kind: 'directions', outcome: 'failed' },
+    ],
+    [
+      linkFollowed({ kind: 'avalanche', outcome: 'opened' }),
+      { name: 'link_opened', kind: 'avalanche', outcome: 'opened' },
     ],
     [
       syncFinished({ call: 'redeem', outcome: 'expired' }),
@@ -121,6 +132,44 @@ describe('events', () => {
     await clock.advance(1500);
     expect(eventsOf(rankingShown(), rankingShown())).toEqual([
       { name: 'first_ranking', wait: '1-3 s' },
+    ]);
+  });
+});
+
+describe('whether fetching works', () => {
+  const EXPLORE = routeShown('');
+  const CURRENT = rankingStatusChanged(true);
+  const [LEFT, BACK] = [appSwitched(false), appSwitched(true)];
+  const savedAt = (...timesMs) =>
+    forecastsReceived(timesMs.map((fetchedAtMs, at) => ({ hillId: `${at}`, fetchedAtMs })));
+  const timings = (events) => events.flatMap(({ cache_age, wait }) => cache_age ?? wait ?? []);
+
+  test("each visit notes its newest forecast's age, and its first wait for a current ranking", async () => {
+    const { clock, eventsOf } = await launch();
+    const saved = savedAt(-50 * HOUR_MS, -5 * HOUR_MS);
+    expect(timings(eventsOf(EXPLORE, saved, cacheLoaded()))).toEqual(['1-6 h']);
+    await clock.advance(12_000);
+    expect(eventsOf(CURRENT, rankingStatusChanged(false), CURRENT)).toEqual([
+      { name: 'ranking_current', wait: '10-60 s' },
+    ]);
+
+    eventsOf(LEFT);
+    await clock.advance(29 * MINUTE_MS);
+    expect(timings(eventsOf(BACK, CURRENT, LEFT))).toEqual([]);
+    await clock.advance(HOUR_MS);
+    expect(timings(eventsOf(BACK, CURRENT))).toEqual(['6-24 h', 'under 3 s']);
+  });
+
+  test('time on other screens is no wait, and leaving is noted only from Explore', async () => {
+    const { clock, eventsOf } = await launch();
+    expect(timings(eventsOf(cacheLoaded(), routeShown('search'), LEFT, BACK))).toEqual(['none']);
+    await clock.advance(5 * MINUTE_MS);
+    expect(timings(eventsOf(EXPLORE, CURRENT, LEFT))).toEqual(['under 3 s']);
+
+    await clock.advance(HOUR_MS);
+    expect(timings(eventsOf(BACK, rankingStatusChanged(false), LEFT))).toEqual([
+      'none',
+      'left first',
     ]);
   });
 });

@@ -1,9 +1,9 @@
 /** The one place where what happens in the app becomes a usage event. */
 
-import { createAction, type UnknownAction } from '@reduxjs/toolkit';
+import type { UnknownAction } from '@reduxjs/toolkit';
 import type { Clock } from '@/core/ports';
-import { EVENTS, resultsBucket, type UsageEvent, waitBucket } from '@/core/telemetry/events';
-import { linkFollowed, rankingShown, searchMade, syncFinished } from '@/shared/store/activity';
+import { EVENTS, resultsBucket, type UsageEvent } from '@/core/telemetry/events';
+import { linkFollowed, searchMade, syncFinished } from '@/shared/store/activity';
 import {
   favouriteAdded,
   favouriteRemoved,
@@ -11,20 +11,19 @@ import {
 } from '@/shared/store/favourites-slice';
 import { batchFinished } from '@/shared/store/forecasts-slice';
 import { nearMeAnswered } from '@/shared/store/near-me-slice';
-import { safetyAcknowledged } from '@/shared/store/settings-slice';
 import type { RootState } from '@/shared/store/store';
 import {
   areaChosen,
   classificationToggled,
   dayChosen,
   filtersCleared,
+  heightChosen,
   hideTechnicalToggled,
   minScoreChosen,
   modeChosen,
 } from '@/shared/store/view-slice';
-
-/** The route's pattern, such as "hill/[id]", which has no parameters filled in. */
-export const routeShown = createAction<string>('activity/routeShown');
+import { appSwitched, routeShown } from './actions';
+import { timeVisits } from './time-visits';
 
 type Screen = UsageEvent<'screen_viewed'>['screen'];
 
@@ -45,6 +44,7 @@ const SCREENS: Record<string, Screen> = {
 const FIXED_EVENTS: Record<string, UsageEvent> = {
   [classificationToggled.type]: { name: 'filter_changed', filter: 'classification' },
   [areaChosen.type]: { name: 'filter_changed', filter: 'area' },
+  [heightChosen.type]: { name: 'filter_changed', filter: 'height' },
   [minScoreChosen.type]: { name: 'filter_changed', filter: 'min_score' },
   [hideTechnicalToggled.type]: { name: 'filter_changed', filter: 'hide_technical' },
   [filtersCleared.type]: { name: 'filter_changed', filter: 'cleared' },
@@ -54,6 +54,7 @@ const FIXED_EVENTS: Record<string, UsageEvent> = {
 };
 
 function eventOfAction(action: UnknownAction): UsageEvent | undefined {
+  if (appSwitched.match(action)) return { name: 'app_switched', inForeground: action.payload };
   if (dayChosen.match(action)) return { name: 'day_chosen', day: action.payload.day };
   if (modeChosen.match(action)) return { name: 'view_changed', mode: action.payload };
   if (linkFollowed.match(action)) return { name: 'link_opened', ...action.payload };
@@ -74,15 +75,13 @@ export function deriveEvents(
 ): (action: UnknownAction, state: RootState) => void {
   let screen: Screen | undefined;
   let batchOutcome: string | undefined;
-  let waitBeganMs: number | undefined = clock.nowMs();
+  const timeVisit = timeVisits(record, clock);
 
   function onScreen(next: Screen, { view }: RootState): void {
     record({ name: 'screen_viewed', screen: next });
     const cameFrom = screen === 'explore' ? view.mode : (screen ?? 'link');
     const from = EVENTS.hill_opened.fields.from.find((place) => place === cameFrom);
     if (next === 'hill' && from) record({ name: 'hill_opened', from });
-    // Time spent on another screen is not time spent waiting for the ranking.
-    if (next === 'explore' && screen && waitBeganMs !== undefined) waitBeganMs = clock.nowMs();
     screen = next;
   }
 
@@ -94,14 +93,10 @@ export function deriveEvents(
       const { outcome } = action.payload;
       if (outcome !== batchOutcome) record({ name: 'forecast_batch', outcome });
       batchOutcome = outcome;
-    } else if (safetyAcknowledged.match(action) && waitBeganMs !== undefined) {
-      waitBeganMs = clock.nowMs();
-    } else if (rankingShown.match(action) && waitBeganMs !== undefined) {
-      record({ name: 'first_ranking', wait: waitBucket(clock.nowMs() - waitBeganMs) });
-      waitBeganMs = undefined;
     } else {
       const event = eventOfAction(action);
       if (event) record(event);
     }
+    timeVisit(action, state);
   };
 }

@@ -4,6 +4,7 @@ import { watchForCrashes } from '@/shared/platform/crash-hooks';
 import { onChangeInOtherTab } from '@/shared/platform/other-tabs';
 import { randomUuid } from '@/shared/platform/random-uuid';
 import type { AppStore } from '@/shared/store/store';
+import { appSwitched } from './actions';
 import { connectTelemetry } from './connect-telemetry';
 import { telemetry } from './telemetry';
 
@@ -13,7 +14,7 @@ export function startTelemetry(store: AppStore): void {
   void telemetry.load();
   onChangeInOtherTab(telemetry.load);
   onForegroundChange((inForeground) => {
-    telemetry.record({ name: 'app_switched', inForeground });
+    store.dispatch(appSwitched(inForeground));
     if (!inForeground) void telemetry.flush();
   });
 }

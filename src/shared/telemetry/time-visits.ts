@@ -1,0 +1,65 @@
+/** The events that show whether fetching works: what a visit began with, and how long it waited. */
+
+import type { UnknownAction } from '@reduxjs/toolkit';
+import { ageMs } from '@/core/forecast/freshness';
+import type { Clock } from '@/core/ports';
+import { ageBucket, longWaitBucket, type UsageEvent, waitBucket } from '@/core/telemetry/events';
+import { NEW_VISIT_AFTER_MS } from '@/core/telemetry/usage-log';
+import { rankingShown } from '@/shared/store/activity';
+import { cacheLoaded, rankingStatusChanged } from '@/shared/store/forecasts-slice';
+import { safetyAcknowledged } from '@/shared/store/settings-slice';
+import type { RootState } from '@/shared/store/store';
+import { appSwitched, routeShown } from './actions';
+
+function visitBegan({ forecasts }: RootState, nowMs: number): UsageEvent {
+  const agesMs = Object.values(forecasts.byHillId).map((it) => ageMs(it.fetchedAtMs, nowMs));
+  return {
+    name: 'visit_began',
+    cache_age: agesMs.length === 0 ? 'none' : ageBucket(Math.min(...agesMs)),
+  };
+}
+
+export function timeVisits(
+  record: (event: UsageEvent) => void,
+  clock: Clock,
+): (action: UnknownAction, state: RootState) => void {
+  const awaited = { firstScores: true, currentRanking: true };
+  let waitBeganMs = clock.nowMs();
+  let leftAtMs = waitBeganMs;
+  let route: string | undefined;
+  const waitedMs = (): number => clock.nowMs() - waitBeganMs;
+
+  function onLeaving({ forecasts }: RootState): void {
+    leftAtMs = clock.nowMs();
+    if (!awaited.currentRanking || route !== '' || forecasts.isRankingCurrent) return;
+    record({ name: 'ranking_current', wait: 'left first' });
+    awaited.currentRanking = false;
+  }
+
+  function onReturn(state: RootState): void {
+    waitBeganMs = clock.nowMs();
+    if (Math.abs(waitBeganMs - leftAtMs) < NEW_VISIT_AFTER_MS) return;
+    record(visitBegan(state, waitBeganMs));
+    awaited.currentRanking = true;
+  }
+
+  return (action, state) => {
+    // Time spent on the safety notice, or on another screen, is not time spent waiting.
+    if (safetyAcknowledged.match(action)) {
+      waitBeganMs = clock.nowMs();
+    } else if (routeShown.match(action)) {
+      if (action.payload === '' && route !== undefined) waitBeganMs = clock.nowMs();
+      route = action.payload;
+    } else if (appSwitched.match(action)) {
+      (action.payload ? onReturn : onLeaving)(state);
+    } else if (cacheLoaded.match(action)) {
+      record(visitBegan(state, clock.nowMs()));
+    } else if (rankingShown.match(action) && awaited.firstScores) {
+      record({ name: 'first_ranking', wait: waitBucket(waitedMs()) });
+      awaited.firstScores = false;
+    } else if (rankingStatusChanged.match(action) && action.payload && awaited.currentRanking) {
+      record({ name: 'ranking_current', wait: longWaitBucket(waitedMs()) });
+      awaited.currentRanking = false;
+    }
+  };
+}
