@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { merged, numbered, reordered } from './favourites';
+import { merged, numbered, reordered, restored } from './favourites';
 
 const list = (...hillIds) =>
   hillIds.map((hillId, sortIndex) => ({ hillId, addedAt: '2027-01-06T09:00:00Z', sortIndex }));
@@ -14,4 +14,17 @@ test('reordering keeps hills that the screen does not show', () => {
 
 test("a code's favourites come first, in their saved order", () => {
   expect(merged(list('1', '2'), list('3', '2').reverse())).toEqual(list('3', '2', '1'));
+});
+
+test.each([
+  ['B', 'ACD', 'ABCD'],
+  ['A', 'BCD', 'ABCD'],
+  ['B', 'DAC', 'DABC'],
+  ['B', 'CAD', 'CABD'],
+  ['C', 'BAD', 'BACD'],
+  ['A', 'DBC', 'DABC'],
+  ['D', '', 'D'],
+  ['A', 'BCDA', 'BCDA'],
+])('restoring %s of ABCD to "%s" gives %s', (hillId, now, expected) => {
+  expect(restored(list(...now), hillId, list(...'ABCD'))).toEqual(list(...expected));
 });

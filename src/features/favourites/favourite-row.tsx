@@ -1,7 +1,7 @@
-import { memo, type ReactElement, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { GestureDetector, type PanGesture } from 'react-native-gesture-handler';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
-import Sortable from 'react-native-sortables';
 import type { Hill } from '@/core/hills/hill';
 import { useChosenDates } from '@/hooks/use-chosen-day';
 import { useOutlook } from '@/hooks/use-outlook';
@@ -12,25 +12,31 @@ import { type HillRowLayout, useHillRowLayout } from '@/shared/ui/hill-row-layou
 import { Icon } from '@/shared/ui/icon';
 import { Text } from '@/shared/ui/text';
 import { space, TOUCH_TARGET } from '@/shared/ui/theme';
+import { WEEK_HEIGHT, WeekScores } from './week-scores';
 
-export interface FavouriteRowProps {
-  hill: Hill;
+export interface FavouriteActions {
   onRemove: (hill: Hill) => void;
   /** Opens the same actions as buttons, for anyone who cannot swipe or drag. */
   onOptions: (hill: Hill) => void;
 }
 
-export const useFavouriteRowLayout = (): HillRowLayout =>
+interface Props extends FavouriteActions {
+  hill: Hill;
+  drag: PanGesture;
+}
+
+const useHeadLayout = (): HillRowLayout =>
   useHillRowLayout(useChosenDates().length, TOUCH_TARGET - space.md);
 
-export const FavouriteRow = memo(function FavouriteRow({
-  hill,
-  onRemove,
-  onOptions,
-}: FavouriteRowProps): ReactElement {
+/** Cut from the foot of the hill's own row, with the hairline that would part it from its week. */
+const TRIM = space.xxs;
+
+export const useFavouriteRowHeight = (): number => useHeadLayout().height - TRIM + WEEK_HEIGHT + 1;
+
+export function FavouriteRow({ hill, drag, onRemove, onOptions }: Props): ReactElement {
   const { danger, hairline, paper } = useTheme();
   const outlook = useOutlook(hill.id, useChosenDates());
-  const layout = useFavouriteRowLayout();
+  const layout = useHeadLayout();
   // On the web, the mouse button coming up after a swipe would also click the row.
   const [swiping, setSwiping] = useState(false);
   return (
@@ -47,31 +53,35 @@ export const FavouriteRow = memo(function FavouriteRow({
         </View>
       )}
     >
-      <View style={[styles.row, { backgroundColor: paper }]}>
-        <View style={styles.hill}>
-          <HillRow hill={hill} layout={layout} disabled={swiping} {...outlook} />
+      <View style={[styles.row, { backgroundColor: paper, borderColor: hairline }]}>
+        <View style={[styles.head, { height: layout.height - TRIM }]}>
+          <View style={styles.hill}>
+            <HillRow hill={hill} layout={layout} disabled={swiping} {...outlook} />
+          </View>
+          <View style={styles.controls}>
+            <GestureDetector gesture={drag}>
+              <View testID={`drag-${hill.id}`} collapsable={false} style={styles.handle}>
+                <Icon name="drag" tone="muted" />
+              </View>
+            </GestureDetector>
+            <IconButton
+              icon="more"
+              label={`Move or remove ${hill.name}`}
+              onPress={() => onOptions(hill)}
+            />
+          </View>
         </View>
-        <View style={[styles.controls, { borderColor: hairline }]}>
-          <Sortable.Handle>
-            <View testID={`drag-${hill.id}`} style={styles.handle}>
-              <Icon name="drag" tone="muted" />
-            </View>
-          </Sortable.Handle>
-          <IconButton
-            icon="more"
-            label={`Move or remove ${hill.name}`}
-            onPress={() => onOptions(hill)}
-          />
-        </View>
+        <WeekScores hillId={hill.id} disabled={swiping} />
       </View>
     </Swipeable>
   );
-});
+}
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row' },
+  row: { borderBottomWidth: 1 },
+  head: { flexDirection: 'row', overflow: 'hidden' },
   hill: { flex: 1, marginRight: -space.md },
-  controls: { justifyContent: 'space-evenly', borderBottomWidth: 1 },
+  controls: { justifyContent: 'space-evenly' },
   handle: {
     width: TOUCH_TARGET,
     height: TOUCH_TARGET,

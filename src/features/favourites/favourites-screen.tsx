@@ -1,15 +1,13 @@
 import { router } from 'expo-router';
-import { type ComponentProps, type ReactElement, useCallback, useMemo, useState } from 'react';
+import { type ComponentProps, type ReactElement, useState } from 'react';
+import { movedTo } from '@/core/favourites';
 import { hillById } from '@/core/hills/catalogue';
-import type { Hill, HillId } from '@/core/hills/hill';
+import type { Hill } from '@/core/hills/hill';
+import { counted } from '@/core/units';
 import { useChosenDates, useDaySelector } from '@/hooks/use-chosen-day';
 import { useForecastFooter } from '@/hooks/use-forecast-footer';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
-import {
-  favouriteAdded,
-  favouriteRemoved,
-  favouritesReordered,
-} from '@/shared/store/favourites-slice';
+import { favouritesReordered } from '@/shared/store/favourites-slice';
 import { Button } from '@/shared/ui/button';
 import { DaySelector } from '@/shared/ui/day-selector';
 import { EmptyState } from '@/shared/ui/empty-state';
@@ -18,60 +16,51 @@ import { Notice } from '@/shared/ui/notice';
 import { Screen } from '@/shared/ui/screen';
 import { FavouriteList } from './favourite-list';
 import { OptionsSheet } from './options-sheet';
+import { useRemovals } from './use-removals';
 
 export function FavouritesScreen(): ReactElement {
   const dispatch = useAppDispatch();
   const items = useAppSelector((state) => state.favourites.items);
   // A sync code from a newer release may bring hills that this catalogue lacks.
-  const hills = useMemo(() => items.flatMap(({ hillId }) => hillById(hillId) ?? []), [items]);
+  const hills = items.flatMap(({ hillId }) => hillById(hillId) ?? []);
   const [optionsFor, setOptionsFor] = useState<Hill>();
-  const [removed, setRemoved] = useState<{ hill: Hill; order: HillId[] }>();
+  const { latest, remove, undo } = useRemovals();
 
-  const reorder = (order: Hill[]): void =>
-    void dispatch(favouritesReordered(order.map(({ id }) => id)));
-  const remove = useCallback(
-    (hill: Hill) => {
-      setOptionsFor(undefined);
-      // Read here and not from the last render, so that a change to the list redraws no row.
-      const order = dispatch((_, getState) =>
-        getState().favourites.items.map(({ hillId }) => hillId),
-      );
-      setRemoved({ hill, order });
-      dispatch(favouriteRemoved(hill.id));
-    },
-    [dispatch],
-  );
+  const move = (hill: Hill, index: number): void =>
+    void dispatch(favouritesReordered(movedTo(hills, hill, index).map(({ id }) => id)));
 
   return (
     <Screen title="Favourites">
       {hills.length > 0 ? (
-        <Favourites hills={hills} onReorder={reorder} onRemove={remove} onOptions={setOptionsFor} />
+        <Favourites hills={hills} onMove={move} onRemove={remove} onOptions={setOptionsFor} />
       ) : (
         <EmptyState icon="star" title="Star a hill to keep it here.">
           <Button label="Find a hill" onPress={() => router.navigate('/search')} />
         </EmptyState>
       )}
-      {removed && !hills.includes(removed.hill) && (
+      {hills.length < items.length && (
+        <Notice
+          pinned
+          text={`Not shown: ${counted(items.length - hills.length, 'favourite')} that this version of the app doesn't know.`}
+        />
+      )}
+      {latest && (
         <Notice
           pinned
           announce
-          text={`Removed ${removed.hill.name}.`}
-          action={{
-            label: 'Undo',
-            onPress: () => {
-              dispatch(favouriteAdded(removed.hill.id));
-              dispatch(favouritesReordered(removed.order));
-              setRemoved(undefined);
-            },
-          }}
+          text={`Removed ${latest.name}.`}
+          action={{ label: 'Undo', onPress: undo }}
         />
       )}
       {optionsFor && (
         <OptionsSheet
           hill={optionsFor}
           hills={hills}
-          onReorder={reorder}
-          onRemove={remove}
+          onMove={move}
+          onRemove={(hill) => {
+            setOptionsFor(undefined);
+            remove(hill);
+          }}
           onClose={() => setOptionsFor(undefined)}
         />
       )}
@@ -84,7 +73,12 @@ function Favourites(props: ComponentProps<typeof FavouriteList>): ReactElement {
     <>
       <DaySelector {...useDaySelector()} />
       <FavouriteList {...props} />
-      <ForecastFooter {...useForecastFooter(props.hills, useChosenDates())} />
+      <Footer hills={props.hills} />
     </>
   );
+}
+
+/** Apart from the list, since it changes with every batch and every minute. */
+function Footer({ hills }: { hills: readonly Hill[] }): ReactElement {
+  return <ForecastFooter {...useForecastFooter(hills, useChosenDates())} />;
 }

@@ -1,5 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { type Favourite, merged, numbered, reordered } from '@/core/favourites';
+import { type Favourite, merged, numbered, reordered, restored } from '@/core/favourites';
 import type { HillId } from '@/core/hills/hill';
 
 export interface FavouritesState {
@@ -22,6 +22,12 @@ export const favouritesSlice = createSlice({
     favouriteRemoved: ({ items }, { payload }: PayloadAction<HillId>) => ({
       items: numbered(items.filter(({ hillId }) => hillId !== payload)),
     }),
+    favouriteRestored: (
+      { items },
+      { payload }: PayloadAction<{ hillId: HillId; from: Favourite[] }>,
+    ) => ({
+      items: restored(items, payload.hillId, payload.from),
+    }),
     favouritesReordered: ({ items }, { payload }: PayloadAction<HillId[]>) => ({
       items: reordered(items, payload),
     }),
@@ -31,5 +37,10 @@ export const favouritesSlice = createSlice({
   },
 });
 
-export const { favouriteAdded, favouriteRemoved, favouritesReordered, favouritesReceived } =
-  favouritesSlice.actions;
+export const {
+  favouriteAdded,
+  favouriteRemoved,
+  favouriteRestored,
+  favouritesReordered,
+  favouritesReceived,
+} = favouritesSlice.actions;

@@ -7,6 +7,7 @@ import { linkFollowed, searchMade, syncFinished } from '@/shared/store/activity'
 import {
   favouriteAdded,
   favouriteRemoved,
+  favouriteRestored,
   favouritesReordered,
 } from '@/shared/store/favourites-slice';
 import { batchFinished } from '@/shared/store/forecasts-slice';
@@ -49,6 +50,7 @@ const FIXED_EVENTS: Record<string, UsageEvent> = {
   [hideTechnicalToggled.type]: { name: 'filter_changed', filter: 'hide_technical' },
   [filtersCleared.type]: { name: 'filter_changed', filter: 'cleared' },
   [favouriteAdded.type]: { name: 'favourite_changed', change: 'added' },
+  [favouriteRestored.type]: { name: 'favourite_changed', change: 'added' },
   [favouriteRemoved.type]: { name: 'favourite_changed', change: 'removed' },
   [favouritesReordered.type]: { name: 'favourite_changed', change: 'reordered' },
 };

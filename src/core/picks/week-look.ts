@@ -1,0 +1,38 @@
+import { weekdayName } from '@/core/calendar/date-names';
+import type { UkDate } from '@/core/calendar/uk-clock';
+import { ageMs } from '@/core/forecast/freshness';
+import { fetchedAtMsOn, type HillForecast, isPartialOn } from '@/core/forecast/hill-forecast';
+import { NO_SCORE, type ScoreLook, scoreLook } from './score-look';
+
+export interface DayLook extends Pick<ScoreLook, 'style' | 'flag' | 'spoken'> {
+  date: UkDate;
+  text: string;
+}
+
+export const daysOlderThan = (
+  maxAgeMs: number,
+  forecast: HillForecast | undefined,
+  dates: readonly UkDate[],
+  nowMs: number,
+): UkDate[] =>
+  forecast ? dates.filter((date) => ageMs(fetchedAtMsOn(forecast, date), nowMs) > maxAgeMs) : [];
+
+/** Seven small scores have no room for caveats, so an old or partial day loses its band's colour. */
+export function weekLook(
+  forecast: HillForecast | undefined,
+  week: readonly UkDate[],
+  oldDays: readonly UkDate[],
+): DayLook[] {
+  return week.map((date) => {
+    const { score, style, flag, spoken } = scoreLook(forecast, [date], oldDays.includes(date));
+    const isPartial = !!forecast && score !== null && isPartialOn(forecast, date);
+    const notes = [flag === 'caution' && 'caution', isPartial && 'partial'].filter(Boolean);
+    return {
+      date,
+      text: `${score ?? NO_SCORE}${isPartial ? '?' : ''}`,
+      style: isPartial && style !== 'danger' && style !== 'outOfDate' ? 'none' : style,
+      flag,
+      spoken: [`${weekdayName(date)} ${spoken}`, ...notes].join(', '),
+    };
+  });
+}

@@ -1,0 +1,75 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { shortWeekdayName } from '@/core/calendar/date-names';
+import type { HillId } from '@/core/hills/hill';
+import { openHill } from '@/shared/navigation';
+import { useTheme } from '@/shared/ui/appearance';
+import { ROW_SPACING } from '@/shared/ui/hill-row-layout';
+import { Icon } from '@/shared/ui/icon';
+import { Text } from '@/shared/ui/text';
+import { space } from '@/shared/ui/theme';
+import { Touchable } from '@/shared/ui/touchable';
+import { useWeekLook } from './use-week-look';
+
+/** Seven days must fit across a small phone. */
+const SCORE_MAX_SCALE = 1.15;
+export const WEEK_HEIGHT = 54;
+
+export function WeekScores({
+  hillId,
+  disabled,
+}: {
+  hillId: HillId;
+  disabled: boolean;
+}): ReactElement {
+  const days = useWeekLook(hillId);
+  const { band, hazard } = useTheme();
+  return (
+    <Touchable
+      testID={`week-${hillId}`}
+      aria-label={`The week: ${days.map(({ spoken }) => spoken).join('; ')}`}
+      disabled={disabled}
+      onPress={() => openHill(hillId)}
+      style={styles.week}
+    >
+      {days.map((day) => {
+        const mark = day.flag ? hazard[day.flag] : undefined;
+        const { fill, text: color } = band[day.style];
+        return (
+          <View key={day.date} style={styles.day}>
+            <View style={[styles.heading, mark && { backgroundColor: mark.fill }]}>
+              {mark && <Icon name="hazard" color={mark.text} size={10} />}
+              <Text variant="tag" tone="muted" maxScale={1} style={mark && { color: mark.text }}>
+                {shortWeekdayName(day.date)}
+              </Text>
+            </View>
+            <Text
+              variant="strong"
+              maxScale={SCORE_MAX_SCALE}
+              style={[
+                styles.score,
+                { color, backgroundColor: fill },
+                day.style === 'outOfDate' && styles.struck,
+              ]}
+            >
+              {day.text}
+            </Text>
+          </View>
+        );
+      })}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  week: {
+    flexDirection: 'row',
+    gap: space.xxs,
+    height: WEEK_HEIGHT,
+    paddingHorizontal: ROW_SPACING.side,
+  },
+  day: { flex: 1 },
+  score: { paddingVertical: space.xxs, textAlign: 'center' },
+  struck: { textDecorationLine: 'line-through' },
+  heading: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },
+});
