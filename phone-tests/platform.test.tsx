@@ -4,7 +4,8 @@ import * as Location from 'expo-location';
 import { fireEvent, screen } from 'expo-router/testing-library';
 import { openBrowserAsync } from 'expo-web-browser';
 import { Linking, Platform } from 'react-native';
-import { launch, pass, press } from './support/app';
+import { fixedWeather } from '@/core/stand-in/weather';
+import { launch, pass, press, setAppState, standIn } from './support/app';
 
 jest.mock('expo-web-browser', () => ({
   ...jest.requireActual('expo-web-browser'),
@@ -38,13 +39,38 @@ describe('on Detail', () => {
     );
   });
 
-  test('with no browser installed, our own sheet says so and closes', async () => {
+  test('with no browser installed, our own sheet says so, and a later try can work', async () => {
     openBrowserAsync.mockRejectedValue(new Error('No matching browser activity found'));
     await press('Route guide');
     await pass(50);
     expect(screen.getByText("Couldn't open this link")).toBeOnTheScreen();
     await press('Close');
+
+    openBrowserAsync.mockResolvedValue({ type: 'cancel' });
+    await press('Route guide');
+    expect(openBrowserAsync).toHaveBeenCalledTimes(2);
     expect(screen.queryByText("Couldn't open this link")).toBeNull();
+  });
+
+  test('with no maps app, our own sheet says so', async () => {
+    jest.spyOn(Linking, 'openURL').mockRejectedValue(new Error('No Activity found'));
+    await press(/^Directions/);
+    expect(screen.getByText("Couldn't open this link")).toBeOnTheScreen();
+  });
+
+  test('back from a long drive with the maps app, the same day is open and fetched again', async () => {
+    jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+    fireEvent.press(screen.getByTestId('day-3'));
+    await press(/^Directions/);
+    await setAppState('background');
+    jest.setSystemTime(Date.now() + 3 * 3_600_000);
+    standIn.setWeather(fixedWeather({ gust10mKmh: 130 }));
+    expect(screen.getByTestId('factor-gust')).toHaveTextContent(/53 mph/);
+
+    await setAppState('active');
+    await pass(2000);
+    expect(screen.getByTestId('day-3')).toBeChecked();
+    expect(screen.getByTestId('factor-gust')).toHaveTextContent(/81 mph/);
   });
 
   test("directions go to the platform's own maps app", async () => {
@@ -77,7 +103,7 @@ test('Near me goes from refused, through no position, to the nearest hill first'
   Location.requestForegroundPermissionsAsync.mockResolvedValue({ granted: true });
   Location.getCurrentPositionAsync.mockReturnValue(new Promise(() => {}));
   await tap('Location off – enable in Settings');
-  await pass(9000);
+  await pass(31_000);
   expect(screen.queryByText(/ km$/)).toBeNull();
 
   // The roadside at Llyn Ogwen, under Tryfan.

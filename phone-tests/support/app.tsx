@@ -1,4 +1,5 @@
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { AppState } from 'react-native';
 import { createStandIn } from '@/core/stand-in/stand-in';
 import { fixedWeather } from '@/core/stand-in/weather';
 
@@ -15,6 +16,18 @@ globalThis.fetch = (url, init) =>
 jest.useFakeTimers({ now: Date.parse('2027-01-06T08:00Z') });
 
 export const pass = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
+
+const appStateListeners = new Set();
+AppState.addEventListener = (type, listener) => {
+  if (type === 'change') appStateListeners.add(listener);
+  return { remove: () => appStateListeners.delete(listener) };
+};
+
+export async function setAppState(status) {
+  AppState.currentState = status;
+  act(() => [...appStateListeners].forEach((listener) => listener(status)));
+  await pass(50);
+}
 
 export async function press(name) {
   fireEvent.press(screen.getByRole('button', { name }));
