@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '@/shared/ui/appearance';
 import { Icon } from '@/shared/ui/icon';
 import { Text } from '@/shared/ui/text';
+import { TabButton } from './tab-button';
 
 const TABS = [
   { route: 'index', title: 'Explore', icon: 'mountain' },
@@ -21,6 +22,7 @@ export function TabLayout(): ReactElement {
     <Tabs
       screenOptions={{
         headerShown: false,
+        tabBarButton: (props) => <TabButton {...props} />,
         tabBarLabelPosition: 'below-icon',
         tabBarActiveBackgroundColor: theme.actionWash,
         tabBarStyle: {

@@ -1,5 +1,8 @@
-/** On a phone, a modal takes the back button itself. */
-export const onBrowserBack =
-  (_listener: () => void): (() => void) =>
+/**
+ * Gives the browser's Back button to `onBack` alone, until the function returned is called. On a
+ * phone, a modal takes the back button itself.
+ */
+export const takeBrowserBack =
+  (_onBack: () => void): (() => void) =>
   () =>
     undefined;

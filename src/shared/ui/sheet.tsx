@@ -1,7 +1,7 @@
-import { type ReactElement, type ReactNode, useEffect } from 'react';
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { type ReactElement, type ReactNode, useEffect, useEffectEvent } from 'react';
+import { Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { onBrowserBack } from '@/shared/platform/browser-back';
+import { takeBrowserBack } from '@/shared/platform/browser-back';
 import { useTheme } from './appearance';
 import { PINNED_MAX_SCALE, Text } from './text';
 import { MAX_CONTENT_WIDTH, space } from './theme';
@@ -16,6 +16,14 @@ interface Props {
   children: ReactNode;
 }
 
+// For a finger or a mouse alone. The web's modal gives focus to any button, and to anything with a
+// tab index, even -1.
+const BACKDROP: object = {
+  role: 'none',
+  'aria-hidden': true,
+  ...(Platform.OS === 'web' ? { tabIndex: null } : { focusable: false }),
+};
+
 /** A modal panel at the foot of the screen, open for as long as it is rendered. */
 export function Sheet({
   title,
@@ -26,11 +34,12 @@ export function Sheet({
 }: Props): ReactElement {
   const theme = useTheme();
   const insets = useSafeAreaInsets();
-  useEffect(() => onBrowserBack(onClose), [onClose]);
+  const onBack = useEffectEvent(onClose);
+  useEffect(() => takeBrowserBack(() => onBack()), []);
   return (
     <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={onClose}>
       <View style={[styles.overlay, { backgroundColor: theme.scrim, paddingTop: insets.top }]}>
-        <Touchable aria-hidden tabIndex={-1} onPress={onClose} style={!full && styles.fill}>
+        <Touchable {...BACKDROP} onPress={onClose} style={!full && styles.fill}>
           <View style={styles.margin} />
         </Touchable>
         <View
