@@ -6,10 +6,14 @@ import { buildForecast, scoreOn } from '@/core/forecast/hill-forecast';
 import { HILLS } from '@/core/hills/catalogue';
 import type { Hill } from '@/core/hills/hill';
 import { surprisesIn } from './expectations';
+import { windTable } from './wind-table';
 
-/** Each country's highest hill, and Shetland's, which another weather model may serve. */
+/** Another weather model may serve Shetland. */
 const RONAS_HILL = '1527';
-const SAMPLE_IDS = ['278', '2359', '1963', '20016', RONAS_HILL];
+/** Its summit has a weather station to compare with. */
+const CAIRN_GORM = '525';
+/** With each country's highest hill. */
+const SAMPLE_IDS = ['278', '2359', '1963', '20016', RONAS_HILL, CAIRN_GORM];
 
 export interface Report {
   passed: boolean;
@@ -43,10 +47,16 @@ function checkHill(hill: Hill, location: LocationResult | undefined, nowMs: numb
   const scores = weekFrom(ukDateAt(nowMs)).map(
     (date) => `${shortWeekdayName(date)} ${(forecast && scoreOn(forecast, date)) ?? '—'}`,
   );
+  const winds = hill.id === CAIRN_GORM ? windTable(hill, location.hours, ukDateAt(nowMs)) : [];
   const surprises = surprisesIn(location.hours, nowMs, hill.id !== RONAS_HILL);
   return {
     passed: surprises.length === 0,
-    lines: [title, `  ${scores.join('  ')}`, ...surprises.map((line) => `  FAILED: ${line}`)],
+    lines: [
+      title,
+      `  ${scores.join('  ')}`,
+      ...winds,
+      ...surprises.map((line) => `  FAILED: ${line}`),
+    ],
   };
 }
 

@@ -87,6 +87,20 @@ test('a file saved on Windows, and a height as a map prints it, are read alike',
   expect(json(saved, '--height', '1,000 m').score).toBe(100);
 });
 
+test("the height is the file's own unless it is given", () => {
+  expect(explain(response(), ...FLAGS.slice(2)).stdout).toContain('at 1,000 m: 100');
+});
+
+test('a file with no CAPE or wind direction is whole, unless an hour is wet', () => {
+  const without = (changes) => {
+    const { hourly, ...rest } = JSON.parse(response(changes));
+    const { cape, wind_direction_925hPa, ...older } = hourly;
+    return JSON.stringify({ ...rest, hourly: older });
+  };
+  expect(json(without({}))).toMatchObject({ score: 100, partial: false });
+  expect(json(without({ precipMm: 1.1 }))).toMatchObject({ score: 91, partial: true });
+});
+
 test.each<[string, string | null, string[], RegExp]>([
   ['a missing file', null, FLAGS, /cannot read absent\.json/],
   ['a cut-off file', response().slice(0, 500), FLAGS, /cut off, or is not JSON/],
@@ -106,7 +120,14 @@ test.each<[string, string | null, string[], RegExp]>([
   ],
   ['a height in feet', response(), [...FLAGS, '--height', '4085'], /--height.*from 0 to 1500/],
   ['an empty height', response(), [...FLAGS, '--height', ''], /--height.*metres/],
-  ['no height', response(), FLAGS.slice(2), /required option '--height/],
+  ['another height', response(), [...FLAGS, '--height', '345'], /elevation of 1000 m, not 345 m/],
+  [
+    'no height anywhere',
+    response().replace('"elevation"', '"was"'),
+    FLAGS.slice(2),
+    /give --height/,
+  ],
+  ['an Alp', response({}, [{ ...PLACE, heightM: 4000 }]), FLAGS.slice(2), /is for 4000 m/],
 ])('%s is refused by name', (_, text, flags, message) => {
   expect(explain(text, ...flags)).toMatchObject({
     status: 1,

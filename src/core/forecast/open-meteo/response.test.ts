@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { readForecastResponse, readSavedResponse } from './response';
+import { readForecastResponse } from './response';
+import { readSavedResponse } from './saved-response';
 
 const START_S = Date.parse('2027-01-03T00:00Z') / 1000;
 const SUMMIT = { lat: 56.7969, lon: -5.0037, heightM: 1344.5 };
@@ -185,7 +186,28 @@ describe('a saved response', () => {
 
   test('must hold one location', () => {
     expect(readSavedResponse(JSON.stringify([location(), location()]))).toEqual({
-      problem: 'it holds 2 locations, not one',
+      problem: expect.stringContaining('it holds 2 locations, not one'),
     });
+  });
+
+  test('or have one at the height given', () => {
+    const text = JSON.stringify([location(), location({ elevation: 978, location_id: 1 })]);
+    expect(readSavedResponse(text, 978).elevationM).toBe(978);
+    expect(readSavedResponse(text, 1345).elevationM).toBe(1344.5);
+    expect(readSavedResponse(text, 500).problem).toContain('(1344.5, 978)');
+  });
+
+  test('reads the same with its numbers as text, and a blank as unknown', () => {
+    const asText = (_, value) => (typeof value === 'number' ? ` ${value}` : (value ?? ''));
+    expect(readSavedResponse(JSON.stringify(location(), asText))).toEqual(
+      readSavedResponse(JSON.stringify(location())),
+    );
+  });
+
+  test('names a value that is not a number', () => {
+    const saved = location({ hourly: { wind_gusts_10m: [40, '85,5', 1] } });
+    expect(readSavedResponse(JSON.stringify(saved)).problem).toContain(
+      'wind_gusts_10m holds "85,5"',
+    );
   });
 });

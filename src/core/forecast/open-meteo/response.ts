@@ -21,11 +21,14 @@ const locationSchema = hourlySchema.extend({
   location_id: z.number().default(0),
 });
 
-function parseLocations(text: string): { locations: unknown[] } | { problem: string } {
+export function parseLocations(
+  text: string,
+  reviver?: (key: string, value: unknown) => unknown,
+): { locations: unknown[] } | { problem: string } {
   if (text.length > MAX_BODY_CHARS) return { problem: 'the answer is too large' };
   try {
     // The service can print a coordinate as a bare nan, which is not JSON.
-    const body: unknown = JSON.parse(text.replace(/itude":\s*-?nan/g, 'itude":null'));
+    const body: unknown = JSON.parse(text.replace(/itude":\s*-?nan/g, 'itude":null'), reviver);
     // One location comes as an object, and several as an array.
     return { locations: Array.isArray(body) ? body : [body] };
   } catch {
@@ -33,9 +36,12 @@ function parseLocations(text: string): { locations: unknown[] } | { problem: str
   }
 }
 
-function shapeProblem({ issues: [issue] }: z.ZodError): LocationResult {
+export function shapeProblem({ issues: [issue] }: z.ZodError): { problem: string } {
   return { problem: `${issue?.path.join('.') || 'the location'} is missing or of the wrong type` };
 }
+
+/** The service echoes the height that it was asked for, which people round to the metre. */
+export const isSameHeight = (aM: number, bM: number): boolean => Math.abs(aM - bM) < 1;
 
 /** Neighbours share a grid cell, so its coordinates can rule a hill out but never identify it. */
 function isAnswerFor(
@@ -47,7 +53,7 @@ function isAnswerFor(
     cellDeg === null || Math.abs(cellDeg - summitDeg) <= MAX_CELL_OFFSET_DEG;
   return (
     location.location_id === index &&
-    Math.abs(location.elevation - summit.heightM) < 1 &&
+    isSameHeight(location.elevation, summit.heightM) &&
     isNear(location.latitude, summit.lat) &&
     isNear(location.longitude, summit.lon)
   );
@@ -79,14 +85,4 @@ export function readForecastResponse(text: string, summits: readonly Summit[]): 
   return {
     locations: summits.map((summit, index) => readLocation(locations[index], summit, index)),
   };
-}
-
-/** Reads a one-location response from a file, where there is no request to check it against. */
-export function readSavedResponse(text: string): LocationResult {
-  const body = parseLocations(text);
-  if ('problem' in body) return body;
-  const { locations } = body;
-  if (locations.length !== 1) return { problem: `it holds ${locations.length} locations, not one` };
-  const { data, error } = hourlySchema.safeParse(locations[0]);
-  return error ? shapeProblem(error) : readHours(data);
 }
