@@ -50,7 +50,7 @@ test('--json gives the score, band, factors, hazards and summary', () => {
     factors: { wind: 100, gust: 15, temp: 100, visibility: 100, cloud: 100, ground: 100 },
     hazards: ['gale'],
     partial: false,
-    summary: 'Gale-force gusts to 50 mph all day could knock you over.',
+    summary: 'Gale-force south-westerly gusts to 50 mph all day could knock you over.',
   });
 });
 

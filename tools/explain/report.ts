@@ -2,7 +2,7 @@ import { dayAndMonth, weekdayName } from '@/core/calendar/date-names';
 import { BAND_NAMES, bandOf } from '@/core/score/rules/bands';
 import type { DayScore } from '@/core/score/rules/day-score';
 import { explainDay } from '@/core/score/words/explain';
-import { describeHazard } from '@/core/score/words/hazard-words';
+import { hazardCards } from '@/core/score/words/hazard-cards';
 import { summarise } from '@/core/score/words/summary';
 import { WINDOW_NAME } from '@/core/score/words/timing';
 import { formatMetres, type WindUnit } from '@/core/units';
@@ -33,10 +33,9 @@ export function textReport(day: DayScore, heightM: number, unit: WindUnit): stri
   const table = factors.map(({ name, score, weightPct, measured }) =>
     tableRow(name, String(score), `${weightPct} %`, measured),
   );
-  const hazards = day.hazards.map((hazard) => {
-    const { title, advice } = describeHazard(hazard, day, unit);
-    return `! ${title}\n  ${advice}`;
-  });
+  const hazards = hazardCards(day, unit).map(
+    ({ lines, advice }) => `! ${[...lines, advice].join('\n  ')}`,
+  );
   const sections = [
     [`${date} at ${formatMetres(heightM)}: ${verdict(day)}`, summarise(day, unit)],
     hazards,

@@ -2,16 +2,27 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { bandOf } from '@/core/score/rules/bands';
 import type { DayScore } from '@/core/score/rules/day-score';
-import { explainDay } from '@/core/score/words/explain';
+import { explainDay, freezingLevel } from '@/core/score/words/explain';
 import type { WindUnit } from '@/core/units';
 import { useTheme } from '@/shared/ui/appearance';
 import { Text } from '@/shared/ui/text';
 import { space } from '@/shared/ui/theme';
 
+interface Props {
+  day: DayScore;
+  heightM: number;
+  windUnit: WindUnit;
+  /** Its bars then lose their bands' colours. */
+  isOutOfDate: boolean;
+}
+
 /** Each factor's sub-score, weight and measured value, so that a walker can check the sum. */
-export function FactorList({ day, windUnit }: { day: DayScore; windUnit: WindUnit }): ReactElement {
+export function FactorList({ day, heightM, windUnit, isOutOfDate }: Props): ReactElement {
   const theme = useTheme();
   const { factors, notes } = explainDay(day, windUnit);
+  const freezing = freezingLevel(day, heightM);
+  const fillFor = (score: number): string =>
+    isOutOfDate ? theme.keyline : theme.band[bandOf(score)].fill;
   return (
     <View style={styles.list}>
       {notes.map((note) => (
@@ -28,16 +39,12 @@ export function FactorList({ day, windUnit }: { day: DayScore; windUnit: WindUni
                 <Text variant="small" tone="muted">{`  ${weightPct}%`}</Text>
               </Text>
               <Text variant="small">{measured}</Text>
+              {factor === 'temp' && freezing && <Text variant="small">{freezing}</Text>}
             </View>
             <Text variant="lead">{score}</Text>
           </View>
           <View style={{ backgroundColor: theme.hairline }}>
-            <View
-              style={[
-                styles.bar,
-                { width: `${score}%`, backgroundColor: theme.band[bandOf(score)].fill },
-              ]}
-            />
+            <View style={[styles.bar, { width: `${score}%`, backgroundColor: fillFor(score) }]} />
           </View>
         </View>
       ))}

@@ -1,25 +1,25 @@
-import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
+import { type ReactElement, useDeferredValue, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { dayAndMonth, weekdayName } from '@/core/calendar/date-names';
-import { type ChosenDates, datesOf } from '@/core/calendar/day-choice';
-import type { UkDate } from '@/core/calendar/uk-clock';
+import { datesOf, type DayChoice } from '@/core/calendar/day-choice';
 import type { Hill } from '@/core/hills/hill';
 import { useChosenDates } from '@/hooks/use-chosen-day';
 import { useToday } from '@/hooks/use-clock';
 import { useForecastFooter } from '@/hooks/use-forecast-footer';
 import { useHillForecast, useWantForecasts } from '@/hooks/use-forecasts';
-import { useOutlook } from '@/hooks/use-outlook';
 import { useTheme } from '@/shared/ui/appearance';
 import { ForecastFooter } from '@/shared/ui/forecast-footer';
 import { Screen } from '@/shared/ui/screen';
 import { PINNED_MAX_SCALE, Text } from '@/shared/ui/text';
 import { space } from '@/shared/ui/theme';
-import { DayHazards, DayReport } from './day-report';
+import { DayCaveat } from './day-caveat';
+import { DayHazards } from './day-hazards';
+import { DayHeading } from './day-heading';
+import { DayReport } from './day-report';
 import { FavouriteStar } from './favourite-star';
+import { Headline } from './headline';
 import { HillFacts } from './hill-facts';
 import { HillLinks } from './hill-links';
-import { Verdict } from './verdict';
 import { WeekStrip } from './week-strip';
 
 export function HillDetailScreen({ hill }: { hill: Hill }): ReactElement {
@@ -30,27 +30,16 @@ export function HillDetailScreen({ hill }: { hill: Hill }): ReactElement {
   );
 }
 
-const headingFor = (dates: ChosenDates): string =>
-  dates.length === 1
-    ? `${weekdayName(dates[0])} ${dayAndMonth(dates[0])}`
-    : `Weekend of ${dayAndMonth(dates[0])}`;
-
 function HillDetail({ hill }: { hill: Hill }): ReactElement {
   const today = useToday();
   const sharedDates = useChosenDates();
-  const [tapped, setTapped] = useState<UkDate>();
-  const dates = useMemo(
-    () => (tapped ? datesOf({ day: 'date', date: tapped }, today) : sharedDates),
-    [tapped, today, sharedDates],
-  );
+  const [choice, setChoice] = useState<DayChoice>();
+  const dates = choice ? datesOf(choice, today) : sharedDates;
 
   useWantForecasts('open', [hill.id]);
   const forecast = useHillForecast(hill.id);
-  const footer = useForecastFooter(
-    useMemo(() => [hill], [hill]),
-    dates,
-  );
-  // The verdict and hazards show at once, and the working below them a moment later.
+  const footer = useForecastFooter([hill], dates);
+  // The score and hazards show at once, and the working below them a moment later.
   const showsWorking = useDeferredValue(true, false);
   const days = dates.map((date) => ({ hill, forecast, date, named: dates.length > 1 }));
 
@@ -58,9 +47,21 @@ function HillDetail({ hill }: { hill: Hill }): ReactElement {
     <>
       <ScrollView testID="detail-scroll" stickyHeaderIndices={[1]}>
         <HillFacts hill={hill} />
-        <WeekStrip today={today} forecast={forecast} chosen={dates} onChoose={setTapped} />
+        <WeekStrip
+          today={today}
+          hillId={hill.id}
+          forecast={forecast}
+          chosen={dates}
+          onChoose={(date) => setChoice({ day: 'date', date })}
+        />
         <View style={styles.body}>
-          <Verdict heading={headingFor(dates)} {...useOutlook(hill.id, dates)} />
+          <View style={styles.summary}>
+            <DayHeading dates={dates} onChooseWeekend={() => setChoice({ day: 'weekend' })} />
+            <Headline hillId={hill.id} dates={dates} />
+            {days.map((day, index) => (
+              <DayCaveat key={index} {...day} />
+            ))}
+          </View>
           {days.map((day, index) => (
             <DayHazards key={index} {...day} />
           ))}
@@ -88,6 +89,7 @@ function SafetyFooter(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  body: { padding: space.lg, gap: space.xl },
+  body: { padding: space.lg, paddingTop: space.xs, gap: space.xl },
+  summary: { gap: space.sm },
   safety: { paddingHorizontal: space.lg, paddingTop: space.xs },
 });

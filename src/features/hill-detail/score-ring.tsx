@@ -15,6 +15,7 @@ const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
 export function ScoreRing({ look }: { look: ScoreLook }): ReactElement {
   const { score, style, word, spoken } = look;
   const theme = useTheme();
+  const isOutOfDate = style === 'outOfDate';
   const circle = { cx: CENTRE, cy: CENTRE, r: RADIUS, strokeWidth: STROKE, fill: 'none' };
   return (
     <View accessible role="img" aria-label={spoken} style={styles.ring}>
@@ -23,13 +24,19 @@ export function ScoreRing({ look }: { look: ScoreLook }): ReactElement {
         {score !== null && (
           <Circle
             {...circle}
-            stroke={theme.band[style].fill}
+            stroke={isOutOfDate ? theme.keyline : theme.band[style].fill}
             strokeDasharray={`${(CIRCUMFERENCE * score) / 100} ${CIRCUMFERENCE}`}
             transform={`rotate(-90 ${CENTRE} ${CENTRE})`}
           />
         )}
       </Svg>
-      <Text testID="detail-score" variant="figure" maxScale={1}>
+      <Text
+        testID="detail-score"
+        variant="figure"
+        tone={style === 'danger' ? 'danger' : 'ink'}
+        maxScale={1}
+        style={isOutOfDate && styles.struck}
+      >
         {score ?? NO_SCORE}
       </Text>
       {word === null && <Icon name="hazard" tone="danger" />}
@@ -45,5 +52,6 @@ export function ScoreRing({ look }: { look: ScoreLook }): ReactElement {
 const styles = StyleSheet.create({
   ring: { width: SIZE, height: SIZE, alignItems: 'center', justifyContent: 'center' },
   arc: { position: 'absolute' },
+  struck: { textDecorationLine: 'line-through' },
   band: { marginTop: -4 },
 });

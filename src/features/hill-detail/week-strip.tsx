@@ -4,8 +4,11 @@ import { dayAndMonth, dayOfMonth, shortWeekdayName, weekdayName } from '@/core/c
 import { weekFrom } from '@/core/calendar/day-choice';
 import type { UkDate } from '@/core/calendar/uk-clock';
 import { dayOn, type HillForecast } from '@/core/forecast/hill-forecast';
+import { isOutlookOn } from '@/core/forecast/lead-time';
+import type { HillId } from '@/core/hills/hill';
 import { scoreLook } from '@/core/picks/score-look';
 import { hazardLabel } from '@/core/score/words/hazard-words';
+import { useIsOutOfDate } from '@/hooks/use-out-of-date';
 import { useTheme } from '@/shared/ui/appearance';
 import { Icon } from '@/shared/ui/icon';
 import { ScorePill } from '@/shared/ui/score-pill';
@@ -15,76 +18,109 @@ import { Touchable } from '@/shared/ui/touchable';
 
 interface Props {
   today: UkDate;
+  hillId: HillId;
   forecast: HillForecast | undefined;
   chosen: readonly UkDate[];
   onChoose: (date: UkDate) => void;
 }
 
-export function WeekStrip({ today, forecast, chosen, onChoose }: Props): ReactElement {
+export function WeekStrip({ today, hillId, forecast, chosen, onChoose }: Props): ReactElement {
   const theme = useTheme();
+  const week = weekFrom(today);
+  const outlook = week.map((date) => forecast !== undefined && isOutlookOn(forecast, date));
   return (
-    <View style={{ backgroundColor: theme.paper }}>
-      <View
-        role="radiogroup"
-        aria-label="Day"
-        style={[styles.strip, { borderColor: theme.hairline }]}
-      >
-        {weekFrom(today).map((date, index) => {
-          const { hazards = [], partial = false } = (forecast && dayOn(forecast, date)) ?? {};
-          const look = scoreLook(forecast, [date]);
-          const on = chosen.includes(date);
-          const spoken = [
-            `${weekdayName(date)} ${dayAndMonth(date)}`,
-            look.spoken,
-            ...hazards.map(hazardLabel),
-            ...(partial ? ['Partial'] : []),
-          ];
-          return (
-            <Touchable
-              key={date}
-              testID={`day-${index + 1}`}
-              role="radio"
-              aria-checked={on}
-              aria-label={spoken.join('; ')}
-              onPress={() => onChoose(date)}
-              style={[
-                styles.day,
-                on && { borderColor: theme.action, backgroundColor: theme.actionWash },
-              ]}
-            >
-              <Text variant="tag" tone={on ? 'action' : 'muted'} maxScale={1} numberOfLines={1}>
-                {`${shortWeekdayName(date)} ${dayOfMonth(date)}`}
+    <View style={[styles.strip, { backgroundColor: theme.paper, borderColor: theme.hairline }]}>
+      <View aria-hidden style={styles.caption}>
+        {outlook.includes(true) && (
+          <>
+            <View style={{ flex: outlook.indexOf(true) }} />
+            <View style={[styles.outlook, { flex: outlook.filter(Boolean).length }]}>
+              <Text variant="tag" tone="muted" maxScale={1} numberOfLines={1}>
+                Outlook
               </Text>
-              <ScorePill compact look={look} />
-              <View style={[styles.flags, hazards.length > 0 && { backgroundColor: theme.danger }]}>
-                {hazards.length > 0 && <Icon name="hazard" tone="onFill" size={12} />}
-                {partial && (
-                  <Text variant="tag" tone={hazards.length > 0 ? 'onFill' : 'danger'} maxScale={1}>
-                    Part
-                  </Text>
-                )}
-              </View>
-            </Touchable>
-          );
-        })}
+              <View style={[styles.rule, { backgroundColor: theme.keyline }]} />
+            </View>
+          </>
+        )}
+      </View>
+      <View role="radiogroup" aria-label="Day" style={styles.days}>
+        {week.map((date, index) => (
+          <StripDay
+            key={date}
+            testID={`day-${index + 1}`}
+            hillId={hillId}
+            forecast={forecast}
+            date={date}
+            isOutlook={outlook[index] ?? false}
+            isChosen={chosen.includes(date)}
+            onChoose={onChoose}
+          />
+        ))}
       </View>
     </View>
   );
 }
 
+interface DayProps extends Pick<Props, 'hillId' | 'forecast' | 'onChoose'> {
+  testID: string;
+  date: UkDate;
+  isOutlook: boolean;
+  isChosen: boolean;
+}
+
+function StripDay(props: DayProps): ReactElement {
+  const { testID, hillId, forecast, date, isOutlook, isChosen, onChoose } = props;
+  const theme = useTheme();
+  const look = scoreLook(forecast, [date], useIsOutOfDate(hillId, [date]));
+  const day = forecast && dayOn(forecast, date);
+  const spoken = [
+    `${weekdayName(date)} ${dayAndMonth(date)}`,
+    look.spoken,
+    ...(day?.hazards.map(hazardLabel) ?? []),
+    ...(day?.partial ? ['Partial'] : []),
+    ...(isOutlook ? ['Outlook'] : []),
+  ];
+  // A pill that bears the warning sign needs no second one.
+  const flag = look.flag && look.word !== null ? theme.hazard[look.flag] : undefined;
+  return (
+    <Touchable
+      testID={testID}
+      role="radio"
+      aria-checked={isChosen}
+      aria-label={spoken.join('; ')}
+      onPress={() => onChoose(date)}
+      style={[
+        styles.day,
+        isChosen && { borderColor: theme.action, backgroundColor: theme.actionWash },
+      ]}
+    >
+      <Text variant="tag" tone={isChosen ? 'action' : 'muted'} maxScale={1} numberOfLines={1}>
+        {`${shortWeekdayName(date)} ${dayOfMonth(date)}`}
+      </Text>
+      <ScorePill compact look={look} />
+      <View style={[styles.flags, { backgroundColor: flag?.fill }]}>
+        {flag && <Icon name="hazard" color={flag.text} size={12} />}
+        {day?.partial && (
+          <Text variant="tag" maxScale={1} style={{ color: flag?.text ?? theme.danger }}>
+            Part
+          </Text>
+        )}
+      </View>
+    </Touchable>
+  );
+}
+
 const styles = StyleSheet.create({
-  strip: {
-    flexDirection: 'row',
-    justifyContent: 'center',
-    paddingHorizontal: space.xs,
-    borderBottomWidth: 1,
-  },
+  strip: { paddingHorizontal: space.xs, borderBottomWidth: 1 },
+  caption: { flexDirection: 'row', height: 16 },
+  outlook: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  rule: { flex: 1, height: 1, marginRight: space.xxs },
+  days: { flexDirection: 'row', justifyContent: 'center' },
   day: {
     flex: 1,
     alignItems: 'center',
     gap: space.xxs,
-    paddingHorizontal: space.xxs,
-    paddingVertical: space.xs,
+    padding: space.xxs,
     borderBottomWidth: 3,
     borderColor: 'transparent',
   },

@@ -1,15 +1,19 @@
 import type { Factor } from '../rules/limits';
+import type { Spell } from './timing';
 
 /** A factor, or the rain and snow that fall in the window. */
-type Topic = Factor | 'falling';
+export type Topic = Factor | 'falling';
 
-/** Part of a summary, in lower case. `when` and `effect` start with their own space or comma. */
+/** Part of a summary, in lower case. */
 export interface Clause {
   /** "gusts to 35 mph" */
   what: string;
-  /** " after midday" */
-  when?: string;
-  /** What it means on foot: " will buffet you on open ground" */
+  /** Said instead where it fits: "westerly gusts to 35 mph" */
+  directed?: string;
+  spell?: Spell;
+  /** Without its time it would mislead, or say nothing new. */
+  needsTime?: boolean;
+  /** What it means on foot, with its own space or comma: " will buffet you on open ground" */
   effect?: string;
   /** What no other clause of the sentence needs to say again. */
   covers: readonly Topic[];

@@ -2,10 +2,13 @@
 
 import { formatMetres, formatTemp, formatWind, type WindUnit } from '@/core/units';
 import { sum } from '../arithmetic';
+import { BAND_NAMES, bandOf } from '../rules/bands';
 import type { DayScore, Gap } from '../rules/day-score';
 import { type Factors, snowLies, weightedScore } from '../rules/factors';
-import { hasGale } from '../rules/hazards';
+import { LEVEL_OF } from '../rules/hazard-levels';
+import { FAMILY_OF, hasGale } from '../rules/hazards';
 import { type Factor, GALE, GROUND, WEIGHT_PCT, WINTER } from '../rules/limits';
+import { windowOf } from '../rules/summit';
 import { capitalised, listed } from './clause';
 import {
   cloudChance,
@@ -17,9 +20,12 @@ import {
   isInCloud,
   known,
   lacks,
+  snowDepth,
 } from './figures';
 import { gapName } from './gap-words';
+import { hazardName } from './hazard-words';
 import { WINDOW_NAME } from './timing';
+import { directionThroughDay, formatGust } from './wind-words';
 
 interface FactorExplanation {
   factor: Factor;
@@ -36,14 +42,16 @@ export interface DayExplanation {
 }
 
 const NOT_KNOWN = 'Data missing';
-/** A cloud base is an estimate, so it is not quoted more finely than this. */
-const CLOUD_STEP_M = 50;
+/** A cloud base or a freezing level is too uncertain to quote more finely than this. */
+const HEIGHT_STEP_M = 50;
 
 function measuredWind(day: DayScore, unit: WindUnit): string {
   const winds = known(day, 'windKmh');
   const mean = formatWind(sum(winds) / winds.length, unit);
   const peak = formatWind(highest(day, 'windKmh'), unit);
-  return mean === peak ? `Averaging ${mean}` : `Averaging ${mean}, up to ${peak}`;
+  const speed = mean === peak ? `averaging ${mean}` : `averaging ${mean}, up to ${peak}`;
+  const direction = directionThroughDay(windowOf(day.hours));
+  return capitalised(direction ? `${direction}, ${speed}` : speed);
 }
 
 function measuredTemp(day: DayScore): string {
@@ -58,13 +66,13 @@ function measuredVisibility(day: DayScore): string {
   const metres = day.readings.lowestVisibilityM;
   if (metres === null) return NOT_KNOWN;
   const isGood = hoursWhere(day, ({ visibility }) => visibility !== 'good').length === 0;
-  if (isGood) return `${formatVisibility(metres)} or more`;
   const worst = `${formatVisibility(metres)} at worst`;
-  return lacks(day, 'visibility') ? `Some hours missing; otherwise ${worst}` : worst;
+  if (lacks(day, 'visibility', 'cloud')) return `Some hours unknown; otherwise ${worst}`;
+  return isGood ? `${formatVisibility(metres)} or more` : worst;
 }
 
-const roughGapM = (metres: number): number =>
-  Math.round(Math.abs(metres) / CLOUD_STEP_M) * CLOUD_STEP_M;
+const roughHeightM = (metres: number): number =>
+  Math.round(Math.abs(metres) / HEIGHT_STEP_M) * HEIGHT_STEP_M;
 
 function cloudOnSummit(day: DayScore, gapM: number): string {
   const roughly = cloudChance(day) === 'likely' ? 'about' : 'perhaps';
@@ -75,7 +83,7 @@ function cloudOnSummit(day: DayScore, gapM: number): string {
 
 function measuredCloud(day: DayScore): string {
   const { cloudAboveSummitM, meanCloudCoverPct } = day.readings;
-  const gapM = roughGapM(cloudAboveSummitM ?? 0);
+  const gapM = roughHeightM(cloudAboveSummitM ?? 0);
   if (hoursWhere(day, isInCloud).length > 0) return cloudOnSummit(day, gapM);
   if (lacks(day, 'cloud')) return NOT_KNOWN;
   const cover = `${meanCloudCoverPct} % cover`;
@@ -87,9 +95,7 @@ function measuredCloud(day: DayScore): string {
 /** Why the ground loses its winter points, if it does. */
 function wintryReason(day: DayScore): string | undefined {
   const { deepestSnowCm, freezingAboveSummitM } = day.readings;
-  if (deepestSnowCm !== null && snowLies(deepestSnowCm / 100)) {
-    return `${deepestSnowCm} cm of snow lying`;
-  }
+  if (snowLies((deepestSnowCm ?? 0) / 100)) return snowDepth(day);
   if (Math.min(...known(day, 'tempC')) < WINTER.freezesBelowC) return 'summit below freezing';
   const isFrozenLower = freezingAboveSummitM !== null && freezingAboveSummitM < 0;
   return isFrozenLower ? 'freezing level below the summit' : undefined;
@@ -114,7 +120,7 @@ const FACTOR_ROWS: readonly {
   {
     factor: 'gust',
     name: 'Gusts',
-    measure: (day, unit) => `Gusts to ${formatWind(highest(day, 'gustKmh'), unit)}`,
+    measure: (day, unit) => `Gusts to ${formatGust(highest(day, 'gustKmh'), unit)}`,
   },
   { factor: 'temp', name: 'Temperature', measure: measuredTemp },
   { factor: 'visibility', name: 'Visibility', measure: measuredVisibility },
@@ -135,9 +141,25 @@ function capNotes(day: DayScore, factors: Factors, unit: WindUnit): string[] {
   ];
 }
 
+/** A gale is left out, since the cap counts it. */
+function uncountedNotes({ score, hazards }: DayScore): string[] {
+  const names = hazards
+    .filter(({ kind }) => LEVEL_OF[kind] === 'serious' && FAMILY_OF[kind] !== 'wind')
+    .map(({ kind }) => `the ${hazardName(kind).toLowerCase()}`);
+  if (score === null || names.length === 0) return [];
+  const band = bandOf(score);
+  const link = band === 'poor' ? 'and' : 'but';
+  return [
+    `The factors give ${score}, ${BAND_NAMES[band]}, ${link} the score does not count ${listed(names)}.`,
+  ];
+}
+
+const OLDER_RULES_NOTE =
+  'An earlier version of the app scored this day, and looked for fewer hazards. Connect to update it.';
+
 const GAP_NOTES: Partial<Record<Gap, string>> = {
   visibility: 'Visibility data is missing. Each hour without it scores 0.',
-  cloud: 'Cloud data is missing. Each hour without it scores 0.',
+  cloud: 'Cloud data is missing. Each hour without it scores 0 for cloud and for visibility.',
   precip:
     'Rain and snow data is missing for some of the last 48 hours, so the ground counts as soaked.',
   thunder: 'Thunder data is missing, so a storm would not show here.',
@@ -162,6 +184,23 @@ export function explainDay(day: DayScore, unit: WindUnit): DayExplanation {
       weightPct: WEIGHT_PCT[factor],
       measured: measure(day, unit),
     })),
-    notes: [...capNotes(day, factors, unit), ...day.gaps.flatMap((gap) => GAP_NOTES[gap] ?? [])],
+    notes: [
+      ...uncountedNotes(day),
+      ...capNotes(day, factors, unit),
+      ...day.gaps.flatMap((gap) => GAP_NOTES[gap] ?? []),
+      ...(day.byOlderRules ? [OLDER_RULES_NOTE] : []),
+    ],
   };
+}
+
+/** The lowest in the window. Undefined when it is unknown. */
+export function freezingLevel({ readings }: DayScore, heightM: number): string | undefined {
+  const { freezingAboveSummitM, freezingEstimated } = readings;
+  if (freezingAboveSummitM === null) return undefined;
+  if (freezingAboveSummitM >= 0) return 'Freezing level above the summit';
+  const levelM = roughHeightM(Math.max(0, heightM + freezingAboveSummitM));
+  // Rounding must not lift it clear of the summit.
+  const shownM = levelM < heightM ? levelM : levelM - HEIGHT_STEP_M;
+  const level = shownM > 0 ? formatMetres(shownM) : 'sea level';
+  return `Freezing level down to ${freezingEstimated ? 'about ' : ''}${level}`;
 }

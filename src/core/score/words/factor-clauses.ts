@@ -1,64 +1,59 @@
 /** What each weak factor means on foot, graded by how bad it is. */
 
-import { formatTemp, formatWind, type WindUnit } from '@/core/units';
+import { formatTemp, type WindUnit } from '@/core/units';
 import type { DayScore } from '../rules/day-score';
 import { type Factor, FEELS_LIKE } from '../rules/limits';
 import type { HourReading } from '../rules/readings';
 import type { Clause } from './clause';
 import {
   cloudChance,
-  fallen,
+  fallMmAt,
   formatVisibility,
   harshestFeelC,
+  hasHazard,
   highest,
+  highestAt,
   hoursWhere,
   isInCloud,
   lacks,
   lacksHours,
+  readingsAt,
+  wetHours,
 } from './figures';
 import { timing } from './timing';
+import { formatGust, windPhrase } from './wind-words';
 
 /** Mountain forecasters' scale: 15 mph is noticeable, and 25 mph impedes walking. */
 export const WIND_GRADE_KMH = { noticeable: 24, impeding: 40 } as const;
 /** A gust passes, so it takes more to matter: 22, 30 and 40 mph. */
 export const GUST_GRADE_KMH = { noticeable: 35, buffeting: 48, unbalancing: 64 } as const;
 const FEELS_GRADE_C = { freezing: 0, bitter: -10 } as const;
-const FALL_GRADE_MM = { worthAWordInWindow: 0.5, lightInAnHour: 0.5 } as const;
-const SOAKING_GRADE_MM = { wet: 5, boggy: 15 } as const;
+const FALL_GRADE_MM = {
+  worthAWordInWindow: 0.5,
+  alwaysSaidInWindow: 2,
+  lightInAnHour: 0.5,
+} as const;
+const GROUND_GRADE_MM = { wet: 5, boggy: 15 } as const;
 /** Cloud for fewer hours than this can be waited out. */
 const LASTING_HOURS = 3;
 
-const when = (day: DayScore, test: (hour: HourReading) => boolean, hasGaps = false): string =>
-  timing(hoursWhere(day, test), { hasGaps });
-
 function windClause(day: DayScore, unit: WindUnit): Clause {
-  const windKmh = highest(day, 'windKmh');
-  const gusting = `gusting ${formatWind(highest(day, 'gustKmh'), unit)}`;
   const { noticeable, impeding } = WIND_GRADE_KMH;
-  const covers = ['wind', 'gust'] as const;
-  return windKmh >= impeding
-    ? {
-        what: 'windy enough to slow you down',
-        when: when(day, (hour) => (hour.windKmh ?? 0) >= impeding),
-        effect: `, ${gusting}`,
-        covers,
-      }
-    : {
-        what: 'breezy on top',
-        when: when(day, (hour) => (hour.windKmh ?? 0) >= noticeable),
-        effect: `, ${gusting}`,
-        covers,
-      };
+  const isImpeding = highest(day, 'windKmh') >= impeding;
+  const fromKmh = isImpeding ? impeding : noticeable;
+  const hours = hoursWhere(day, ({ windKmh }) => (windKmh ?? 0) >= fromKmh);
+  const gusting = `, gusting ${formatGust(highestAt(day, hours, 'gustKmh'), unit)}`;
+  return isImpeding
+    ? { ...windPhrase(day, hours, 'stiff', 'wind'), effect: ` will slow you down${gusting}` }
+    : { ...windPhrase(day, hours, 'fresh', 'breeze on top'), effect: gusting };
 }
 
 function gustClause(day: DayScore, unit: WindUnit): Clause {
   const gustKmh = highest(day, 'gustKmh');
-  const graded = (fromKmh: number, effect: string): Clause => ({
-    what: `gusts to ${formatWind(gustKmh, unit)}`,
-    when: when(day, (hour) => (hour.gustKmh ?? 0) >= fromKmh),
-    effect,
-    covers: ['wind', 'gust'],
-  });
+  const graded = (fromKmh: number, effect: string): Clause => {
+    const hours = hoursWhere(day, (hour) => (hour.gustKmh ?? 0) >= fromKmh);
+    return { ...windPhrase(day, hours, '', `gusts to ${formatGust(gustKmh, unit)}`), effect };
+  };
   const { noticeable, buffeting, unbalancing } = GUST_GRADE_KMH;
   if (gustKmh >= unbalancing) return graded(unbalancing, ' will upset your balance');
   if (gustKmh >= buffeting) return graded(buffeting, ' will buffet you on open ground');
@@ -74,11 +69,11 @@ export function inCloudClause(day: DayScore): Clause | undefined {
   const isClearOtherwise =
     hoursWhere(day, (hour) => !isInCloud(hour) && (isMurky(hour) || !hour.visibility)).length === 0;
   const ending = isClearOtherwise ? CLEARING : undefined;
-  const timed = timing(hours, { hasGaps: lacks(day, 'cloud'), ending });
-  const isLasting = hours.length >= LASTING_HOURS && !timed.startsWith(CLEARING);
+  const spell = { hours, hasGaps: lacks(day, 'cloud'), ending };
+  const isLasting = hours.length >= LASTING_HOURS && !timing(spell).startsWith(CLEARING);
   return {
-    what: cloudChance(day) === 'likely' ? 'summit likely in cloud' : 'cloud possible on the summit',
-    when: timed,
+    what: cloudChance(day) === 'likely' ? 'summit likely in cloud' : 'summit cloud possible',
+    spell,
     effect: isLasting ? ', making navigation harder' : undefined,
     covers: ['cloud', 'visibility'],
   };
@@ -111,13 +106,13 @@ export function murkClause(day: DayScore): Clause | undefined {
   return isMuchOf(foggy, murky)
     ? {
         what: 'visibility under 1 km',
-        when: timing(foggy, { hasGaps }),
+        spell: { hours: foggy, hasGaps },
         effect: ' will test your navigation',
         covers: ['visibility'],
       }
     : {
         what: 'poor visibility',
-        when: timing(murky, { hasGaps }),
+        spell: { hours: murky, hasGaps },
         effect: `, down to ${formatVisibility(day.readings.lowestVisibilityM ?? 0)}`,
         covers: ['visibility'],
       };
@@ -145,28 +140,34 @@ function tempClause(day: DayScore): Clause {
   return graded(feelC <= FEELS_GRADE_C.freezing ? 'cold on top' : 'chilly when you stop');
 }
 
+/** So much falls in the window that every summary must say so. */
+export const isWetDay = (day: DayScore): boolean =>
+  fallMmAt(day, wetHours(day)) >= FALL_GRADE_MM.alwaysSaidInWindow;
+
+function fallName(wet: readonly HourReading[]): string {
+  if (wet.some(({ fallsAs }) => fallsAs === null)) return 'rain or snow';
+  const snowy = wet.filter(({ fallsAs }) => fallsAs === 'snow').length;
+  return snowy === 0 ? 'rain' : snowy === wet.length ? 'snowfall' : 'rain and snow';
+}
+
 /** Undefined when too little falls in the window to mention. */
 export function fallingClause(day: DayScore): Clause | undefined {
-  const { rainMm, snowMm } = fallen(day);
-  if (rainMm + snowMm < FALL_GRADE_MM.worthAWordInWindow) return undefined;
-  const kind = snowMm === 0 ? 'rain' : rainMm === 0 ? 'snow' : 'rain and snow';
+  const hours = wetHours(day);
+  if (fallMmAt(day, hours) < FALL_GRADE_MM.worthAWordInWindow) return undefined;
+  const name = fallName(readingsAt(day, hours));
   return {
-    what: highest(day, 'precipMm') > FALL_GRADE_MM.lightInAnHour ? kind : `light ${kind}`,
-    when: when(day, ({ precipMm }) => Boolean(precipMm), lacksHours(day, ['precip'])),
+    what: highest(day, 'precipMm') > FALL_GRADE_MM.lightInAnHour ? name : `light ${name}`,
+    spell: { hours, isFall: true, hasGaps: lacksHours(day, ['precip']) },
     covers: ['falling'],
   };
 }
 
 /** Undefined when the ground is neither snowy nor icy. */
 export function winterClause(day: DayScore): Clause | undefined {
-  const has = (wanted: string): boolean => day.hazards.some(({ kind }) => kind === wanted);
-  if (has('icyGround')) return { what: 'icy ground likely', covers: ['ground'] };
-  if (!has('snowAndIce')) return undefined;
-  const what = 'snow and ice underfoot';
-  const falling = fallingClause(day);
-  return falling
-    ? { what, effect: `, with ${falling.what}${falling.when}`, covers: ['ground', 'falling'] }
-    : { what, covers: ['ground'] };
+  const covers = ['ground'] as const;
+  if (hasHazard(day, 'thaw')) return { what: 'thawing snow underfoot', covers };
+  if (hasHazard(day, 'snowAndIce')) return { what: 'snow and ice underfoot', covers };
+  return hasHazard(day, 'icyGround') ? { what: 'icy ground likely', covers } : undefined;
 }
 
 function wetGroundClause(day: DayScore): Clause | undefined {
@@ -174,10 +175,10 @@ function wetGroundClause(day: DayScore): Clause | undefined {
   if (falling) return { ...falling, effect: ', wet underfoot', covers: ['ground', 'falling'] };
   if (lacks(day, 'precip')) return undefined;
   const { wettest48hMm, rain48hMm, snow48hMm } = day.readings;
-  const soakingMm = wettest48hMm ?? 0;
-  const { wet, boggy } = SOAKING_GRADE_MM;
+  const recentMm = wettest48hMm ?? 0;
+  const { wet, boggy } = GROUND_GRADE_MM;
   return {
-    what: `${soakingMm >= boggy ? 'boggy' : soakingMm >= wet ? 'wet' : 'damp'} underfoot`,
+    what: `${recentMm >= boggy ? 'boggy' : recentMm >= wet ? 'wet' : 'damp'} underfoot`,
     effect: rain48hMm > snow48hMm ? ' after recent rain' : undefined,
     covers: ['ground'],
   };

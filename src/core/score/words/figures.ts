@@ -1,11 +1,12 @@
-/** The figures that sentences quote. Each is over the known hours of the window. */
+/** The figures that sentences quote. Each is over the known hours of the window, unless it is given others. */
 
 import { formatMetres } from '@/core/units';
 import { sum } from '../arithmetic';
 import type { DayScore, Gap } from '../rules/day-score';
-import { feelsLikePoints } from '../rules/factors';
+import { feelsLikePoints, snowLies } from '../rules/factors';
 import { feelsLikeC } from '../rules/feels-like';
-import { fallsAsSnow } from '../rules/precipitation';
+import type { HazardKind } from '../rules/hazards';
+import { FRESH_SNOW_MM } from '../rules/limits';
 import type { HourReading } from '../rules/readings';
 import { windowOf } from '../rules/summit';
 
@@ -21,6 +22,21 @@ export const hoursWhere = (day: DayScore, test: (hour: HourReading) => boolean):
   windowOf(day.hours)
     .filter(test)
     .map(({ hour }) => hour);
+
+export const wetHours = (day: DayScore): number[] =>
+  hoursWhere(day, ({ precipMm }) => Boolean(precipMm));
+
+export const readingsAt = (day: DayScore, hours: readonly number[]): HourReading[] =>
+  day.hours.filter(({ hour }) => hours.includes(hour));
+
+export const highestAt = (day: DayScore, hours: readonly number[], quantity: Quantity): number =>
+  Math.max(...readingsAt(day, hours).flatMap((reading) => reading[quantity] ?? []));
+
+export const fallMmAt = (day: DayScore, hours: readonly number[]): number =>
+  sum(readingsAt(day, hours).map(({ precipMm }) => precipMm ?? 0));
+
+export const hasHazard = (day: DayScore, wanted: HazardKind): boolean =>
+  day.hazards.some(({ kind }) => kind === wanted);
 
 export const lacks = (day: DayScore, ...gaps: Gap[]): boolean =>
   gaps.some((gap) => day.gaps.includes(gap));
@@ -52,13 +68,17 @@ export const isInCloud = ({ cloud }: HourReading): boolean => cloud !== null && 
 export const cloudChance = (day: DayScore): 'likely' | 'possible' =>
   windowOf(day.hours).some(({ cloud }) => cloud === 'likely') ? 'likely' : 'possible';
 
-export function fallen(day: DayScore): { rainMm: number; snowMm: number } {
-  const window = windowOf(day.hours);
-  const totalMm = (hours: HourReading[]): number => sum(hours.map(({ precipMm }) => precipMm ?? 0));
-  return {
-    rainMm: totalMm(window.filter(({ tempC }) => !fallsAsSnow(tempC))),
-    snowMm: totalMm(window.filter(({ tempC }) => fallsAsSnow(tempC))),
-  };
+/**
+ * The one depth that a day may quote. What lies is an average over 9 km, so a summit's fresh snow can
+ * be more than all that it shows.
+ */
+export function snowDepth({ readings: { deepestSnowCm, snow48hMm } }: DayScore): string {
+  // A millimetre of water makes about a centimetre of fresh snow.
+  const freshCm = Math.round(snow48hMm);
+  const lyingCm = deepestSnowCm ?? 0;
+  if (!snowLies(lyingCm / 100) || freshCm >= lyingCm) return `about ${freshCm} cm of fresh snow`;
+  const fresh = freshCm >= FRESH_SNOW_MM.hazard ? `, ${freshCm} cm of it fresh` : '';
+  return `about ${lyingCm} cm of snow lying${fresh}`;
 }
 
 /** A tenth of a millimetre matters only when there is little. */

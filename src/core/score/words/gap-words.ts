@@ -17,12 +17,12 @@ export function gapName(gap: keyof typeof GAP_NAMES, day: DayScore): string {
   return gap === 'precip' && known(day, 'tempC').every(fallsAsSnow) ? 'snowfall' : GAP_NAMES[gap];
 }
 
-/** What a scored day lacks, fullest wording first. Never "no thunder forecast", which would reassure. */
+/** What a scored day lacks, briefest wording first. Never "no thunder forecast", which would reassure. */
 export function gapWordings(day: DayScore): string[] {
   const names = day.gaps.flatMap((gap) => (gap === 'upperWind' ? [] : gapName(gap, day)));
   const estimated = 'summit wind estimated';
   if (names.length === 0) return lacks(day, 'upperWind') ? [estimated] : [];
   const missing = `${listed(names)} data missing`;
   const fullest = lacks(day, 'upperWind') ? [`${missing}, ${estimated}`] : [];
-  return [...fullest, missing, 'much data missing'];
+  return ['data missing', missing, ...fullest];
 }

@@ -1,122 +1,144 @@
 /** How each hazard reads in a summary. */
 
-import { formatTemp, formatWind, type WindUnit } from '@/core/units';
-import type { DayScore, Gap } from '../rules/day-score';
-import { type Hazard, type HazardKind, isOutsideWindow } from '../rules/hazards';
-import { STORM_FORCE_GUST_KMH, STRONG_WIND_KMH } from '../rules/limits';
+import { formatTemp, type WindUnit } from '@/core/units';
+import type { DayScore } from '../rules/day-score';
+import { LEVEL_OF } from '../rules/hazard-levels';
+import { hasGale, type Hazard, isOutsideWindow } from '../rules/hazards';
+import { STRONG_WIND_KMH } from '../rules/limits';
 import type { Clause } from './clause';
-import { winterClause } from './factor-clauses';
-import { cloudChance, coldestFeelC, highest, hoursWhere, lacksHours } from './figures';
-import { timing, timingOutside } from './timing';
+import { fallingClause, winterClause } from './factor-clauses';
+import { coldestFeelC, highestAt, wetHours } from './figures';
+import { chanceOf, spellOf, stormHours } from './hazard-spells';
+import { hazardName } from './hazard-words';
+import { timingOutside } from './timing';
+import { formatGust, windPhrase } from './wind-words';
 
-/** Beyond wind, gust and temperature, what a hazard's start and end depend on. */
-const DEPENDS_ON: Partial<Record<HazardKind, Gap[]>> = {
-  thunder: ['thunder'],
-  whiteout: ['visibility', 'cloud', 'precip'],
-  heavySnow: ['precip'],
-  heavyRainOrSnow: ['precip'],
-  heavyRain: ['precip'],
-  coldAndWet: ['precip'],
-};
-
-/** It starts with its own space, and is empty for the state of the ground. */
-export function hazardTiming({ kind, hours }: Hazard, day: DayScore): string {
-  if (isOutsideWindow(kind)) {
-    const { early, late } = timingOutside(hours);
-    return early && late ? ` ${early} and again ${late}` : ` ${early ?? late}`;
-  }
-  return timing(hours, { hasGaps: day.score === null || lacksHours(day, DEPENDS_ON[kind] ?? []) });
-}
-
-/** A whiteout is no surer than the cloud that causes it. */
-export const whiteoutChance = (day: DayScore): string =>
-  hoursWhere(day, ({ cloud }) => cloud === 'possible').length > 0 ? cloudChance(day) : 'likely';
-
-const WIND = ['wind', 'gust'] as const;
 const WET = ['ground', 'falling'] as const;
 
-function wording({ kind, hours }: Hazard, day: DayScore, unit: WindUnit): Clause {
-  const gustKmh = highest(day, 'gustKmh');
-  const gusts = `gusts to ${formatWind(gustKmh, unit)}`;
+/** Milder weather that lasts this much longer is said too, or those hours would sound fine. */
+const LONGER_BY_HOURS = 3;
+
+const outlasts = (milder: readonly number[], worse: readonly number[]): boolean =>
+  milder.length >= worse.length + LONGER_BY_HOURS;
+
+function strongWind({ hours }: Hazard, day: DayScore, unit: WindUnit): Clause {
+  const gale = day.hazards.find((hazard) => hasGale([hazard]));
+  if (gale && outlasts(hours, gale.hours)) return { what: 'strong wind', covers: [] };
+  const gustKmh = highestAt(day, hours, 'gustKmh');
+  const [noun, effect] =
+    gustKmh >= STRONG_WIND_KMH.gust
+      ? [`gusts to ${formatGust(gustKmh, unit)}`, ' will upset your balance']
+      : ['wind', ' will make walking hard'];
+  return { ...windPhrase(day, hours, 'strong', noun), effect };
+}
+
+function outsideEffect({ hours }: Hazard): string | undefined {
+  return timingOutside({ hours }).early ? undefined : ', so be down well before';
+}
+
+function wording(hazard: Hazard, day: DayScore, unit: WindUnit): Clause {
+  const { kind, hours } = hazard;
+  const gusts = (): string => `gusts to ${formatGust(highestAt(day, hours, 'gustKmh'), unit)}`;
+  const named = [hazardName(kind).replace('/', ' or '), chanceOf(hazard, day) ?? []]
+    .flat()
+    .join(' ')
+    .toLowerCase();
   switch (kind) {
-    case 'stormForceGale': {
-      const storm = { what: `storm-force ${gusts}`, effect: ' will blow you over', covers: WIND };
-      const stormHours = hoursWhere(day, (hour) => (hour.gustKmh ?? 0) >= STORM_FORCE_GUST_KMH);
-      // The gale's hours would overstate the storm, and the storm's would hide the gale.
-      return stormHours.length < hours.length ? { ...storm, when: '' } : storm;
-    }
+    case 'stormForceGale':
+      return { ...windPhrase(day, hours, 'storm-force', gusts()), effect: ' will blow you over' };
     case 'gale':
-      return { what: `gale-force ${gusts}`, effect: ' could knock you over', covers: WIND };
-    case 'thunder':
-      return { what: 'thunder', effect: ' makes the tops dangerous', covers: [] };
-    case 'whiteout':
-      return {
-        what: `whiteout ${whiteoutChance(day)}`,
-        effect: ', hiding edges and slopes',
-        covers: ['visibility', 'cloud'],
-      };
+      return { ...windPhrase(day, hours, 'gale-force', gusts()), effect: ' could knock you over' };
     case 'strongWind':
-      return gustKmh >= STRONG_WIND_KMH.gust
-        ? { what: `strong ${gusts}`, effect: ' will upset your balance', covers: WIND }
-        : { what: 'strong wind', effect: ' will make walking hard', covers: WIND };
+      return strongWind(hazard, day, unit);
+    case 'thunder':
+      return { what: named, effect: ', so keep off the tops', covers: [] };
+    case 'whiteout':
+      return { what: named, effect: ', hiding edges and slopes', covers: ['visibility', 'cloud'] };
+    case 'freezingRain':
+      return { what: named, effect: ' will glaze rock and paths', covers: WET };
+    case 'heavySnow':
+      return { what: named, effect: ' will make for slow going', covers: WET };
+    case 'heavyRainOrSnow':
+      return { what: named, effect: ' will soak and chill you', covers: WET };
+    case 'heavyRain':
+      return { what: named, effect: ' will raise the streams', covers: WET };
+    case 'galeOutsideWindow':
+      return hasGale(day.hazards)
+        ? { what: gusts(), covers: [] }
+        : { ...windPhrase(day, hours, '', 'gale'), effect: outsideEffect(hazard), covers: [] };
+    case 'thunderOutsideWindow':
+    case 'whiteoutOutsideWindow':
+    case 'heavySnowOutsideWindow':
+    case 'heavyRainOrSnowOutsideWindow':
+    case 'heavyRainOutsideWindow':
+      return { what: named, effect: outsideEffect(hazard), covers: [] };
+    case 'freezingRainOutsideWindow':
+      return { what: named, effect: outsideEffect(hazard) ?? ' will leave ice', covers: [] };
     case 'severeChill':
       return {
-        what: 'severe chill',
+        what: named,
         effect: `, feeling like ${formatTemp(coldestFeelC(day))}`,
         covers: ['temp'],
       };
-    case 'heavySnow':
-      return { what: 'heavy snow', effect: ' will make for slow going', covers: WET };
-    case 'heavyRainOrSnow':
-      return { what: 'heavy rain or snow', effect: ' will soak and chill you', covers: WET };
-    case 'heavyRain':
-      return { what: 'heavy rain', effect: ' will soak you', covers: WET };
-    case 'galeOutsideWindow':
-    case 'thunderOutsideWindow':
-      return {
-        what: kind === 'galeOutsideWindow' ? 'gale' : 'thunder',
-        effect: timingOutside(hours).early ? undefined : ', so be down well before',
-        covers: [],
-      };
     case 'coldAndWet':
       return {
-        what: 'cold, wet and windy',
-        effect: ', a hypothermia risk',
-        covers: [...WIND, 'temp', 'falling'],
+        what: 'cold, wind-driven rain',
+        effect: ' brings a risk of hypothermia',
+        covers: ['temp', 'falling'],
       };
-    case 'snowAndIce':
-    case 'icyGround':
-      return winterClause(day) ?? { what: 'icy ground likely', covers: ['ground'] };
-    case 'riversInSpate':
-      return { what: 'rivers in spate', effect: ' may be impassable', covers: ['ground'] };
-    case 'freezingRain':
-      return { what: 'freezing rain', covers: [] };
     case 'wetRock':
-      return { what: 'wet rock', covers: [] };
+      return { what: 'slippery rock in rain', effect: ' makes scrambling harder', covers: WET };
     case 'driftingSnow':
-      return { what: 'drifting snow', covers: [] };
-    case 'thaw':
-      return { what: 'thaw', covers: [] };
-    case 'whiteoutOutsideWindow':
-      return { what: 'whiteout', covers: [] };
-    case 'freezingRainOutsideWindow':
-      return { what: 'ice rain', covers: [] };
-    case 'heavySnowOutsideWindow':
-      return { what: 'snow', covers: [] };
-    case 'heavyRainOrSnowOutsideWindow':
-      return { what: 'sleet', covers: [] };
-    case 'heavyRainOutsideWindow':
-      return { what: 'rain', covers: [] };
+      return { what: named, effect: ' will build cornices', covers: [] };
+    case 'riversInSpate':
+      return { what: named, effect: ' may be impassable', covers: ['ground'] };
     case 'heat':
       return {
         what: 'tiring heat',
-        effect: `, up to ${formatTemp(highest(day, 'tempC'))}`,
+        effect: `, up to ${formatTemp(highestAt(day, hours, 'tempC'))}`,
         covers: ['temp'],
       };
+    case 'snowAndIce':
+    case 'icyGround':
+    case 'thaw':
+      return winterClause(day) ?? { what: named, covers: ['ground'] };
   }
 }
 
-export const hazardClause = (hazard: Hazard, day: DayScore, unit: WindUnit): Clause => ({
-  when: hazardTiming(hazard, day),
-  ...wording(hazard, day, unit),
-});
+/** The same weather, before or after the scored hours. A gale's has its own figure, so stays apart. */
+const isEchoOf = (scored: Hazard, outside: Hazard): boolean =>
+  scored.kind !== 'gale' && outside.kind === `${scored.kind}OutsideWindow`;
+
+function timed(clause: Clause, hazard: Hazard, day: DayScore): Clause {
+  if (hazard.hours.length === 0) return clause;
+  const echo = day.hazards.find((other) => isEchoOf(hazard, other));
+  const outside = echo && spellOf(echo, day);
+  const needsTime = isOutsideWindow(hazard.kind);
+  return { ...clause, spell: { ...spellOf(hazard, day), outside }, needsTime };
+}
+
+/** A storm inside a longer gale takes two, so that neither is given the other's hours. */
+function stormClauses(gale: Hazard, storm: Hazard, day: DayScore, unit: WindUnit): Clause[] {
+  const isOutside = isOutsideWindow(gale.kind);
+  const worst = timed(wording(storm, day, unit), storm, day);
+  const isGaleNews = storm.hours.length < gale.hours.length && !(isOutside && hasGale(day.hazards));
+  return [
+    isOutside ? { ...worst, needsTime: true, covers: [] } : worst,
+    ...(isGaleNews ? [timed({ what: 'gale', covers: [] }, gale, day)] : []),
+  ];
+}
+
+/** One, or two where milder weather of its kind surrounds it. None if another's timing takes it in. */
+export function hazardClauses(hazard: Hazard, day: DayScore, unit: WindUnit): Clause[] {
+  const { kind, hours } = hazard;
+  if (day.hazards.some((other) => isEchoOf(other, hazard))) return [];
+  const stormy =
+    kind === 'stormForceGale' || kind === 'galeOutsideWindow' ? stormHours(hazard, day) : [];
+  if (stormy.length > 0)
+    return stormClauses(hazard, { kind: 'stormForceGale', hours: stormy }, day, unit);
+
+  const clause = timed(wording(hazard, day, unit), hazard, day);
+  const isSeriousFall = LEVEL_OF[kind] === 'serious' && clause.covers.includes('falling');
+  const lighter = isSeriousFall && outlasts(wetHours(day), hours) && fallingClause(day);
+  return lighter ? [clause, { ...lighter, needsTime: true }] : [clause];
+}

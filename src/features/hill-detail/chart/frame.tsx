@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Line, Rect, Text as SvgText } from 'react-native-svg';
+import Svg, { Line, Path, Rect, Text as SvgText } from 'react-native-svg';
 import { WINDOW } from '@/core/score/rules/limits';
 import { useTheme } from '@/shared/ui/appearance';
 import { Text } from '@/shared/ui/text';
@@ -13,16 +13,18 @@ export interface TimeAxis {
   x: (hour: number) => number;
   sunriseHour: number;
   sunsetHour: number;
+  /** Undefined when now is off the chart. */
+  nowHour: number | undefined;
 }
 
-interface LabelProps {
+interface ChartTextProps {
   x: number;
   y: number;
   colour: string;
   children: string;
 }
 
-export function Label({ x, y, colour, children }: LabelProps): ReactElement {
+export function ChartText({ x, y, colour, children }: ChartTextProps): ReactElement {
   return (
     <SvgText
       x={x}
@@ -44,10 +46,10 @@ interface PanelProps {
   children: ReactNode;
 }
 
-/** One measure through the day, over shading for darkness and rules round the scored hours. */
+/** One measure through the day, over shading for darkness and rules for the scored hours and now. */
 export function Panel({ title, axis, height, children }: PanelProps): ReactElement {
   const theme = useTheme();
-  const { width, x } = axis;
+  const { width, x, nowHour } = axis;
   const dawnX = Math.max(0, x(axis.sunriseHour));
   const duskX = Math.min(width, x(axis.sunsetHour));
   return (
@@ -58,17 +60,15 @@ export function Panel({ title, axis, height, children }: PanelProps): ReactEleme
       <Svg width={width} height={height}>
         <Rect width={width} height={height} fill={theme.chart.night} />
         <Rect x={dawnX} width={duskX - dawnX} height={height} fill={theme.chart.day} />
-        {[WINDOW.firstHour, WINDOW.lastHour].map((hour) => (
-          <Line
-            key={hour}
-            x1={x(hour)}
-            x2={x(hour)}
-            y2={height}
-            stroke={theme.keyline}
-            strokeDasharray="2 3"
-          />
-        ))}
+        <Path
+          d={`M${x(WINDOW.firstHour)} 0V${height}M${x(WINDOW.lastHour)} 0V${height}`}
+          stroke={theme.keyline}
+          strokeDasharray="2 3"
+        />
         {children}
+        {nowHour !== undefined && (
+          <Line x1={x(nowHour)} x2={x(nowHour)} y2={height} stroke={theme.ink} />
+        )}
       </Svg>
     </View>
   );

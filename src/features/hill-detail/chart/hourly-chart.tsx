@@ -2,78 +2,89 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 import { hourName } from '@/core/calendar/date-names';
-import type { ChartHour } from '@/core/forecast/hill-forecast';
+import { clamp } from '@/core/score/arithmetic';
+import { WATCH } from '@/core/score/rules/limits';
+import type { HourReading } from '@/core/score/rules/readings';
+import { WATCHED_HOURS } from '@/core/score/rules/summit';
+import { spokenHours } from '@/core/score/words/spoken-hours';
 import { WINDOW_NAME } from '@/core/score/words/timing';
-import { formatTemp, formatWind, type WindUnit } from '@/core/units';
+import type { WindUnit } from '@/core/units';
 import { useTheme } from '@/shared/ui/appearance';
 import { Text } from '@/shared/ui/text';
 import { space } from '@/shared/ui/theme';
-import { Label, type TimeAxis } from './frame';
-import { CloudPanel, PrecipPanel, TempPanel, WindPanel } from './panels';
+import { CloudPanel, FallPanel } from './bar-panels';
+import { ChartText, type TimeAxis } from './frame';
+import { TempPanel, WindPanel } from './line-panels';
 
 interface Props {
-  hours: readonly ChartHour[];
+  hours: readonly HourReading[];
   sunriseHour: number;
   sunsetHour: number;
+  nowHour: number;
   windUnit: WindUnit;
 }
 
-const TICK_EVERY_HOURS = 3;
+/** The first hour's rain falls in the hour before it. */
+const SPAN = { fromHour: WATCH.firstHour - 1, toHour: WATCH.lastHour + 0.5 };
+const TICKS = WATCHED_HOURS.filter((hour) => hour % 3 === 0);
 const WIDTH_BEFORE_LAYOUT = 288;
+/** Half the width of "Now", and how near it a tick's figure can stand. */
+const NOW_ROOM = { toEdge: 14, toTick: 22 };
 
-function spoken(chartHour: ChartHour, unit: WindUnit): string {
-  const { hour, windKmh, gustKmh, tempC, precipMm, inCloud } = chartHour;
-  const say = <Value,>(value: Value | null, words: (known: Value) => string): string =>
-    value === null ? 'unknown' : words(value);
-  return [
-    `${hourName(hour)} wind ${say(windKmh, (kmh) => formatWind(kmh, unit))}`,
-    `gusts ${say(gustKmh, (kmh) => formatWind(kmh, unit))}`,
-    `temperature ${say(tempC, formatTemp)}`,
-    `rain or snow ${say(precipMm, (mm) => `${mm.toFixed(1)} mm`)}`,
-    `summit ${say(inCloud, (is) => (is ? 'in cloud' : 'clear'))}`,
-  ].join(', ');
+function HourAxis({ axis }: { axis: TimeAxis }): ReactElement {
+  const { muted, ink } = useTheme();
+  const { width, x, nowHour } = axis;
+  const nowX =
+    nowHour === undefined ? undefined : clamp(x(nowHour), NOW_ROOM.toEdge, width - NOW_ROOM.toEdge);
+  const ticks = TICKS.filter((hour) => Math.abs(x(hour) - (nowX ?? Infinity)) > NOW_ROOM.toTick);
+  return (
+    <Svg width={width} height={14}>
+      {ticks.map((hour) => (
+        <ChartText key={hour} x={x(hour)} y={11} colour={muted}>
+          {hourName(hour).slice(0, 2)}
+        </ChartText>
+      ))}
+      {nowX !== undefined && (
+        <ChartText x={nowX} y={11} colour={ink}>
+          Now
+        </ChartText>
+      )}
+    </Svg>
+  );
 }
 
-export function HourlyChart({ hours, windUnit, ...sun }: Props): ReactElement {
-  const { muted } = useTheme();
+export function HourlyChart(props: Props): ReactElement {
+  const { hours, windUnit, sunriseHour, sunsetHour, nowHour } = props;
   const [width, setWidth] = useState(WIDTH_BEFORE_LAYOUT);
-  const hourWidth = width / hours.length;
-  const firstHour = hours[0]?.hour ?? 0;
+  const hourWidth = width / (SPAN.toHour - SPAN.fromHour);
   const axis: TimeAxis = {
     width,
     hourWidth,
-    x: (hour) => (hour - firstHour + 0.5) * hourWidth,
-    ...sun,
+    x: (hour) => (hour - SPAN.fromHour) * hourWidth,
+    sunriseHour,
+    sunsetHour,
+    nowHour: nowHour >= SPAN.fromHour && nowHour <= SPAN.toHour ? nowHour : undefined,
   };
-  const ticks = hours.filter(({ hour }) => hour % TICK_EVERY_HOURS === 0);
-  const hourLabels = (
-    <Svg width={width} height={14}>
-      {ticks.map(({ hour }) => (
-        <Label key={hour} x={axis.x(hour)} y={11} colour={muted}>
-          {hourName(hour).slice(0, 2)}
-        </Label>
-      ))}
-    </Svg>
-  );
+  const arrows = hours.some(({ windFrom }) => windFrom) ? ' Arrows fly with the wind.' : '';
   return (
     <>
       <View
         accessible
         role="img"
         testID="hourly-chart"
-        aria-label={ticks.map((tick) => spoken(tick, windUnit)).join('. ')}
+        aria-label={spokenHours(hours, windUnit)}
         onLayout={({ nativeEvent }) => setWidth((last) => nativeEvent.layout.width || last)}
         style={styles.chart}
       >
         <WindPanel hours={hours} axis={axis} unit={windUnit} />
-        {hourLabels}
+        <HourAxis axis={axis} />
         <TempPanel hours={hours} axis={axis} />
-        <PrecipPanel hours={hours} axis={axis} />
+        <FallPanel hours={hours} axis={axis} />
         <CloudPanel hours={hours} axis={axis} />
-        {hourLabels}
+        <HourAxis axis={axis} />
       </View>
       <Text variant="small" tone="muted">
-        {`Dotted lines mark the scored hours, ${WINDOW_NAME}. In the shaded hours the sun is down.`}
+        {`Dotted lines mark the scored hours, ${WINDOW_NAME}. In the shaded hours the sun is down.${arrows}`}
       </Text>
     </>
   );

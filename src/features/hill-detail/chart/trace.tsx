@@ -1,15 +1,14 @@
 import { line } from 'd3-shape';
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 import { Circle, G, Path } from 'react-native-svg';
-import { formatWhole } from '@/core/units';
-import { Label, type TimeAxis } from './frame';
+import { ChartText, type TimeAxis } from './frame';
 
-export interface Reading {
+interface Reading {
   hour: number;
   value: number | null;
 }
 
-const LABEL_EVERY_HOURS = 3;
+const FIGURE_EVERY_HOURS = 3;
 /** Room above and below a trace for its figures. */
 const MARGIN = 19;
 
@@ -27,37 +26,43 @@ interface Props {
   y: (value: number) => number;
   colour: string;
   figures: 'above' | 'below';
+  format: (value: number) => string;
+  /** Rings the lowest reading, with its figure beneath. */
+  marksLowest?: boolean;
 }
 
 /** A line with a figure every few hours and at its peak. An unknown hour leaves a gap. */
-export function Trace({ readings, axis, y, colour, figures }: Props): ReactElement {
+export function Trace(props: Props): ReactElement {
+  const { readings, axis, y, colour, figures, format, marksLowest } = props;
   const path = line<Reading>()
     .defined(({ value }) => value !== null)
     .x(({ hour }) => axis.x(hour))
     .y(({ value }) => y(value ?? NaN))(readings);
-  const highest = Math.max(...knownValues(readings));
-  const peakHour = readings.find(({ value }) => value === highest)?.hour ?? NaN;
+  const values = knownValues(readings);
+  const hourOf = (wanted: number): number | undefined =>
+    readings.find(({ value }) => value === wanted)?.hour;
+  const lowestHour = marksLowest ? hourOf(Math.min(...values)) : undefined;
+  const extremes = [hourOf(Math.max(...values)), lowestHour].flatMap((hour) => hour ?? []);
   const hasFigure = (hour: number): boolean =>
-    hour === peakHour || (hour % LABEL_EVERY_HOURS === 0 && Math.abs(hour - peakHour) > 1);
+    extremes.includes(hour) ||
+    (hour % FIGURE_EVERY_HOURS === 0 && extremes.every((other) => Math.abs(hour - other) > 1));
   return (
     <G>
       <Path d={path ?? ''} stroke={colour} strokeWidth={2} strokeLinejoin="round" fill="none" />
-      {readings.map(
-        ({ hour, value }) =>
-          value !== null &&
-          hasFigure(hour) && (
-            <G key={hour}>
-              <Circle cx={axis.x(hour)} cy={y(value)} r={2.5} fill={colour} />
-              <Label
-                x={axis.x(hour)}
-                y={y(value) + (figures === 'above' ? -6 : 15)}
-                colour={colour}
-              >
-                {formatWhole(value)}
-              </Label>
-            </G>
-          ),
-      )}
+      {readings.map(({ hour, value }) => {
+        if (value === null || !hasFigure(hour)) return null;
+        const [cx, cy] = [axis.x(hour), y(value)];
+        const isLowest = hour === lowestHour;
+        return (
+          <Fragment key={hour}>
+            <Circle cx={cx} cy={cy} r={2.5} fill={colour} />
+            {isLowest && <Circle cx={cx} cy={cy} r={5} stroke={colour} fill="none" />}
+            <ChartText x={cx} y={cy + (figures === 'above' && !isLowest ? -6 : 16)} colour={colour}>
+              {format(value)}
+            </ChartText>
+          </Fragment>
+        );
+      })}
     </G>
   );
 }

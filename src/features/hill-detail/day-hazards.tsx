@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { dayOn } from '@/core/forecast/hill-forecast';
+import { hazardCards } from '@/core/score/words/hazard-cards';
+import { useAppSelector } from '@/hooks/use-store';
+import { Notice } from '@/shared/ui/notice';
+import { Section } from '@/shared/ui/section';
+import { type ShownDay, titled } from './shown-day';
+import { useHourNow } from './use-hour-now';
+
+const NOTICE_KINDS = { serious: 'danger', caution: 'caution', underfoot: 'terrain' } as const;
+
+/** A card that is over keeps its colour and advice, since the weather may be running late. */
+const OVER = 'Should be over by now';
+
+export function DayHazards(shown: ShownDay): ReactElement | null {
+  const { forecast, date } = shown;
+  const windUnit = useAppSelector((state) => state.settings.windUnit);
+  const hourNow = useHourNow(date);
+  const day = forecast && dayOn(forecast, date);
+  if (!day?.hazards.length) return null;
+  const cards = hazardCards(day, windUnit);
+  return (
+    <Section title={titled('Hazards', shown)}>
+      {cards.map(({ family, level, lines, advice, overByHour }) => {
+        const isOver = overByHour < Infinity && hourNow >= overByHour;
+        return (
+          <View key={family} testID={`hazard-${family}`}>
+            <Notice
+              kind={NOTICE_KINDS[level]}
+              title={(isOver ? [...lines, OVER] : lines).join('\n')}
+              text={advice}
+            />
+          </View>
+        );
+      })}
+    </Section>
+  );
+}

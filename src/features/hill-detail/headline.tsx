@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { ChosenDates } from '@/core/calendar/day-choice';
+import type { HillId } from '@/core/hills/hill';
+import { useIsOutOfDate } from '@/hooks/use-out-of-date';
+import { useOutlook } from '@/hooks/use-outlook';
+import { useFontScale } from '@/shared/ui/appearance';
+import { HazardBadge } from '@/shared/ui/badges';
+import { Text } from '@/shared/ui/text';
+import { space } from '@/shared/ui/theme';
+import { ScoreRing } from './score-ring';
+
+const OUT_OF_DATE = 'Out of date. Newer forecasts nearby are worse, so don’t rely on this one.';
+
+/** The score, never without its worst hazard and the sentence that says what it means. */
+export function Headline({ hillId, dates }: { hillId: HillId; dates: ChosenDates }): ReactElement {
+  const { outlook, look, caveats } = useOutlook(hillId, dates);
+  const sentences = useIsOutOfDate(hillId, dates) ? [OUT_OF_DATE] : outlook.summaries;
+  const [worst] = outlook.hazards;
+  const flexBasis = 150 * useFontScale();
+  return (
+    <View style={styles.headline}>
+      <ScoreRing look={look} />
+      <View style={[styles.words, { flexBasis }]}>
+        {worst && <HazardBadge {...worst} />}
+        {sentences.map((sentence) => (
+          <Text key={sentence} variant={sentences.length > 1 ? 'body' : 'lead'}>
+            {sentence}
+          </Text>
+        ))}
+        {caveats.length > 0 && (
+          <Text variant="control" tone="danger">
+            {caveats.join(' · ')}
+          </Text>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  headline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.lg },
+  words: { flexGrow: 1, flexShrink: 1, alignItems: 'flex-start', gap: space.xs },
+});
