@@ -1,25 +1,51 @@
-import { cpSync, mkdirSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import {
+  cpSync,
+  mkdirSync,
+  mkdtempSync,
+  readdirSync,
+  readFileSync,
+  rmSync,
+  writeFileSync,
+} from 'node:fs';
 import { join } from 'node:path';
 import type { Page } from '@playwright/test';
 import { DIST_DIR, serve } from '../server/testing/own-server';
 import { expect, test } from './support/fixtures';
-import { BEN_NEVIS, choice, launch } from './support/steps';
+import { BEN_NEVIS, button, choice, launch } from './support/steps';
 
 const DEMO_BANNER = /invented/i;
 
 const savedForOffline = (page: Page) =>
   expect.poll(() => page.evaluate(() => navigator.serviceWorker.controller !== null)).toBe(true);
 
-/** Swaps the main script for one with a new name and an added line, as a new build would. */
+/** Gives every script a new name, and the main one an added line, as a new build would. */
 function imitateNewBuild(web: string, addedLine: string): void {
-  const read = (file: string) => readFileSync(join(web, file), 'utf8');
-  const [script] = /_expo\S+entry-\w+\.js/.exec(read('index.html'));
-  const newScript = script.replace('entry-', 'entry-new');
-  writeFileSync(join(web, newScript), `${read(script)}\n${addedLine}`);
-  for (const file of ['index.html', 'sw.js']) {
-    writeFileSync(join(web, file), read(file).replace(script, newScript));
+  const renamed = (text: string) => text.replace(/-([0-9a-f]{32}\.js)/g, '-new$1');
+  const scripts = join(web, '_expo/static/js/web');
+  for (const name of readdirSync(scripts)) {
+    const text = renamed(readFileSync(join(scripts, name), 'utf8'));
+    rmSync(join(scripts, name));
+    if (!name.endsWith('.js')) continue;
+    writeFileSync(
+      join(scripts, renamed(name)),
+      name.startsWith('entry') ? `${text}\n${addedLine}` : text,
+    );
+  }
+  for (const file of ['index.html', 'sw.js'].map((name) => join(web, name))) {
+    writeFileSync(file, renamed(readFileSync(file, 'utf8')));
   }
 }
+
+/** Has the browser look for a new build now, and waits until that has taken over. */
+const findNewBuild = (page: Page) =>
+  page.evaluate(async () => {
+    const { serviceWorker } = navigator;
+    const tookOver = new Promise((done) =>
+      serviceWorker.addEventListener('controllerchange', done),
+    );
+    await (await serviceWorker.ready).update();
+    await tookOver;
+  });
 
 test.describe('with the service worker', () => {
   test.use({ serviceWorkers: 'allow' });
@@ -46,7 +72,7 @@ test.describe('with the service worker', () => {
     expect(missing.filter((path) => path !== '/v1/forecast')).toEqual([]);
   });
 
-  test('a visit picks up a new build, and new settings', async ({ page }) => {
+  test('a new build leaves the open page alone, and the next launch has it', async ({ page }) => {
     // Inside node_modules, where the server can find PGlite.
     mkdirSync('node_modules/.cache', { recursive: true });
     const dist = mkdtempSync('node_modules/.cache/dist-');
@@ -55,12 +81,22 @@ test.describe('with the service worker', () => {
       await using server = await serve(dist);
       await launch(page, server.url);
       await savedForOffline(page);
+      await page.goto(`${server.url}/sync/create`);
+      await button(page, 'Create code').click();
+      const code = await page.getByTestId('sync-code').innerText();
 
       imitateNewBuild(join(dist, 'web'), 'document.body.dataset.build = "new";');
+      await findNewBuild(page);
+      await expect(page.getByTestId('sync-code')).toHaveText(code);
+      await button(page, 'Back').click();
+      await choice(page, 'Map').click();
+      await expect(page.locator('.maplibregl-canvas')).toBeVisible();
+      await expect(page.locator('body')).not.toHaveAttribute('data-build');
       await page.reload();
       await expect(page.locator('body')).toHaveAttribute('data-build', 'new');
 
       await server.restart({ FORECAST_LIMITS: '700,7000,70000' });
+      await findNewBuild(page);
       await page.reload();
       await expect.poll(() => page.locator('#app-config').textContent()).toContain('70000');
     } finally {
