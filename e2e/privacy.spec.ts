@@ -116,6 +116,7 @@ test('a visit that uses every feature leaks nothing, to the network or to the lo
     expect(posts.map((request) => request.url())).toEqual([
       `${baseURL}/sync-codes`,
       `${baseURL}/sync-codes/redeem`,
+      `${baseURL}/sync-codes/confirm`,
     ]);
     const own = requests
       .map((request) => new URL(request.url()))

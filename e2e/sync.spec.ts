@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Page, Route } from '@playwright/test';
 import { DIST_DIR, serve } from '../server/testing/own-server';
 import { enclose, expect, test } from './support/fixtures';
 import { BEN_NEVIS, button, launch, openTab, rowIds, shown, star } from './support/steps';
@@ -61,25 +61,33 @@ test('check 11: sync code transfer', async ({ page: phoneA, browser }) => {
   await expectStatus(phoneA, 'Free forever');
 });
 
-test('a reply lost on a poor signal does not burn the code', async ({ page, request }) => {
+test('a reply lost after going Back is reported, and a relaunch finishes', async ({
+  page,
+  request,
+}) => {
   const favourites = [{ hillId: BEN_NEVIS.id, addedAt: '2027-01-05T18:30:00Z', sortIndex: 0 }];
   const created = await request.post('/sync-codes', { data: { status: 'free', favourites } });
   const { code } = await created.json();
-  await page.route(
-    '**/sync-codes/redeem',
-    async (route) => {
-      expect((await route.fetch()).status()).toBe(200);
-      await route.abort();
-    },
-    { times: 1 },
-  );
+  const asked: Route[] = [];
+  await page.route('**/sync-codes/redeem', (route) => void asked.push(route));
+  async function enterAndGoBack(): Promise<Route> {
+    await enterCode(page, `Code: ${code}`);
+    await button(page, 'Back').click();
+    await expect.poll(() => asked.length).toBe(1);
+    return asked.pop();
+  }
 
   await launch(page);
-  await enterCode(page, code);
+  const lost = await enterAndGoBack();
+  expect((await lost.fetch()).status()).toBe(200);
+  await lost.abort();
   await expect(shown(page, "Couldn't reach the server, try again")).toBeVisible();
-  await button(page, 'Back').click();
-  await enterCode(page, code);
+
+  await page.reload();
+  await (await enterAndGoBack()).continue();
   await expect(shown(page, 'It brought 1 favourite. Your status is Free forever.')).toBeVisible();
+  await button(page, 'OK').click();
+  await expect(shown(page, 'Code accepted')).toBeHidden();
 });
 
 test('sync sends only the status, favourites and code, and logs none', async ({ page, world }) => {
@@ -99,10 +107,18 @@ test('sync sends only the status, favourites and code, and logs none', async ({ 
   await button(page, 'Back').click();
   await enterCode(page, pasted);
   await expect(shown(page, 'Code accepted')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(shown(page, 'Code accepted')).toBeHidden();
 
   const bareCode = code.replaceAll('-', '');
   const favourite = { hillId: SCAFELL_PIKE.id, addedAt: expect.any(String), sortIndex: 0 };
-  expect(bodies).toEqual([{ status: 'free_forever', favourites: [favourite] }, { code: bareCode }]);
+  await expect
+    .poll(() => bodies)
+    .toEqual([
+      { status: 'free_forever', favourites: [favourite] },
+      { code: bareCode },
+      { code: bareCode },
+    ]);
   expect(world.outsideRequests).toEqual([]);
 
   const stored = () => page.evaluate(() => JSON.stringify(localStorage));

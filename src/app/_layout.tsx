@@ -5,6 +5,7 @@ import { LinkHost } from '@/features/browser/link-host';
 import { FirstLaunchScreen } from '@/features/safety/first-launch-screen';
 import { AppFrame } from '@/features/shell/app-frame';
 import { ScreenStack } from '@/features/shell/screen-stack';
+import { RedeemNotice } from '@/features/sync/redeem-notice';
 import { useAppSelector } from '@/hooks/use-store';
 import { useScreenTracking } from '@/hooks/use-telemetry';
 import { startApp } from '@/shared/runtime';
@@ -30,6 +31,7 @@ export default function RootLayout(): ReactElement {
     <Provider store={store}>
       <Appearance>
         <AppFrame>
+          <RedeemNotice />
           <LinkHost>
             <Screens />
           </LinkHost>

@@ -5,14 +5,14 @@ import { startForecasts } from './forecast/start-forecasts';
 import { startMapbox } from './platform/mapbox';
 import { registerServiceWorker } from './platform/service-worker';
 import { type AppStore, createAppStore } from './store/store';
-import { startEntitlement } from './sync/start-entitlement';
+import { startSync } from './sync/start-sync';
 import { startTelemetry } from './telemetry/start-telemetry';
 
 export function startApp(): AppStore {
   const store = createAppStore(AsyncStorage);
   // First, so that it hears of a crash in any of the others.
   startTelemetry(store);
-  startEntitlement(store);
+  startSync(store);
   startForecasts(store);
   startMapbox();
   registerServiceWorker();

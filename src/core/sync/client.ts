@@ -1,9 +1,9 @@
-import type { z } from 'zod';
+import { z } from 'zod';
 import { SECOND_MS } from '../calendar/uk-clock';
 import { exchange } from '../exchange';
 import type { Clock, Fetch } from '../ports';
-import { bareCode } from './code';
 import {
+  CONFIRM_PATH,
   CREATE_PATH,
   type IssuedCode,
   issuedCodeSchema,
@@ -17,13 +17,16 @@ import {
 
 const TIMEOUT_MS = 15 * SECOND_MS;
 
-export type SyncFailure = Refusal | 'unreachable';
+/** `unsaved` is the phone's own failure to store a retry key or a transfer. */
+export type SyncFailure = Refusal | 'unreachable' | 'unsaved';
 export type SyncResult<Value> = { outcome: 'ok'; value: Value } | { outcome: SyncFailure };
 
-/** Neither call rejects. */
+/** No call rejects. */
 export interface SyncClient {
   create(transfer: Transfer): Promise<SyncResult<IssuedCode>>;
-  redeem(typedCode: string): Promise<SyncResult<Transfer>>;
+  redeem(bareCode: string, retryKey: string): Promise<SyncResult<Transfer>>;
+  /** Tells the server that the transfer is stored here, so that it erases its copy. */
+  confirm(bareCode: string, retryKey: string): Promise<SyncResult<unknown>>;
 }
 
 interface Dependencies {
@@ -31,7 +34,6 @@ interface Dependencies {
   clock: Clock;
   /** With none, the server counts as unreachable. */
   serverUrl: string | undefined;
-  newRetryKey: () => string;
 }
 
 const UNREACHABLE = { outcome: 'unreachable' } as const;
@@ -46,15 +48,7 @@ async function readAnswer<Value>(
   return { outcome: refusalSchema.parse(body).error };
 }
 
-export function createSyncClient({
-  fetch,
-  clock,
-  serverUrl,
-  newRetryKey,
-}: Dependencies): SyncClient {
-  /** Codes that the server may have redeemed without our hearing, and the key that claims each. */
-  const retryKeys = new Map<string, string>();
-
+export function createSyncClient({ fetch, clock, serverUrl }: Dependencies): SyncClient {
   async function post<Value>(
     path: string,
     body: unknown,
@@ -77,14 +71,7 @@ export function createSyncClient({
 
   return {
     create: (transfer) => post(CREATE_PATH, transfer, issuedCodeSchema),
-
-    async redeem(typedCode) {
-      const code = bareCode(typedCode);
-      const key = retryKeys.get(code) ?? newRetryKey();
-      retryKeys.set(code, key);
-      const result = await post(REDEEM_PATH, { code }, transferSchema, { [RETRY_KEY_HEADER]: key });
-      if (result.outcome === 'ok') retryKeys.delete(code);
-      return result;
-    },
+    redeem: (code, key) => post(REDEEM_PATH, { code }, transferSchema, { [RETRY_KEY_HEADER]: key }),
+    confirm: (code, key) => post(CONFIRM_PATH, { code }, z.unknown(), { [RETRY_KEY_HEADER]: key }),
   };
 }

@@ -1,5 +1,6 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { STATUS_NAMES } from '@/core/entitlement/entitlement';
+import type { SyncResult } from '@/core/sync/client';
 import { CODE_LIFETIME_DAYS, type IssuedCode } from '@/core/sync/contract';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
 import { selectIsRead } from '@/shared/store/store';
@@ -9,8 +10,7 @@ import { Notice } from '@/shared/ui/notice';
 import { Screen, ScrollingBody } from '@/shared/ui/screen';
 import { Text } from '@/shared/ui/text';
 import { IssuedCodeCard } from './issued-code-card';
-import { useSyncCall } from './use-sync-call';
-import { favouritesCount } from './wording';
+import { FAILURE_MESSAGES, favouritesCount } from './wording';
 
 export function CreateCodeScreen(): ReactElement {
   const dispatch = useAppDispatch();
@@ -18,7 +18,12 @@ export function CreateCodeScreen(): ReactElement {
   const favourites = useAppSelector((state) => state.favourites.items);
   // A code made before the favourites have been read would leave them behind.
   const isReady = useAppSelector((state) => selectIsRead(state, 'favourites'));
-  const { isWaiting, value: issued, failureMessage, run } = useSyncCall<IssuedCode>();
+  const [call, setCall] = useState<SyncResult<IssuedCode> | { outcome: 'waiting' }>();
+  const isWaiting = call?.outcome === 'waiting';
+  const create = async (): Promise<void> => {
+    setCall({ outcome: 'waiting' });
+    setCall(await dispatch(createCode()));
+  };
 
   return (
     <Screen title="Create sync code" back>
@@ -27,9 +32,9 @@ export function CreateCodeScreen(): ReactElement {
           A code carries your {STATUS_NAMES[status]} status and {favouritesCount(favourites)} to
           another phone. This phone keeps them too.
         </Text>
-        {issued ? (
+        {call?.outcome === 'ok' ? (
           <>
-            <IssuedCodeCard {...issued} />
+            <IssuedCodeCard {...call.value} />
             <Text>
               On the other phone, open Settings and choose Enter sync code. Keep a copy of the code
               if you will use it later, as it is not shown again.
@@ -40,13 +45,15 @@ export function CreateCodeScreen(): ReactElement {
             kind="primary"
             label={isWaiting ? 'Creating…' : 'Create code'}
             disabled={isWaiting || !isReady}
-            onPress={() => run(() => dispatch(createCode()))}
+            onPress={create}
           />
         )}
-        {failureMessage !== undefined && <Notice announce kind="danger" text={failureMessage} />}
+        {call && call.outcome !== 'ok' && call.outcome !== 'waiting' && (
+          <Notice announce kind="danger" text={FAILURE_MESSAGES[call.outcome]} />
+        )}
         <Text variant="small" tone="muted">
-          Only your status and favourites are sent. The server erases them after the code is used,
-          or after {CODE_LIFETIME_DAYS} days.
+          Only your status and favourites are sent. The server erases them once the other phone has
+          saved them, or after {CODE_LIFETIME_DAYS} days.
         </Text>
       </ScrollingBody>
     </Screen>

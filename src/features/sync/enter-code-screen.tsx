@@ -1,27 +1,22 @@
 import { router } from 'expo-router';
-import { type ReactElement, useState } from 'react';
-import { STATUS_NAMES } from '@/core/entitlement/entitlement';
+import { type ReactElement, useEffect, useState } from 'react';
 import { bareCode } from '@/core/sync/code';
 import type { Transfer } from '@/core/sync/contract';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
+import { enterScreenClosed, redeemDismissed } from '@/shared/store/redeem-slice';
 import { redeemCode } from '@/shared/sync/sync-thunks';
 import { Button } from '@/shared/ui/button';
 import { Notice } from '@/shared/ui/notice';
 import { Screen, ScrollingBody } from '@/shared/ui/screen';
 import { Text } from '@/shared/ui/text';
 import { TextField } from '@/shared/ui/text-field';
-import { useSyncCall } from './use-sync-call';
-import { favouritesCount } from './wording';
+import { FAILURE_MESSAGES, receivedMessage } from './wording';
 
-function Received({ favourites }: Transfer): ReactElement {
+function Received({ transfer }: { transfer: Transfer }): ReactElement {
   const status = useAppSelector((state) => state.entitlement.status);
   return (
     <>
-      <Notice
-        announce
-        title="Code accepted"
-        text={`It brought ${favouritesCount(favourites)}. Your status is ${STATUS_NAMES[status]}.`}
-      />
+      <Notice announce title="Code accepted" text={receivedMessage(transfer, status)} />
       <Button
         kind="primary"
         label="See favourites"
@@ -34,20 +29,23 @@ function Received({ favourites }: Transfer): ReactElement {
 export function EnterCodeScreen(): ReactElement {
   const dispatch = useAppDispatch();
   const [typed, setTyped] = useState('');
-  const { isWaiting, value: transfer, failureMessage, run } = useSyncCall<Transfer>();
-  const [tried, setTried] = useState('');
+  const { isChecking, result } = useAppSelector((state) => state.redeem);
+  useEffect(() => () => void dispatch(enterScreenClosed()), [dispatch]);
+
   const isBlank = bareCode(typed) === '';
   const submit = (): void => {
-    if (isBlank) return;
-    setTried(typed);
-    run(() => dispatch(redeemCode(typed)));
+    if (!isBlank) void dispatch(redeemCode(typed));
+  };
+  const edit = (text: string): void => {
+    setTyped(text);
+    dispatch(redeemDismissed());
   };
 
   return (
     <Screen title="Enter sync code" back>
       <ScrollingBody>
-        {transfer ? (
-          <Received {...transfer} />
+        {result?.outcome === 'ok' ? (
+          <Received transfer={result.value} />
         ) : (
           <>
             <Text>
@@ -61,14 +59,14 @@ export function EnterCodeScreen(): ReactElement {
               autoFocus
               returnKeyType="go"
               value={typed}
-              error={typed === tried ? failureMessage : undefined}
-              onChangeText={setTyped}
+              error={result ? FAILURE_MESSAGES[result.outcome] : undefined}
+              onChangeText={edit}
               onSubmitEditing={submit}
             />
             <Button
               kind="primary"
-              label={isWaiting ? 'Checking…' : 'Use code'}
-              disabled={isWaiting || isBlank}
+              label={isChecking ? 'Checking…' : 'Use code'}
+              disabled={isChecking || isBlank}
               onPress={submit}
             />
           </>

@@ -4,10 +4,11 @@ import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { createFakeClock } from '@/core/testing/fake-clock';
 import { createMemoryStorage } from '@/core/testing/memory-storage';
+import { systemClock } from '@/shared/platform/clock';
 import { config } from '@/shared/platform/config';
 import { favouriteAdded } from '@/shared/store/favourites-slice';
 import { createAppStore, selectStorageLoaded } from '@/shared/store/store';
-import { startEntitlement } from '@/shared/sync/start-entitlement';
+import { startSync } from '@/shared/sync/start-sync';
 import { CreateCodeScreen } from './create-code-screen';
 import { EnterCodeScreen } from './enter-code-screen';
 
@@ -27,8 +28,11 @@ function serverAnswers(status, body) {
 
 async function launch({ grantFreeForever, storage = createMemoryStorage() }) {
   config.grantFreeForever = grantFreeForever;
-  const store = createAppStore(storage, createFakeClock(0));
-  startEntitlement(store);
+  const clock = createFakeClock(0);
+  // Making room yields to a timer of no length. The longer ones, which retry, are left to wait.
+  const after = (ms, task) => (ms === 0 ? systemClock : clock).after(ms, task);
+  const store = createAppStore(storage, { ...clock, after });
+  startSync(store);
   await waitFor(() => expect(selectStorageLoaded(store.getState())).toBe(true));
   return store;
 }
@@ -99,6 +103,41 @@ test.each([
   expect(await screen.findByText(message)).toBeOnTheScreen();
   expect(screen.getByLabelText('Sync code')).toHaveDisplayValue('acde fh23 45');
   expect(store.getState()).toMatchObject({ entitlement, favourites });
+});
+
+test('typing during the check does not hide its failure, and typing afterwards does', async () => {
+  serverAnswers(404, { error: 'not_found' });
+  await open(EnterCodeScreen, { grantFreeForever: true });
+  enterCode();
+  expect(screen.getByText('Checking…')).toBeOnTheScreen();
+  fireEvent.changeText(screen.getByLabelText('Sync code'), 'acde fh23 4');
+  expect(await screen.findByText('Code not recognised')).toBeOnTheScreen();
+  fireEvent.changeText(screen.getByLabelText('Sync code'), 'acde fh23 46');
+  expect(screen.queryByText('Code not recognised')).toBeNull();
+});
+
+test('a code is not accepted until it is stored, and then outlasts a restart', async () => {
+  const favourites = [favourite(SCAFELL_PIKE, 0)];
+  const storage = createMemoryStorage();
+  global.fetch = jest.fn(async () => {
+    storage.capacity = storage.size();
+    return { ok: true, json: async () => ({ status: 'free_forever', favourites }) };
+  });
+  await open(EnterCodeScreen, { grantFreeForever: false, storage });
+  enterCode();
+  expect(await screen.findByText(/^Couldn't save on this phone/)).toBeOnTheScreen();
+
+  storage.capacity = Infinity;
+  const [[, { headers }]] = global.fetch.mock.calls;
+  serverAnswers(200, { status: 'free_forever', favourites });
+  await open(EnterCodeScreen, { grantFreeForever: false, storage });
+  enterCode();
+  expect(await screen.findByText('Code accepted')).toBeOnTheScreen();
+  expect(global.fetch.mock.calls[0][1].headers).toEqual(headers);
+
+  const store = await launch({ grantFreeForever: false, storage });
+  expect(hillIdsIn(store)).toEqual([SCAFELL_PIKE, BEN_NEVIS, SNOWDON]);
+  expect(store.getState().entitlement.status).toBe('free_forever');
 });
 
 test('the first launch’s grant outlasts later launches and the end of the offer', async () => {

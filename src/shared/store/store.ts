@@ -27,6 +27,7 @@ import {
   VIEW_FORMAT,
 } from './persistence/formats';
 import { type Persisted, persistSlice } from './persistence/persist-slice';
+import { redeemSlice, type RedeemState } from './redeem-slice';
 import { type Settings, settingsSlice } from './settings-slice';
 import { lossAcknowledged, type SavedSlice, storageSlice, waitEnded } from './storage-slice';
 import { viewSlice, type ViewState } from './view-slice';
@@ -40,6 +41,7 @@ export interface RootState {
   nearMe: NearMeState;
   /** Cached in rows of its own. */
   forecasts: ReturnType<typeof forecastsSlice.reducer>;
+  redeem: RedeemState;
   storage: ReturnType<typeof storageSlice.reducer>;
 }
 
@@ -88,6 +90,7 @@ export function createAppStore(device: KeyValueStorage, clock: Clock = systemClo
       entitlement: entitlement.reducer,
       nearMe: nearMeSlice.reducer,
       forecasts: forecastsSlice.reducer,
+      redeem: redeemSlice.reducer,
       storage: storageSlice.reducer,
     },
     // These two development checks would walk every hill's forecast on each action.

@@ -1,43 +1,59 @@
-import { nanoid } from '@reduxjs/toolkit';
+import type { KeyValueStorage } from '@/core/ports';
 import { createSyncClient, type SyncResult } from '@/core/sync/client';
 import type { IssuedCode, Transfer } from '@/core/sync/contract';
+import { receiveTransfer } from '@/core/sync/receive-transfer';
+import { createRetryKeys, type RetryKeys } from '@/core/sync/retry-keys';
 import { systemClock } from '@/shared/platform/clock';
 import { config } from '@/shared/platform/config';
+import { randomUuid } from '@/shared/platform/random-uuid';
 import { syncFinished } from '@/shared/store/activity';
 import { favouritesReceived } from '@/shared/store/favourites-slice';
-import type { AppDispatch, RootState } from '@/shared/store/store';
+import { redeemEnded, redeemStarted } from '@/shared/store/redeem-slice';
+import type { AppDispatch, RootState, Saving } from '@/shared/store/store';
 import { localEntitlementStore } from './entitlement-store';
 
-type SyncThunk<Value> = (
+type Thunk<Result = void> = (
   dispatch: AppDispatch,
   getState: () => RootState,
-) => Promise<SyncResult<Value>>;
+  saving: Saving,
+) => Promise<Result>;
 
 const client = createSyncClient({
   fetch: (url, init) => fetch(url, init),
   clock: systemClock,
   serverUrl: config.syncUrl,
-  newRetryKey: nanoid,
 });
 
-export const createCode = (): SyncThunk<IssuedCode> => async (dispatch, getState) => {
+const retryKeysIn = (storage: KeyValueStorage): RetryKeys =>
+  createRetryKeys({ storage, clock: systemClock, randomUuid });
+
+export const createCode = (): Thunk<SyncResult<IssuedCode>> => async (dispatch, getState) => {
   const { entitlement, favourites } = getState();
   const result = await client.create({ status: entitlement.status, favourites: favourites.items });
   dispatch(syncFinished({ call: 'create', outcome: result.outcome }));
   return result;
 };
 
-/** Only ever adds to what this phone has, and does so even if the user has left the screen. */
+/** Only ever adds to what this phone has. Does nothing while another code is being checked. */
 export const redeemCode =
-  (typedCode: string): SyncThunk<Transfer> =>
-  async (dispatch, getState) => {
-    const result = await client.redeem(typedCode);
-    if (result.outcome === 'ok') {
-      const { status, favourites } = result.value;
+  (typed: string): Thunk =>
+  async (dispatch, getState, { storage, whenStored }) => {
+    if (getState().redeem.isChecking) return;
+
+    function keep({ status, favourites }: Transfer): Promise<boolean> {
       if (status === 'free_forever')
         localEntitlementStore({ dispatch, getState }).grant('sync_code');
       dispatch(favouritesReceived(favourites));
+      return whenStored('entitlement', 'favourites');
     }
+
+    dispatch(redeemStarted());
+    const result = await receiveTransfer(typed, { client, retryKeys: retryKeysIn(storage), keep });
+    dispatch(redeemEnded(result));
     dispatch(syncFinished({ call: 'redeem', outcome: result.outcome }));
-    return result;
   };
+
+export const forgetExpiredCodes =
+  (): Thunk =>
+  (_dispatch, _getState, { storage }) =>
+    retryKeysIn(storage).forgetExpired();
