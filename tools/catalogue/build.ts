@@ -6,12 +6,13 @@ import {
   type HillRecord,
 } from '@/core/hills/catalogue-format';
 import { type ListedHill, readListedHills } from './dobih';
+import { whereaboutsOfNamesakes } from './namesakes';
 import {
-  carParkSchema,
-  readAreas,
-  readByHill,
-  routeGuideSchema,
-  terrainSchema,
+  groupIntoAreas,
+  readCarParks,
+  readNicknames,
+  readRouteGuides,
+  readTerrain,
 } from './side-tables';
 import { InputError, type Source } from './table';
 
@@ -20,6 +21,7 @@ interface Inputs {
   dobih: Source;
   areas: Source;
   terrain: Source;
+  otherNames: Source;
   routeGuides: Source;
   carParks: Source;
 }
@@ -27,13 +29,10 @@ interface Inputs {
 const dobihCredit = (version: string): string =>
   `The Database of British and Irish Hills v${version}, https://www.hill-bagging.co.uk/dobih, ` +
   'under CC BY 4.0, https://creativecommons.org/licenses/by/4.0/. Filtered to the UK hills of ' +
-  'seven lists, with areas, terrain warnings and links added.';
+  'seven lists, with areas, nicknames, terrain warnings and links added.';
 const OSM_CREDIT =
   '© OpenStreetMap contributors, https://www.openstreetmap.org/copyright. This file is under ' +
   'ODbL 1.0, https://opendatacommons.org/licenses/odbl/1-0/.';
-
-/** Five decimals of a degree are about a metre. */
-const toMetre = (degrees: number): number => Number(degrees.toFixed(5));
 
 const byCountryThenName = (a: AreaRecord, b: AreaRecord): number =>
   COUNTRIES.indexOf(a.country) - COUNTRIES.indexOf(b.country) || a.name.localeCompare(b.name, 'en');
@@ -46,15 +45,10 @@ export function buildCatalogue(inputs: Inputs): {
     (a, b) => b.heightM - a.heightM || Number(a.id) - Number(b.id),
   );
   if (hills.length === 0) throw new InputError(`${inputs.dobih.file} has no listed UK hills.`);
-  const ids = new Set(hills.map(({ id }) => id));
+  const hillsById = new Map(hills.map((hill) => [hill.id, hill]));
 
-  const covering = readAreas(inputs.areas);
-  function areaOf({ dobihArea, section, row }: ListedHill): AreaRecord {
-    const area = covering.get(dobihArea) ?? covering.get(section);
-    if (!area) throw row.fault('Section', `is in no area: add it to ${inputs.areas.file}`);
-    return area;
-  }
-  const areas = [...new Set(hills.map(areaOf))].sort(byCountryThenName);
+  const hillsByArea = groupIntoAreas(inputs.areas, hills);
+  const areas = [...hillsByArea.keys()].sort(byCountryThenName);
   const combinations = new Map(hills.map((hill) => [`${hill.classifications}`, hill]));
   const combinationKeys = [...combinations.keys()];
 
@@ -62,10 +56,11 @@ export function buildCatalogue(inputs: Inputs): {
     const record: HillRecord = [
       hill.id,
       hill.heightM,
-      toMetre(hill.lat),
-      toMetre(hill.lon),
-      areas.indexOf(areaOf(hill)),
+      hill.lat,
+      hill.lon,
+      areas.findIndex((area) => hillsByArea.get(area)?.has(hill)),
       combinationKeys.indexOf(`${hill.classifications}`),
+      hill.gridRef,
       hill.name,
     ];
     if (hill.otherNames.length > 0) record.push(hill.otherNames);
@@ -79,19 +74,11 @@ export function buildCatalogue(inputs: Inputs): {
       areas,
       classifications: [...combinations.values()].map((hill) => hill.classifications),
       hills: hills.map(recordOf),
-      terrain: readByHill(inputs.terrain, ids, terrainSchema, ({ kind, warning }) => ({
-        technical: kind !== 'access',
-        warning,
-      })),
-      routeGuides: readByHill(inputs.routeGuides, ids, routeGuideSchema, ({ url }) => url),
+      terrain: readTerrain(inputs.terrain, hillsById),
+      nicknames: readNicknames(inputs.otherNames, hillsById),
+      whereabouts: whereaboutsOfNamesakes(hills, hillsByArea.values()),
+      routeGuides: readRouteGuides(inputs.routeGuides, hillsById),
     },
-    carParks: {
-      credit: OSM_CREDIT,
-      carParks: readByHill(inputs.carParks, ids, carParkSchema, ({ lat, lon, name }) => ({
-        lat: toMetre(lat),
-        lon: toMetre(lon),
-        name,
-      })),
-    },
+    carParks: { credit: OSM_CREDIT, carParks: readCarParks(inputs.carParks, hillsById) },
   };
 }

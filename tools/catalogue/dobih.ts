@@ -13,7 +13,10 @@ import {
   ukLongitude,
 } from './table';
 
-export interface ListedHill extends Pick<Hill, 'id' | 'name' | 'heightM' | 'lat' | 'lon'> {
+export interface ListedHill extends Pick<
+  Hill,
+  'id' | 'name' | 'heightM' | 'gridRef' | 'lat' | 'lon'
+> {
   otherNames: string[];
   classifications: Classification[];
   section: string;
@@ -49,6 +52,7 @@ const factsSchema = z.object({
   Section: filled,
   Area: z.string(),
   Metres: decimal(100, 1400),
+  'Grid ref': z.string().regex(/^[A-Z]{1,2}\d{6}$/, 'must be a grid reference such as NN166712'),
   Latitude: ukLatitude,
   Longitude: ukLongitude,
 });
@@ -85,6 +89,7 @@ export function readListedHills(source: Source): ListedHill[] {
       id: facts.Number,
       ...splitNames(facts.Name),
       heightM: facts.Metres,
+      gridRef: facts['Grid ref'],
       lat: facts.Latitude,
       lon: facts.Longitude,
       classifications,

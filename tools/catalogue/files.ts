@@ -1,3 +1,4 @@
+import { isUtf8 } from 'node:buffer';
 import { readFileSync } from 'node:fs';
 import { unzipSync } from 'fflate';
 import { InputError, type Source } from './table';
@@ -12,12 +13,13 @@ function attempt<Result>(file: string, verb: string, action: () => Result): Resu
 
 const readBytes = (file: string): Uint8Array => attempt(file, 'read', () => readFileSync(file));
 
-const decode = (file: string, bytes: Uint8Array): Source => ({
-  file,
-  text: attempt(file, 'read as UTF-8', () =>
-    new TextDecoder('utf-8', { fatal: true }).decode(bytes),
-  ),
-});
+function decode(file: string, bytes: Uint8Array): Source {
+  // UTF-16 with no byte order mark would pass for UTF-8, but for its zeros.
+  if (!isUtf8(bytes) || bytes.includes(0)) {
+    throw new InputError(`${file} is not UTF-8 text: save it as "CSV UTF-8".`);
+  }
+  return { file, text: new TextDecoder().decode(bytes) };
+}
 
 export const readSource = (file: string): Source => decode(file, readBytes(file));
 

@@ -2,6 +2,7 @@ import { mkdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { program } from 'commander';
 import { CLASSIFICATIONS } from '@/core/hills/hill';
+import { typedPath } from '../typed-path';
 import { buildCatalogue } from './build';
 import { formatJson, readDownload, readSource, versionInName } from './files';
 import { InputError } from './table';
@@ -23,6 +24,7 @@ function run(download: string, { dobihVersion, tables, out }: Options): void {
     dobih,
     areas: readSource(join(tables, 'areas.csv')),
     terrain: readSource(join(tables, 'terrain.csv')),
+    otherNames: readSource(join(tables, 'other-names.csv')),
     routeGuides: readSource(join(tables, 'route-guides.csv')),
     carParks: readSource(join(tables, 'car-parks.csv')),
   });
@@ -44,10 +46,10 @@ function run(download: string, { dobihVersion, tables, out }: Options): void {
 program
   .name('npm run catalogue --')
   .description("Builds the app's hill catalogue. Bad input is named, and nothing is written.")
-  .argument('<download>', "DoBIH's hillcsv.zip, or the CSV file in it")
+  .argument('<download>', "DoBIH's hillcsv.zip, or the CSV file in it", typedPath)
   .option('--dobih-version <version>', "the release, if the CSV file's name does not give it")
-  .option('--tables <folder>', 'our own tables', 'data')
-  .option('--out <folder>', 'where the catalogue goes', 'src/core/hills')
+  .option('--tables <folder>', 'our own tables', typedPath, 'data')
+  .option('--out <folder>', 'where the catalogue goes', typedPath, 'src/core/hills')
   .action((download: string, options: Options) => {
     try {
       run(download, options);

@@ -1,13 +1,16 @@
 import { expect, test } from 'vitest';
 import { HILLS } from '@/core/hills/catalogue';
 import { readSource } from './files';
-import { readByHill, terrainSchema } from './side-tables';
+import { readCarParks, readNicknames, readRouteGuides, readTerrain } from './side-tables';
 
-test('every warning in data/terrain.csv has been built into the catalogue', () => {
-  const ids = new Set(HILLS.map(({ id }) => id));
-  const table = readByHill(readSource('data/terrain.csv'), ids, terrainSchema, (row) => row);
-  const warned = HILLS.filter(({ terrainWarning }) => terrainWarning);
-  expect(Object.fromEntries(warned.map((hill) => [hill.id, hill.terrainWarning]))).toEqual(
-    Object.fromEntries(Object.entries(table).map(([id, { warning }]) => [id, warning])),
-  );
+const hills = new Map(HILLS.map((hill) => [hill.id, hill]));
+
+test.each([
+  ['terrain.csv', readTerrain, (hill) => hill.terrainWarning],
+  ['other-names.csv', readNicknames, (hill) => hill.nicknames[0] && hill.nicknames],
+  ['route-guides.csv', readRouteGuides, (hill) => hill.routeGuideUrl],
+  ['car-parks.csv', readCarParks, (hill) => hill.parking],
+])('data/%s has been built into the catalogue', (file, read, builtOf) => {
+  const built = Object.fromEntries(HILLS.map((hill) => [hill.id, builtOf(hill)]));
+  expect(built).toEqual(read(readSource(`data/${file}`), hills));
 });

@@ -1,5 +1,5 @@
 import { HILLS } from '@/core/hills/catalogue';
-import { directionsUrl, mapRouteUrl, mountainForecastUrl, routeGuideUrl } from '@/core/hills/links';
+import { directionsUrl, guideLink, mapRouteUrl, mountainForecastUrl } from '@/core/hills/links';
 import { CREDITS } from '@/features/settings/credits';
 
 export interface OutsideLink {
@@ -12,7 +12,7 @@ export interface OutsideLink {
 export function outsideLinks(): OutsideLink[] {
   const ofHills = HILLS.flatMap((hill) =>
     [
-      routeGuideUrl(hill),
+      guideLink(hill).url,
       mapRouteUrl(hill),
       mountainForecastUrl(hill),
       directionsUrl(hill, 'apple'),

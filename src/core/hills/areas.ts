@@ -15,4 +15,8 @@ HILLS.forEach((hill) => AREAS_BY_NAME.get(hill.area)?.hills.push(hill));
 /** By country, then name. */
 export const AREAS: readonly Area[] = [...AREAS_BY_NAME.values()];
 
+/** Where a hill is, with what tells it from a namesake first, since a row may cut the rest off. */
+export const placeOf = ({ whereabouts, area }: Hill): string =>
+  whereabouts === undefined ? area : `${whereabouts} · ${area}`;
+
 export const areaOf = (hill: Hill): Area | undefined => AREAS_BY_NAME.get(hill.area);

@@ -1,6 +1,7 @@
 /** The files that `npm run catalogue` writes and the app bundles. */
 
-import type { Classification, Hill, HillId } from './hill';
+import type { CarPark, Classification, HillId } from './hill';
+import type { TerrainWarning } from './terrain';
 
 export const COUNTRIES = ['Scotland', 'England', 'Wales', 'Northern Ireland'] as const;
 type Country = (typeof COUNTRIES)[number];
@@ -8,6 +9,8 @@ type Country = (typeof COUNTRIES)[number];
 export interface AreaRecord {
   name: string;
   country: Country;
+  /** Ranges and towns that search knows it by. */
+  otherNames: string[];
   /** The path of its Mountain Weather Information Service forecast. */
   mwisForecast?: string;
 }
@@ -19,6 +22,7 @@ export type HillRecord = [
   lon: number,
   areaIndex: number,
   classificationsIndex: number,
+  gridRef: string,
   name: string,
   otherNames?: string[],
 ];
@@ -30,12 +34,14 @@ export interface CatalogueFile {
   /** Each combination of lists that some hill is on. */
   classifications: Classification[][];
   hills: HillRecord[];
-  terrain: Record<HillId, { technical: boolean; warning: string }>;
+  terrain: Record<HillId, TerrainWarning>;
+  nicknames: Record<HillId, string[]>;
+  whereabouts: Record<HillId, string>;
   routeGuides: Record<HillId, string>;
 }
 
 /** A file of its own, because its licence (ODbL) is not the catalogue's. */
 export interface CarParksFile {
   credit: string;
-  carParks: Record<HillId, Hill['parking']>;
+  carParks: Record<HillId, CarPark>;
 }

@@ -2,6 +2,7 @@ import carParksJson from './car-parks.generated.json';
 import type { AreaRecord, CarParksFile, CatalogueFile } from './catalogue-format';
 import catalogueJson from './catalogue.generated.json';
 import type { Hill, HillId } from './hill';
+import { TERRAIN_KINDS } from './terrain';
 
 // The tool that writes these has checked every row, so start-up does not pay to check them again.
 const catalogue = catalogueJson as unknown as CatalogueFile;
@@ -12,10 +13,12 @@ export const CATALOGUE_VERSION: string = catalogue.version;
 
 export const AREA_RECORDS: readonly AreaRecord[] = catalogue.areas;
 
+const NO_NAMES: readonly string[] = [];
+
 /** Highest first, then by number: the order that settles a tie in a ranking. */
 export const HILLS: readonly Hill[] = catalogue.hills.map((record) => {
   const id = record[0];
-  const terrain = catalogue.terrain[id];
+  const terrainWarning = catalogue.terrain[id];
   return {
     id,
     heightM: record[1],
@@ -23,10 +26,13 @@ export const HILLS: readonly Hill[] = catalogue.hills.map((record) => {
     lon: record[3],
     area: catalogue.areas[record[4]]?.name ?? '',
     classifications: catalogue.classifications[record[5]] ?? [],
-    name: record[6],
-    otherNames: record[7] ?? [],
-    technical: terrain?.technical ?? false,
-    terrainWarning: terrain?.warning,
+    gridRef: record[6],
+    name: record[7],
+    otherNames: record[8] ?? NO_NAMES,
+    nicknames: catalogue.nicknames[id] ?? NO_NAMES,
+    whereabouts: catalogue.whereabouts[id],
+    technical: terrainWarning !== undefined && TERRAIN_KINDS[terrainWarning.kind].technical,
+    terrainWarning,
     routeGuideUrl: catalogue.routeGuides[id],
     parking: carParks[id],
   };

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { HILLS } from './catalogue';
-import { directionsUrl, mapRouteUrl, mountainForecastUrl, routeGuideUrl } from './links';
+import { directionsUrl, guideLink, mapRouteUrl, mountainForecastUrl } from './links';
 
 const hill = (changes) => ({
   id: '1963',
@@ -10,16 +10,22 @@ const hill = (changes) => ({
   ...changes,
 });
 
-test('the route guide is the hill’s own, or else its Hill Bagging page', () => {
-  expect(routeGuideUrl(hill({ routeGuideUrl: 'https://example.org/a' }))).toBe(
-    'https://example.org/a',
-  );
-  expect(routeGuideUrl(hill())).toBe('https://www.hill-bagging.co.uk/hill-view/?qu=S&rf=1963');
+test.each([
+  ['https://example.org/a', 'route_guide'],
+  ['https://www.walklakes.co.uk/hill_2320.html', 'walklakes_page'],
+])('%s is offered as a %s', (url, kind) => {
+  expect(guideLink(hill({ routeGuideUrl: url }))).toEqual({ kind, url });
 });
 
-test.each(['http://example.org/', 'javascript:alert(1)'])('%s is never offered', (url) => {
-  expect(routeGuideUrl(hill({ routeGuideUrl: url }))).toBeUndefined();
-});
+test.each([undefined, 'http://example.org/', 'javascript:alert(1)'])(
+  'with %s for a guide, the Hill Bagging page is offered as what it is',
+  (url) => {
+    expect(guideLink(hill({ routeGuideUrl: url }))).toEqual({
+      kind: 'hill_bagging_page',
+      url: 'https://www.hill-bagging.co.uk/hill-view/?qu=S&rf=1963',
+    });
+  },
+);
 
 test('the map is Ordnance Survey’s in Great Britain and OpenTopoMap in Northern Ireland', () => {
   expect(mapRouteUrl(hill())).toBe(

@@ -1,10 +1,21 @@
 import { areaOf } from './areas';
 import type { Hill } from './hill';
 
-/** The hill's own guide where we have one, or else its Hill Bagging page. */
-export function routeGuideUrl(hill: Hill): string | undefined {
-  const url = hill.routeGuideUrl ?? `https://www.hill-bagging.co.uk/hill-view/?qu=S&rf=${hill.id}`;
-  return url.startsWith('https://') ? url : undefined;
+interface GuideLink {
+  kind: 'route_guide' | 'walklakes_page' | 'hill_bagging_page';
+  url: string;
+}
+
+/** The hill's route guide where we have one, or else a page about the hill. */
+export function guideLink({ id, routeGuideUrl: url }: Hill): GuideLink {
+  if (!url?.startsWith('https://')) {
+    return {
+      kind: 'hill_bagging_page',
+      url: `https://www.hill-bagging.co.uk/hill-view/?qu=S&rf=${id}`,
+    };
+  }
+  const isHillPage = url.startsWith('https://www.walklakes.co.uk/hill_');
+  return { kind: isHillPage ? 'walklakes_page' : 'route_guide', url };
 }
 
 /** Ordnance Survey maps Great Britain only, so Northern Ireland has OpenTopoMap. */

@@ -1,20 +1,28 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Hill } from '@/core/hills/hill';
+import { TERRAIN_KINDS } from '@/core/hills/terrain';
 import { HillBadges } from '@/shared/ui/badges';
 import { HillPlace } from '@/shared/ui/hill-place';
 import { Notice } from '@/shared/ui/notice';
 import { Text } from '@/shared/ui/text';
 import { space } from '@/shared/ui/theme';
 
+/** "Grid ref NN 166 712". A square of the Irish Grid has one letter. */
+const gridReference = ({ gridRef }: Hill): string =>
+  gridRef.replace(/^(\D+)(\d{3})/, (_, square: string, easting: string) =>
+    [square.length === 1 ? 'Irish Grid' : 'Grid ref', square, easting, ''].join(' '),
+  );
+
 /** What holds whatever the weather. */
 export function HillFacts({ hill }: { hill: Hill }): ReactElement {
   return (
     <View style={styles.facts}>
       <HillPlace hill={hill} inRow={false} />
-      {hill.otherNames.length > 0 && (
-        <Text variant="small" tone="muted">{`Also ${hill.otherNames.join(', ')}`}</Text>
-      )}
+      <Text variant="small" tone="muted">
+        {gridReference(hill)}
+        {hill.otherNames.length > 0 && ` · Also ${hill.otherNames.join(', ')}`}
+      </Text>
       <View style={styles.badges}>
         <HillBadges hill={hill} />
       </View>
@@ -22,8 +30,8 @@ export function HillFacts({ hill }: { hill: Hill }): ReactElement {
         <View testID="terrain-warning" style={styles.warning}>
           <Notice
             kind="terrain"
-            title={hill.technical ? 'Technical terrain' : 'Access'}
-            text={hill.terrainWarning}
+            title={TERRAIN_KINDS[hill.terrainWarning.kind].title}
+            text={hill.terrainWarning.text}
           />
         </View>
       )}

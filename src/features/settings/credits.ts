@@ -11,7 +11,7 @@ const CC_BY = { 'Licence: CC BY 4.0': 'https://creativecommons.org/licenses/by/4
 export const CREDITS: Credit[] = [
   {
     title: 'Hills',
-    text: `The Database of British and Irish Hills v${CATALOGUE_VERSION}, filtered to the UK hills of seven lists. Areas and terrain warnings are our own. They are model-labelled and incomplete, and no mountain professional has reviewed them.`,
+    text: `The Database of British and Irish Hills v${CATALOGUE_VERSION}, filtered to the UK hills of seven lists. Areas, nicknames and terrain warnings are our own. They are model-labelled and incomplete, and no mountain professional has reviewed them.`,
     links: { 'The hill database': 'https://www.hill-bagging.co.uk/dobih', ...CC_BY },
   },
   {
@@ -28,7 +28,7 @@ export const CREDITS: Credit[] = [
   },
   {
     title: 'Car parks',
-    text: '© OpenStreetMap contributors. Some of the pairings of car park and hill are model-labelled.',
+    text: '© OpenStreetMap contributors. Some pairings of car park and hill are model-labelled, and some are only the nearest. Check that you may park there.',
     links: { 'Licence: ODbL 1.0': 'https://www.openstreetmap.org/copyright' },
   },
   {
@@ -41,7 +41,7 @@ export const CREDITS: Credit[] = [
   },
   {
     title: 'Links, type and icons',
-    text: 'Walkhighlands, Walking Britain, WalkLakes, Hill Bagging, OS Maps, OpenTopoMap and MWIS are not affiliated with this app. The typeface is Cabin (SIL Open Font License 1.1), and the icons are from Lucide (ISC).',
+    text: 'Walkhighlands, Walking Britain, WalkLakes, The Reluctant Explorers, Eryri National Park, the National Trust, Hill Bagging, OS Maps, OpenTopoMap and MWIS are not affiliated with this app. The typeface is Cabin (SIL Open Font License 1.1), and the icons are from Lucide (ISC).',
     links: {},
   },
 ];

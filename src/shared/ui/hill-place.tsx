@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
+import { placeOf } from '@/core/hills/areas';
 import type { Hill } from '@/core/hills/hill';
 import { formatMetres } from '@/core/units';
 import { Text } from './text';
 
-/** Height and area, which between them tell apart the many hills that share a name. */
+/** Height and place, which between them tell apart the many hills that share a name. */
 export function HillPlace({ hill, inRow = true }: { hill: Hill; inRow?: boolean }): ReactElement {
   const variant = inRow ? 'small' : 'body';
   return (
@@ -11,7 +12,7 @@ export function HillPlace({ hill, inRow = true }: { hill: Hill; inRow?: boolean 
       <Text variant={variant} tone="contour">
         {formatMetres(hill.heightM)}
       </Text>
-      {` · ${hill.area}`}
+      {` · ${placeOf(hill)}`}
     </Text>
   );
 }

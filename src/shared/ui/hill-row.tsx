@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { placeOf } from '@/core/hills/areas';
 import type { Hill } from '@/core/hills/hill';
 import type { Outlook } from '@/core/picks/outlook';
 import type { ScoreLook } from '@/core/picks/score-look';
@@ -38,7 +39,7 @@ const spoken = ({ hill, outlook, look, caveats, distanceKm }: HillRowProps): str
     hill.technical && 'Technical',
     distanceKm !== undefined && `${formatKm(distanceKm)} away`,
     formatMetres(hill.heightM),
-    hill.area,
+    placeOf(hill),
     ...hill.classifications,
   ]
     .filter(Boolean)
