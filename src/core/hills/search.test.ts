@@ -1,11 +1,13 @@
 import * as fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
+import { AREAS } from './areas';
 import { HILLS } from './catalogue';
-import { createHillSearch, MAX_MATCHES } from './search';
+import { createSearch } from './search';
 
-const search = createHillSearch(HILLS);
+const resultsFor = createSearch(HILLS, AREAS);
+const search = (query) => resultsFor(query).hills;
 const namesFor = (query) => search(query).map(({ matchedName }) => matchedName);
-const namesOf = (hill) => [hill.name, ...hill.otherNames];
+const namesOf = (hill) => [hill.name, ...hill.otherNames, ...hill.nicknames];
 
 describe('a name as people type it', () => {
   test.each([
@@ -27,8 +29,15 @@ describe('a name as people type it', () => {
     ['gummers how', "Gummer's How"],
     ['s airde', "'S Airde Beinn"],
     ['red pike wasdale', 'Red Pike (Wasdale)'],
+    ['the aonach eagach', 'Aonach Eagach - Sgorr nam Fiannaidh'],
+    ['Mount Snowdon', 'Snowdon - Yr Wyddfa'],
+    ['old man coniston', 'The Old Man of Coniston'],
+    ['gable great', 'Great Gable'],
+    ["pike o' stickle", 'Pike of Stickle'],
+    ['scafel pike', 'Scafell Pike'],
   ])('%j finds %s first', (query, name) => {
     expect(namesFor(query)[0]).toBe(name);
+    expect(resultsFor(query).isNear).toBe(false);
   });
 
   test('an accent changes nothing', () => {
@@ -36,8 +45,72 @@ describe('a name as people type it', () => {
     expect(namesFor('sgùrr')).toContain('Sgurr nan Gillean');
   });
 
-  test.each(['', '   ', '’', '-', '.*', '山', 'no such hill'])('%j finds nothing', (query) => {
-    expect(search(query)).toEqual([]);
+  test.each(['', '   ', '’', '-', '.*', '山', 'no such hill', 'zzz', 'abcde'.repeat(20)])(
+    '%j finds nothing',
+    (query) => {
+      expect(resultsFor(query)).toMatchObject({ hills: [], areas: [] });
+    },
+  );
+});
+
+test.each([
+  ['ben macdhui', 'Ben Macdui'],
+  ['cader idris', 'Cadair Idris - Penygadair'],
+  ['ben alligin', 'Beinn Alligin - Sgurr Mor'],
+  ['saint sunday crag', 'St Sunday Crag'],
+  ['carnedd llywelyn', 'Carnedd Llewelyn'],
+  ['carn eige', 'Carn Eighe'],
+  ['helvelyn', 'Helvellyn'],
+  ['beinn lomond', 'Ben Lomond'],
+  ['benlomand', 'Ben Lomond'],
+  ['helvellyn via striding edge', 'Helvellyn'],
+])('%j is a near spelling of %s', (query, name) => {
+  expect(namesFor(query)[0]).toBe(name);
+  expect(resultsFor(query).isNear).toBe(true);
+});
+
+test.each([
+  ['blaven', 'Blabheinn'],
+  ['stac polly', 'Stac Pollaidh'],
+  ['in pinn', 'Sgurr Dearg - Inaccessible Pinnacle'],
+  ['skirrid', 'Ysgyryd Fawr'],
+])('%j is a nickname of %s', (query, name) => {
+  expect(search(query).map(({ hill }) => hill.name)).toEqual([name]);
+});
+
+test.each([
+  ['ben more mull', '1301'],
+  ['ben more crianlarich', '26'],
+  ['Tryfan, Snowdonia', '1977'],
+  ['bein derg ullapool', '1062'],
+])('the place in %j picks out one hill', (query, id) => {
+  expect(search(query).map(({ hill }) => hill.id)).toEqual([id]);
+});
+
+describe('areas', () => {
+  const areasFor = (query) => resultsFor(query).areas.map(({ name }) => name);
+
+  test.each([
+    ['lake district', /^Lake District/, 7],
+    ['the lakes', /^Lake District/, 7],
+    ['eryri', /^Snowdonia/, 2],
+    ['glen coe', /^Glen Coe/, 1],
+    ['skye', /^Skye/, 1],
+    ['dartmoor', /^South West England/, 1],
+  ])('%j leads with its areas', (query, name, count) => {
+    expect(areasFor(query)).toEqual(Array(count).fill(expect.stringMatching(name)));
+    expect(resultsFor(query)).toMatchObject({ areasLead: true, isNear: false });
+  });
+
+  test('an area leads hills that only start like it, and follows those that are named', () => {
+    expect(areasFor('mull')).toEqual(['Mull and the Small Isles']);
+    expect(resultsFor('mull').areasLead).toBe(true);
+    expect(areasFor('ben nevis')).toEqual(['Ben Nevis and the Mamores']);
+    expect(resultsFor('ben nevis').areasLead).toBe(false);
+  });
+
+  test('a slip finds an area too', () => {
+    expect(areasFor('torridan')).toEqual(['Torridon and Applecross']);
   });
 });
 
@@ -49,7 +122,7 @@ test('every result for "ben" shows "ben", and no hill with it is missed', () => 
 
 test('one word does not run across two', () => {
   expect(namesFor('ant').filter((name) => !/ant/i.test(name))).toEqual([]);
-  expect(namesFor('ennevis')).toEqual([]);
+  expect(resultsFor('ennevis').isNear).toBe(true);
 });
 
 test('an alternative name is shown where it is the match', () => {
@@ -61,7 +134,7 @@ test('an alternative name is shown where it is the match', () => {
 test('whole names, then starts of names, then starts of words, then the rest', () => {
   const names = ['Thornlaw', 'Great Law', 'Lawers', 'Law', 'Lawson Top'];
   const hills = names.map((name) => ({ ...HILLS[0], name, otherNames: [] }));
-  expect(createHillSearch(hills)('law').map(({ matchedName }) => matchedName)).toEqual([
+  expect(createSearch(hills, [])('law').hills.map(({ matchedName }) => matchedName)).toEqual([
     'Law',
     'Lawers',
     'Lawson Top',
@@ -85,12 +158,6 @@ test('every hill is found by each of its names', () => {
   expect(lost).toEqual([]);
 });
 
-test('a single letter is cut short, and no word of four letters or more is', () => {
-  expect(search('a')).toHaveLength(MAX_MATCHES);
-  const words = new Set(HILLS.flatMap(({ name }) => name.match(/[a-z]{4,}/gi) ?? []));
-  expect([...words].filter((word) => search(word).length === MAX_MATCHES)).toEqual([]);
-});
-
 test('any text is safe to search for, and lists no hill twice', () => {
   fc.assert(
     fc.property(fc.oneof(fc.string({ maxLength: 4 }), fc.string({ unit: 'binary' })), (query) => {
@@ -102,6 +169,5 @@ test('any text is safe to search for, and lists no hill twice', () => {
 });
 
 test('a whole name typed without its space comes before names that hold those letters', () => {
-  const names = createHillSearch(HILLS)('cairngorm').map(({ matchedName }) => matchedName);
-  expect(names).toEqual(['Cairn Gorm', 'Derry Cairngorm']);
+  expect(namesFor('cairngorm')).toEqual(['Cairn Gorm', 'Derry Cairngorm']);
 });

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Area } from '@/core/hills/areas';
+import { counted } from '@/core/units';
 import { useTheme } from '@/shared/ui/appearance';
 import { Icon } from '@/shared/ui/icon';
 import { Text } from '@/shared/ui/text';
@@ -21,7 +22,6 @@ export function AreaHeading({ area, expanded, onPress }: Props): ReactElement {
     borderColor: hairline,
     backgroundColor: expanded ? actionWash : panel,
   };
-  const count = area.hills.length;
   return (
     <Touchable aria-expanded={expanded} onPress={onPress} style={[styles.row, style]}>
       <View style={styles.words}>
@@ -29,7 +29,7 @@ export function AreaHeading({ area, expanded, onPress }: Props): ReactElement {
           {area.name}
         </Text>
         <Text variant="small" tone="muted" numberOfLines={1}>
-          {`${area.country} · ${count} ${count === 1 ? 'hill' : 'hills'}`}
+          {`${area.country} · ${counted(area.hills.length, 'hill')}`}
         </Text>
       </View>
       <Icon name={expanded ? 'minus' : 'plus'} tone="action" />

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Hill } from '@/core/hills/hill';
 import { openHill } from '@/shared/navigation';
@@ -18,7 +18,7 @@ interface Props {
   name: string;
 }
 
-export const HillLink = memo(function HillLink({ hill, name }: Props): ReactElement {
+export function HillLink({ hill, name }: Props): ReactElement {
   const style = { height: useLineHeight(), borderColor: useTheme().hairline };
   return (
     <Touchable
@@ -33,6 +33,6 @@ export const HillLink = memo(function HillLink({ hill, name }: Props): ReactElem
       <HillPlace hill={hill} />
     </Touchable>
   );
-});
+}
 
 const styles = StyleSheet.create({ row: { paddingHorizontal: space.lg, borderBottomWidth: 1 } });

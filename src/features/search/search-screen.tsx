@@ -1,91 +1,86 @@
 import { type ReactElement, useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, Platform, StyleSheet, View } from 'react-native';
 import { type Area, AREAS } from '@/core/hills/areas';
 import { HILLS } from '@/core/hills/catalogue';
-import { createHillSearch, MAX_MATCHES, type SearchMatch } from '@/core/hills/search';
+import { createSearch } from '@/core/hills/search';
 import { useAppDispatch } from '@/hooks/use-store';
 import { searchMade } from '@/shared/store/activity';
 import { useTheme } from '@/shared/ui/appearance';
 import { EmptyState } from '@/shared/ui/empty-state';
+import { resendScroll } from '@/shared/ui/resend-scroll';
 import { Screen } from '@/shared/ui/screen';
 import { Text } from '@/shared/ui/text';
 import { TextField } from '@/shared/ui/text-field';
 import { space } from '@/shared/ui/theme';
 import { AreaHeading } from './area-heading';
 import { HillLink, useLineHeight } from './hill-link';
-
-type Line = Area | SearchMatch;
+import { headingOf, keyOf, type Line, linesOf } from './lines';
+import { useKeyboardCover } from './use-keyboard-cover';
 
 const MAX_QUERY_LENGTH = 100;
 /** A search counts as made once typing has paused for this long. */
 const TYPING_PAUSE_MS = 1000;
-
-const browseLines = (expanded: readonly Area[]): Line[] =>
-  AREAS.flatMap((area): Line[] =>
-    expanded.includes(area)
-      ? [area, ...area.hills.map((hill) => ({ hill, matchedName: hill.name }))]
-      : [area],
-  );
-
-const countLabel = (count: number): string =>
-  count < MAX_MATCHES ? `${count} found` : `First ${count} found`;
+/** The web takes any scroll for a drag, even ours back to the top, and would leave the field. */
+const KEYBOARD_DISMISS_MODE = Platform.OS === 'web' ? 'none' : 'on-drag';
 
 export function SearchScreen(): ReactElement {
   const dispatch = useAppDispatch();
   const borderColor = useTheme().keyline;
   const height = useLineHeight();
-  const [search] = useState(() => createHillSearch(HILLS));
+  const paddingBottom = useKeyboardCover();
+  // The names are prepared as the screen opens, so that no keystroke waits for it.
+  const [search] = useState(() => createSearch(HILLS, AREAS));
   const [text, setText] = useState('');
-  const [expanded, setExpanded] = useState<Area[]>([]);
+  const [opened, setOpened] = useState<Area[]>([]);
   const query = useDeferredValue(text.trim());
-  const matches = useMemo(() => (query ? search(query) : undefined), [query, search]);
-  const areaLines = useMemo(() => browseLines(expanded), [expanded]);
+  const results = useMemo(() => (query ? search(query) : undefined), [query, search]);
 
   const list = useRef<FlatList<Line>>(null);
   useEffect(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false });
-    if (!matches) return;
-    const timer = setTimeout(
-      dispatch,
-      TYPING_PAUSE_MS,
-      searchMade({ resultCount: matches.length }),
-    );
+    if (!results) return;
+    const resultCount = results.hills.length;
+    const timer = setTimeout(dispatch, TYPING_PAUSE_MS, searchMade({ resultCount }));
     return () => clearTimeout(timer);
-  }, [matches, dispatch]);
+  }, [results, dispatch]);
+
+  function type(typed: string): void {
+    setText(typed);
+    if (opened.length > 0) setOpened([]);
+  }
 
   const toggle = (area: Area): void =>
-    setExpanded(
-      expanded.includes(area) ? expanded.filter((open) => open !== area) : [...expanded, area],
-    );
+    setOpened(opened.includes(area) ? opened.filter((other) => other !== area) : [...opened, area]);
 
   return (
     <Screen title="Search">
       <View style={[styles.form, { borderColor }]}>
         <TextField
           label="Hill name"
-          placeholder="Such as Ben Lomond or Tryfan"
+          placeholder="Or area, such as Skye"
           value={text}
-          onChangeText={setText}
+          onChangeText={type}
           maxLength={MAX_QUERY_LENGTH}
           autoCapitalize="none"
           clearButtonMode="always"
           enterKeyHint="search"
         />
         <Text role="heading" aria-level={2} aria-live="polite" variant="legend" tone="muted">
-          {matches ? countLabel(matches.length) : 'Browse by area'}
+          {headingOf(results)}
         </Text>
       </View>
       <FlatList
         ref={list}
-        data={matches ?? areaLines}
-        keyExtractor={(line) => ('hill' in line ? line.hill.id : line.name)}
+        testID="search-list"
+        data={linesOf(results, opened)}
+        keyExtractor={keyOf}
         renderItem={({ item: line }) =>
           'hill' in line ? (
             <HillLink hill={line.hill} name={line.matchedName} />
           ) : (
             <AreaHeading
               area={line}
-              expanded={expanded.includes(line)}
+              expanded={opened.includes(line)}
               onPress={() => toggle(line)}
             />
           )
@@ -93,8 +88,10 @@ export function SearchScreen(): ReactElement {
         getItemLayout={(_, index) => ({ length: height, offset: height * index, index })}
         initialNumToRender={12}
         windowSize={3}
+        onLayout={resendScroll}
         automaticallyAdjustKeyboardInsets
-        keyboardDismissMode="on-drag"
+        contentContainerStyle={{ paddingBottom }}
+        keyboardDismissMode={KEYBOARD_DISMISS_MODE}
         keyboardShouldPersistTaps="handled"
         ListEmptyComponent={
           <EmptyState
