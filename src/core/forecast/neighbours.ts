@@ -11,9 +11,6 @@ const KM_PER_DEGREE = { north: 111, east: 64 };
 export const eastKm = ({ lon }: Hill): number => (lon + 180) * KM_PER_DEGREE.east;
 export const northKm = ({ lat }: Hill): number => (lat + 90) * KM_PER_DEGREE.north;
 
-/** In the same weather a higher top is windier, colder and cloudier, and keeps this share of a score. */
-export const shareKeptAt = (heightM: number): number => 1 - heightM / 5000;
-
 /**
  * A region, a range and a hillside. Each grid corrects the estimate before it, which counts for
  * `inertia` hills, so one odd forecast moves little but its own hillside.

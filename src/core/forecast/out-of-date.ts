@@ -5,14 +5,17 @@ import type { UkDate } from '@/core/calendar/uk-clock';
 import type { Hill, HillId } from '@/core/hills/hill';
 import { MAX_AGE_MS } from './freshness';
 import { fetchedAtMsOn, type HillForecast } from './hill-forecast';
-import { createNeighbourhood, shareKeptAt } from './neighbours';
-import { meritOf } from './ranking';
+import { createNeighbourhood } from './neighbours';
+import { BEST_SCORE, meritOf } from './ranking';
 
 /** The estimate starts from the hill's own merit, so its neighbours fall short by more than this. */
 const CONTRADICTED_BY_POINTS = 7;
 
 /** Cloud or a gale on higher tops says little of a lower one, which is allowed this much. */
 const ALLOWED_POINTS_PER_M = 0.04;
+
+/** Whatever a lower hill has lost, a top loses this share more for each metre above it. */
+const WORSE_PER_M = 1 / 4000;
 
 type Forecasts = Readonly<Record<HillId, HillForecast>>;
 
@@ -38,7 +41,7 @@ function newestFirst(catalogue: readonly Hill[], forecasts: Forecasts, date: UkD
 function meritAtHeight(heightM: number, theirMerit: number, theirHeightM: number): number {
   return theirHeightM > heightM
     ? theirMerit + ALLOWED_POINTS_PER_M * (theirHeightM - heightM)
-    : (theirMerit * shareKeptAt(heightM)) / shareKeptAt(theirHeightM);
+    : theirMerit - (BEST_SCORE - theirMerit) * WORSE_PER_M * (heightM - theirHeightM);
 }
 
 /** Remembered, since every row on a screen asks about the same forecasts. */
@@ -67,12 +70,29 @@ const contradictedOn = weakMapMemoize(
   },
 );
 
+const newestOf = weakMapMemoize((forecasts: Forecasts): number =>
+  Object.values(forecasts).reduce(
+    (newestMs, { fetchedAtMs }) => Math.max(newestMs, fetchedAtMs),
+    0,
+  ),
+);
+
 /** A test of whether a hill's score is out of date on any of `dates`. */
 export function outOfDateOn(
   catalogue: readonly Hill[],
   forecasts: Forecasts,
   dates: readonly UkDate[],
 ): (hillId: HillId) => boolean {
-  const days = dates.map((date) => contradictedOn(catalogue, forecasts, date));
-  return (hillId) => days.some((day) => day.has(hillId));
+  const outdatedBeforeMs = newestOf(forecasts) - MAX_AGE_MS.current;
+  const days = dates.map((date) => {
+    // A day is worked out only when an old forecast asks, which on most screens is never.
+    let contradicted: ReadonlySet<HillId> | undefined;
+    return (forecast: HillForecast): boolean =>
+      fetchedAtMsOn(forecast, date) < outdatedBeforeMs &&
+      (contradicted ??= contradictedOn(catalogue, forecasts, date)).has(forecast.hillId);
+  });
+  return (hillId) => {
+    const forecast = forecasts[hillId];
+    return !!forecast && days.some((isContradicted) => isContradicted(forecast));
+  };
 }

@@ -21,7 +21,8 @@ function launchStore(world) {
   return store;
 }
 
-const [A, B, C, D] = SOME_HILLS;
+/** Far apart, so that none is fetched as another's second choice. */
+const [A, B, C, D] = [0, 40, 80, 120].map((index) => SOME_HILLS[index]);
 
 test('screens’ wants and the user’s stars decide what is fetched, until they are released', async () => {
   const world = createWorld({ hills: SOME_HILLS });
@@ -34,7 +35,10 @@ test('screens’ wants and the user’s stars decide what is fetched, until they
   store.dispatch(favouriteAdded(C.id));
   await world.clock.advance(2 * SECOND_MS);
 
-  expect(world.asked().slice(0, 2)).toEqual([[A], [B, C]]);
+  const [first, second] = world.asked();
+  expect(first).toEqual([A]);
+  expect(second).toEqual(expect.arrayContaining([B, C]));
+  expect(second).not.toContain(D);
 });
 
 test('a batch leaves every other hill’s forecast the same object', async () => {
@@ -45,7 +49,7 @@ test('a batch leaves every other hill’s forecast the same object', async () =>
   await world.clock.advance(SECOND_MS);
 
   const { byHillId } = store.getState().forecasts;
-  expect([before.length, Object.keys(byHillId).length]).toEqual([50, 100]);
+  expect([before.length, Object.keys(byHillId).length]).toEqual([10, 60]);
   for (const forecast of before) expect(byHillId[forecast.hillId]).toBe(forecast);
 });
 
@@ -60,7 +64,7 @@ test('choosing a day beyond the forecasts held fetches them again', async () => 
 });
 
 test('a problem reaches the store, and a refresh tries again', async () => {
-  const world = createWorld({ hills: [A] });
+  const world = createWorld({ hills: [A], startMs: Date.parse('2027-01-06T08:30Z') });
   world.standIn.failNext('hour-limit');
   const store = launchStore(world);
   await world.clock.advance(MINUTE_MS);

@@ -82,14 +82,15 @@ export function createFetchOrder(catalogue: readonly Hill[]): (situation: Situat
         ? contendersByDistance(inListOrder(result), demand.minScore, survey)
         : contendersByScore(result, survey),
     );
-    const isBare = !!nearTo || result.filter(survey.isChecked).length < BARE_UNDER_HILLS;
+    const isBare = result.filter(survey.isChecked).length < BARE_UNDER_HILLS;
     const isRefreshing = Math.abs(nowMs - refreshAskedAtMs) < REFRESH_LASTS_MS;
     const askedAgain = isRefreshing ? result.filter(isDue) : [];
 
     function* queues(): Generator<Queue> {
       yield* queue('open', open.filter(isDueForWeek));
       yield* queue('watched', [...rows.filter(isDue), ...favourites.filter(isDueForWeek)]);
-      yield* queue(isBare ? 'watched' : 'ranking', contenders());
+      yield* queue(isBare || nearTo ? 'watched' : 'ranking', contenders());
+      if (isBare) yield* queue('watched', olderThan(Infinity, result), inListOrder);
       if (pins.length !== result.length) yield* queue('ranking', contendersByScore(pins, survey));
       yield* queue('saving', olderThan(MAX_AGE_MS.kept, secondChoices));
       yield* queue('saving', olderThan(Infinity, pins), inListOrder);

@@ -1,7 +1,7 @@
 /** Guesses the best that a hill might score if it were fetched now. A guess is never shown. */
 
 import type { Hill } from '@/core/hills/hill';
-import { createNeighbourhood, shareKeptAt } from '../neighbours';
+import { createNeighbourhood } from '../neighbours';
 import { BEST_SCORE } from '../ranking';
 
 /** A hill can beat what its neighbours suggest by this share, and by more where none is near. */
@@ -15,6 +15,9 @@ const HALF_TRUSTED_AT_POINTS = 8;
 
 /** An old score can move by this much more than its neighbours, for each point that they have. */
 const EXTRA_MOVE = 0.7;
+
+/** In the same weather a higher top is windier, colder and cloudier, and keeps this share of a score. */
+const shareKeptAt = (heightM: number): number => 1 - heightM / 5000;
 
 /** A hill's merit by its current forecast, and by the old one that it has or had. */
 export interface Merits {

@@ -3,11 +3,14 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS, ukDateAt } from '@/core/calendar/uk-clock';
+import { drifted, early, withMoreWind } from '@/core/stand-in/changing-weather';
 import { FAULTS } from '@/core/stand-in/faults';
 import { fixedWeather } from '@/core/stand-in/weather';
-import { fromRow, scoreOn } from '../hill-forecast';
-import { createWorld, launch, mostCallsWithin, SOME_HILLS, trueForecast } from '../testing/phone';
 import { isStale } from '../freshness';
+import { fromRow, scoreOn } from '../hill-forecast';
+import { outOfDateOn } from '../out-of-date';
+import { rankHills } from '../ranking';
+import { createWorld, launch, mostCallsWithin, SOME_HILLS, trueForecast } from '../testing/phone';
 
 const HILLS = SOME_HILLS.slice(0, 90);
 
@@ -20,6 +23,9 @@ const weather = fixedWeather(({ heightM, lat }, timeMs) => ({
   tempC: lat - 55,
 }));
 
+/** What later model runs may say instead. */
+const RUNS = [weather, drifted(weather), early(weather, 12), withMoreWind(weather, 60)];
+
 const hillRange = fc
   .tuple(fc.nat(HILLS.length), fc.nat(HILLS.length))
   .map(([from, count]) => [from, from + count]);
@@ -30,6 +36,8 @@ const commands = fc.oneof(
   command('open', oneHill),
   command('want', fc.constantFrom('visible', 'filtered', 'favourites'), hillRange),
   command('chooseDay', fc.constantFrom('today', 'tomorrow', 'weekend')),
+  command('newRun', fc.nat(RUNS.length - 1)),
+  command('nearMe', fc.option(oneHill), fc.constantFrom(0, 60)),
   command('refresh'),
   command('setForeground', fc.boolean()),
   command('setOnline', fc.boolean()),
@@ -42,6 +50,8 @@ const commands = fc.oneof(
 );
 const pauses = fc.constantFrom(0, 300, 3 * SECOND_MS, MINUTE_MS, 20 * MINUTE_MS, 65 * MINUTE_MS);
 
+let headsChecked = 0;
+
 function createScenario(seed) {
   const world = createWorld({ hills: HILLS, weather, limits: LIMITS, seed });
   const { clock, standIn, storage } = world;
@@ -49,16 +59,20 @@ function createScenario(seed) {
   /** The requests before which the phone's clock was changed, and which way. */
   const clockChanges = [];
   const seenRows = new Set();
-  let wants = {};
+  /** The model run in force from each request on. */
+  const runs = [{ from: 0, run: weather }];
+  let wants = { filtered: HILLS };
 
   function checkIsTrue(forecast) {
     if (seenRows.has(forecast.row)) return;
     seenRows.add(forecast.row);
     const hill = HILLS.find(({ id }) => id === forecast.hillId);
     const { fetchedAtMs } = fromRow(hill.id, forecast.row);
-    const servedAtMs =
-      standIn.requests[world.asked().findLastIndex((hills) => hills.includes(hill))].atMs;
-    expect(forecast.row).toBe(trueForecast(hill, weather, fetchedAtMs, servedAtMs).row);
+    const request = world.asked().findLastIndex((hills) => hills.includes(hill));
+    const { run } = runs.findLast(({ from }) => from <= request);
+    expect(forecast.row).toBe(
+      trueForecast(hill, run, fetchedAtMs, standIn.requests[request].atMs).row,
+    );
   }
 
   const start = () =>
@@ -70,6 +84,11 @@ function createScenario(seed) {
     open: (index) => want({ open: [HILLS[index]] }),
     want: (tier, range) => want({ [tier]: HILLS.slice(...range) }),
     chooseDay: (day) => want({ day: { day } }),
+    newRun(index) {
+      standIn.setWeather(RUNS[index]);
+      runs.push({ from: standIn.requests.length, run: RUNS[index] });
+    },
+    nearMe: (index, minScore) => want({ nearTo: HILLS[index], minScore }),
     refresh: () => app.refresh(),
     setForeground: (inForeground) => app.setForeground(inForeground),
     setOnline: (online) => app.setOnline(online),
@@ -114,7 +133,8 @@ function createScenario(seed) {
     standIn.failAlways(null);
     for (const hill of HILLS) standIn.failPlace(hill, null);
     world.isOnline = true;
-    want({ open: [], visible: [], favourites: [], filtered: [] });
+    actions.setClock(0);
+    want({ open: [], visible: [], favourites: [], filtered: [HILLS[0]], nearTo: undefined });
     app.setForeground(true);
 
     const isLoaded = ({ id }) => {
@@ -132,17 +152,31 @@ function createScenario(seed) {
     expect(app.mostInFlight).toBeLessThanOrEqual(1);
   }
 
-  return { clock, actions, checkLimits, checkEveryHillLoads };
+  /** Whenever the loader calls the ranking current, no old forecast stands at its head. */
+  function checkHeadIsCurrent() {
+    const { filtered, dates, nearTo } = app.demand();
+    if (!app.isRankingCurrent || nearTo || filtered.length === 0) return;
+    const forecasts = Object.fromEntries(app.forecasts);
+    const basis = { forecasts, dates, isOutOfDate: outOfDateOn(HILLS, forecasts, dates) };
+    const head = rankHills(wants.filtered, basis).pick.slice(0, 10);
+    const isOld = ({ id }) => phoneMs() - forecasts[id].fetchedAtMs > HOUR_MS + 2 * MINUTE_MS;
+    expect(head.filter((hill) => isOld(hill) && !app.unavailable.includes(hill.id))).toEqual([]);
+    headsChecked++;
+  }
+
+  return { clock, actions, checkHeadIsCurrent, checkLimits, checkEveryHillLoads };
 }
 
-test('no limit is passed, no score is wrong, and every hill loads in the end', async () => {
+test('no limit is passed, no score is wrong, no old head is called current, and every hill loads in the end', async () => {
   const steps = fc.array(fc.tuple(commands, pauses), { minLength: 10, maxLength: 40, size: 'max' });
   await fc.assert(
     fc.asyncProperty(fc.nat(), steps, async (seed, script) => {
-      const { clock, actions, checkLimits, checkEveryHillLoads } = createScenario(seed);
+      const { clock, actions, checkHeadIsCurrent, checkLimits, checkEveryHillLoads } =
+        createScenario(seed);
       for (const [[name, ...args], pauseMs] of script) {
         await actions[name](...args);
         await clock.advance(pauseMs);
+        if (pauseMs >= MINUTE_MS) checkHeadIsCurrent();
       }
       await checkEveryHillLoads();
       checkLimits();
@@ -153,4 +187,5 @@ test('no limit is passed, no score is wrong, and every hill loads in the end', a
       endOnFailure: true,
     },
   );
+  expect(headsChecked).toBeGreaterThan(5);
 });
