@@ -105,7 +105,7 @@ test('on a narrow phone, no row loses its hazard, Technical or a word of its sum
   const row = rows(page).filter({ hasText: 'Technical' }).first();
   for (const width of [320, 360]) {
     await page.setViewportSize({ width, height: 800 });
-    for (const badge of ['Technical', /^S..: Storm/, /^\+\d+$/]) {
+    for (const badge of ['Technical', /^Sat: Storm force$/, /^\+\d+$/]) {
       await expect(row.getByText(badge)).toBeInViewport({ ratio: 1 });
     }
     const overflow = (text) => text.scrollHeight - text.clientHeight;
@@ -279,7 +279,10 @@ test.describe(() => {
 
   test('a double tap on a row opens its hill on the chosen day, not the day under the finger', async ({
     page,
+    world,
   }) => {
+    // With every hill a pick, no heading can lie under the finger.
+    world.standIn.setWeather(fixedWeather());
     await launch(page);
     await chooseArea(page, 'Arran');
     await waitForScores(page);

@@ -1,4 +1,4 @@
-import { screen } from 'expo-router/testing-library';
+import { fireEvent, screen } from 'expo-router/testing-library';
 import { launch, pass, standIn } from './support/app';
 
 const mockDrawn = [];
@@ -9,6 +9,13 @@ jest.mock('@/shared/ui/hill-row', () => {
     return actual.HillRow(props);
   };
   return { ...actual, HillRow };
+});
+
+const mockStackPins = jest.fn();
+jest.mock('@/features/explore/map/pins', () => {
+  const actual = jest.requireActual('@/features/explore/map/pins');
+  const stackPins = (...args) => (mockStackPins(), actual.stackPins(...args));
+  return { ...actual, stackPins };
 });
 
 test('arriving batches redraw no row whose own forecast is unchanged', async () => {
@@ -22,4 +29,21 @@ test('arriving batches redraw no row whose own forecast is unchanged', async () 
   await pass(70_000);
   expect(standIn.requests.length).toBeGreaterThan(requestsBefore);
   expect(mockDrawn.filter((id) => settled.includes(id))).toEqual([]);
+});
+
+test('passing minutes rebuild no pin, until they make one stale', async () => {
+  await launch('/');
+  standIn.failAlways('reset');
+  fireEvent.press(screen.getByRole('radio', { name: 'Map' }));
+  await pass(5000);
+  const layout = { width: 390, height: 500 };
+  fireEvent(screen.getByTestId('hill-map'), 'layout', { nativeEvent: { layout } });
+  await pass(1000);
+  mockStackPins.mockClear();
+
+  await pass(3 * 60_000);
+  expect(mockStackPins).not.toHaveBeenCalled();
+  jest.setSystemTime(Date.now() + 13 * 3_600_000);
+  await pass(60_000);
+  expect(mockStackPins).toHaveBeenCalledTimes(1);
 });

@@ -30,7 +30,7 @@ export function useOutlook(
 
   if (!outlook) {
     return {
-      outlook: { score: null, partial: false, hazards: [], summaries: [whyMissing] },
+      outlook: { partial: false, hazards: [], summaries: [whyMissing] },
       look,
       caveats: [],
     };

@@ -84,9 +84,6 @@ export const scoreOn = (forecast: HillForecast, date: UkDate): number | null =>
 export const hazardLevelOn = (forecast: HillForecast, date: UkDate): HazardLevel | null =>
   forecast.hazardLevels[forecast.dates.indexOf(date)] ?? null;
 
-export const hasHazardOn = (forecast: HillForecast, date: UkDate): boolean =>
-  hazardLevelOn(forecast, date) !== null;
-
 export function isPartialOn(forecast: HillForecast, date: UkDate): boolean {
   const at = startOf(forecast, date);
   return at !== undefined && packedIsPartial(forecast.row, at);

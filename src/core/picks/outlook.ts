@@ -1,7 +1,6 @@
 import { shortWeekdayName } from '@/core/calendar/date-names';
 import type { ChosenDates } from '@/core/calendar/day-choice';
 import { dayOn, type HillForecast } from '@/core/forecast/hill-forecast';
-import { scoreFor } from '@/core/forecast/ranking';
 import type { DayScore } from '@/core/score/rules/day-score';
 import { type HazardLevel, LEVEL_OF } from '@/core/score/rules/hazard-levels';
 import { FAMILY_OF, type Hazard, worseFirst } from '@/core/score/rules/hazards';
@@ -17,7 +16,6 @@ export interface NamedHazard {
 
 /** What a row or a map card says about the chosen day, or both days of a weekend. */
 export interface Outlook {
-  score: number | null;
   partial: boolean;
   /** The worst first. */
   hazards: NamedHazard[];
@@ -72,7 +70,6 @@ export function outlookFor(
   if (days.every(({ day }) => !day)) return undefined;
   const isWeekend = dates.length > 1;
   return {
-    score: scoreFor(forecast, dates),
     partial: days.some(({ day }) => day?.partial),
     hazards: days
       .flatMap((named) => distinctHazards(named).map((hazard) => ({ name: named.name, hazard })))

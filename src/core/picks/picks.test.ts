@@ -138,7 +138,10 @@ describe('coverage', () => {
 });
 
 describe('a weekend', () => {
-  const weekend = (times) => outlookFor(forecast(hill('1'), at(times)), WEEKEND, 'mph');
+  function weekend(times) {
+    const week = forecast(hill('1'), at(times));
+    return { ...outlookFor(week, WEEKEND, 'mph'), score: scoreLook(week, WEEKEND).score };
+  }
 
   test("is the mean of both days, leads with the worse, and keeps the other's hazard", () => {
     const outlook = weekend({ '2027-01-09T12': THUNDER, '2027-01-10T12': GALE });

@@ -39,6 +39,7 @@ function Viewport({ picks, checking }: { picks: Picks; checking: Checking }): Re
   const [inView, setInView] = useState<readonly Hill[]>([]);
   const isEmpty = picks.hills.length === 0;
   useWantForecasts('visible', isEmpty ? [] : inView.map(({ id }) => id));
+  // Until a list or map says what it shows, the footer speaks for every hill that it might.
   const shown = isEmpty || inView.length === 0 ? picks.candidates : inView;
   const footer = useFooterOfView(shown, picks.dates, checking);
 

@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
+import { MAX_SUMMARY_LENGTH } from '@/core/score/words/summary';
 import { useFontScale } from './appearance';
 import { BADGE_BORDER } from './badges';
 import { PILL_MAX_SCALE } from './score-pill';
@@ -13,8 +14,7 @@ export const ROW_SPACING = {
 } as const;
 
 const PILL_WIDTH = 52;
-/** In letters of mean width: the longest summary, and what wrapping at a word leaves of a line. */
-const SUMMARY_LETTERS = 90;
+/** What wrapping at a word leaves unused of a line, and the mean width of Cabin's letters. */
 const RAGGED_LETTERS = 3.5;
 const LETTER_WIDTH = 0.43 * TYPE.small.fontSize;
 
@@ -39,7 +39,7 @@ export function useHillRowLayout(dayCount: number, controlsWidth = 0): HillRowLa
     const pillWidth = PILL_WIDTH * markScale;
     const lineLetters = (rowWidth - 2 * side - pillWidth - afterPill) / (LETTER_WIDTH * scale);
     const summaryLines =
-      Math.max(2, Math.ceil(SUMMARY_LETTERS / Math.max(lineLetters - RAGGED_LETTERS, 1))) +
+      Math.max(2, Math.ceil(MAX_SUMMARY_LENGTH / Math.max(lineLetters - RAGGED_LETTERS, 1))) +
       (dayCount - 1);
     const summaryHeight = summaryLines * TYPE.small.lineHeight * scale;
     const badgesHeight = TYPE.tag.lineHeight * markScale + 2 * BADGE_BORDER;

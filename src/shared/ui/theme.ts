@@ -1,6 +1,6 @@
 /** Every colour, size and typeface in the app. LOOK.md says what each is for. */
 
-import type { ScoreStyle } from '@/core/picks/score-look';
+import type { ScoreLook, ScoreStyle } from '@/core/picks/score-look';
 import type { Band } from '@/core/score/rules/bands';
 import type { HazardLevel } from '@/core/score/rules/hazard-levels';
 
@@ -34,7 +34,8 @@ export interface Theme {
     sea: string;
     land: string;
     coast: string;
-    rings: Record<'serious' | 'caution', string>;
+    rings: Record<NonNullable<ScoreLook['flag']>, string>;
+    /** Marks a partial forecast, on any band's colour. */
     spot: string;
   };
   chart: { day: string; night: string };

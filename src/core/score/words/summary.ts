@@ -19,7 +19,7 @@ import { fineUntilHour, goodDayClause, praises } from './good-weather';
 import { hazardClauses } from './hazard-clauses';
 import { startHour, timeName, timing } from './timing';
 
-const MAX_LENGTH = 90;
+export const MAX_SUMMARY_LENGTH = 90;
 const USUAL_CLAUSES = 2;
 
 /** Weakest first. The sort is stable, so a tie goes to the heavier weight. */
@@ -134,7 +134,7 @@ function fitted(drafts: readonly Draft[]): string {
   for (const [place, text] of drafts) {
     const before = parts[place] ?? '';
     parts[place] = text;
-    if (sentence(parts).length > MAX_LENGTH) parts[place] = before;
+    if (sentence(parts).length > MAX_SUMMARY_LENGTH) parts[place] = before;
   }
   return sentence(parts);
 }

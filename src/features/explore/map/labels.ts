@@ -11,7 +11,7 @@ import { TOWNS } from './towns';
 export const LABEL_FONT_SIZE = 12;
 export const LABEL_HALO = 1.5;
 
-export interface Label extends Position {
+export interface MapLabel extends Position {
   text: string;
   tone: (typeof KINDS)[keyof typeof KINDS]['tone'];
   /** From the position down to the middle of the text, in points. */
@@ -79,7 +79,7 @@ const collide = (a: Box, b: Box): boolean =>
   Math.abs(a.x - b.x) < a.reach + b.reach + GAP && Math.abs(a.y - b.y) < LABEL_FONT_SIZE + GAP;
 
 /** The names that fit in view, clear of each other and as clear of the pins as they can be. */
-export function placeLabels(hills: readonly Hill[], camera: Camera, size: Size): Label[] {
+export function placeLabels(hills: readonly Hill[], camera: Camera, size: Size): MapLabel[] {
   const view = extentInView(camera, size);
   const project = projector(camera);
   const inView = hills.filter((hill) => contains(view, hill));

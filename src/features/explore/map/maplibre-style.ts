@@ -2,7 +2,7 @@ import type { FeatureCollection, Point } from 'geojson';
 import type { StyleSpecification } from 'maplibre-gl';
 import { FONTS, type Theme } from '@/shared/ui/theme';
 import coastline from './coastline.generated.json';
-import { type Label, LABEL_FONT_SIZE, LABEL_HALO } from './labels';
+import { type MapLabel, LABEL_FONT_SIZE, LABEL_HALO } from './labels';
 import { CIRCLES } from './pins';
 
 const NOTHING: FeatureCollection = { type: 'FeatureCollection', features: [] };
@@ -52,7 +52,7 @@ export const styleFor = (theme: Theme): StyleSpecification => ({
 });
 
 export const labelFeatures = (
-  labels: readonly Label[],
+  labels: readonly MapLabel[],
   theme: Theme,
 ): FeatureCollection<Point> => ({
   type: 'FeatureCollection',

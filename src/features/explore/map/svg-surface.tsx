@@ -9,7 +9,7 @@ import Animated, {
 import { scheduleOnRN } from 'react-native-worklets';
 import { type Camera, dragged, positionAt, projector, zoomed } from './camera';
 import { Credit } from './credit';
-import { SvgSheet } from './svg-sheet';
+import { SvgPicture } from './svg-picture';
 import type { SurfaceProps } from './types';
 
 const OVERHANG = 120;
@@ -28,14 +28,14 @@ function Slide({ drawnFrom, seenFrom, children }: SlideProps): ReactElement {
     const scale = 2 ** (seenFrom.get().zoom - drawnFrom.zoom);
     return { transform: [{ translateX: x }, { translateY: y }, { scale }] };
   });
-  return <Animated.View style={[styles.sheet, transform]}>{children}</Animated.View>;
+  return <Animated.View style={[styles.canvas, transform]}>{children}</Animated.View>;
 }
 
 /** The map that needs nothing: no token, no network and no WebGL. */
 export function SvgSurface(props: SurfaceProps & { note?: string }): ReactElement {
   const { size, camera, goal, hills, discs, onSettle, onTap } = props;
   const { width, height } = size;
-  const sheet = useMemo(
+  const canvas = useMemo(
     () => ({ width: width + 2 * OVERHANG, height: height + 2 * OVERHANG }),
     [width, height],
   );
@@ -69,7 +69,7 @@ export function SvgSurface(props: SurfaceProps & { note?: string }): ReactElemen
         <View aria-hidden collapsable={false} style={StyleSheet.absoluteFill}>
           {/* A new picture gets a new view, so it never shows for a frame at the old one's offset. */}
           <Slide key={JSON.stringify(camera)} drawnFrom={camera} seenFrom={live}>
-            <SvgSheet {...{ camera, size, sheet, hills, discs }} />
+            <SvgPicture {...{ camera, size, canvas, hills, discs }} />
           </Slide>
         </View>
       </GestureDetector>
@@ -79,5 +79,5 @@ export function SvgSurface(props: SurfaceProps & { note?: string }): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  sheet: { position: 'absolute', top: -OVERHANG, left: -OVERHANG, pointerEvents: 'none' },
+  canvas: { position: 'absolute', top: -OVERHANG, left: -OVERHANG, pointerEvents: 'none' },
 });

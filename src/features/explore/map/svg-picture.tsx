@@ -70,14 +70,14 @@ const Labels = memo(function Labels({
 
 interface Props extends Pick<SurfaceProps, 'camera' | 'size' | 'hills' | 'discs'> {
   /** Larger than the map, so that a drag uncovers ground that is already drawn. */
-  sheet: Size;
+  canvas: Size;
 }
 
 /** A still picture of the map, as seen from `camera`. */
-export function SvgSheet({ camera, size, sheet, hills, discs }: Props): ReactElement {
+export function SvgPicture({ camera, size, canvas, hills, discs }: Props): ReactElement {
   // A line of no length with round caps is a disc, and far shorter to write than two arcs.
   const dots = useMemo(() => {
-    const extent = extentInView(camera, sheet);
+    const extent = extentInView(camera, canvas);
     const project = projector(camera);
     return new Map(
       hills
@@ -87,9 +87,9 @@ export function SvgSheet({ camera, size, sheet, hills, discs }: Props): ReactEle
           return [hill, `M${x.toFixed(1)} ${y.toFixed(1)}h.01`];
         }),
     );
-  }, [hills, camera, sheet]);
+  }, [hills, camera, canvas]);
 
-  const { width, height } = sheet;
+  const { width, height } = canvas;
   return (
     <Svg width={width} height={height} viewBox={`${-width / 2} ${-height / 2} ${width} ${height}`}>
       <Coast camera={camera} />
