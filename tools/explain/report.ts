@@ -1,7 +1,7 @@
 import { dayAndMonth, weekdayName } from '@/core/calendar/date-names';
 import { BAND_NAMES, bandOf } from '@/core/score/rules/bands';
 import type { DayScore } from '@/core/score/rules/day-score';
-import { explainDay } from '@/core/score/words/explain';
+import { explainDay, freezingLevel } from '@/core/score/words/explain';
 import { hazardCards } from '@/core/score/words/hazard-cards';
 import { summarise } from '@/core/score/words/summary';
 import { WINDOW_NAME } from '@/core/score/words/timing';
@@ -19,7 +19,7 @@ export function jsonReport(day: DayScore, unit: WindUnit): string {
   return JSON.stringify(report, null, 2);
 }
 
-function verdict({ score, partial }: DayScore): string {
+function headline({ score, partial }: DayScore): string {
   if (score === null) return 'no score';
   return `${score}, ${BAND_NAMES[bandOf(score)]}${partial ? ' (partial forecast)' : ''}`;
 }
@@ -37,10 +37,10 @@ export function textReport(day: DayScore, heightM: number, unit: WindUnit): stri
     ({ lines, advice }) => `! ${[...lines, advice].join('\n  ')}`,
   );
   const sections = [
-    [`${date} at ${formatMetres(heightM)}: ${verdict(day)}`, summarise(day, unit)],
+    [`${date} at ${formatMetres(heightM)}: ${headline(day)}`, summarise(day, unit)],
     hazards,
     table.length > 0 ? [tableRow('Factor', 'Score', 'Weight', WINDOW_NAME), ...table] : [],
-    notes,
+    [freezingLevel(day, heightM) ?? [], notes].flat(),
   ];
   return sections
     .filter((lines) => lines.length > 0)

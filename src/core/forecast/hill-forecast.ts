@@ -27,16 +27,6 @@ export interface HillForecast extends Readonly<RowIndex> {
   readonly hazardLevels: readonly (HazardLevel | null)[];
 }
 
-/** Null is unknown. */
-export interface ChartHour {
-  hour: number;
-  windKmh: number | null;
-  gustKmh: number | null;
-  tempC: number | null;
-  precipMm: number | null;
-  inCloud: boolean | null;
-}
-
 function forecastOf(hillId: HillId, row: string): HillForecast | undefined {
   const index = indexRow(row);
   if (!index) return undefined;
@@ -134,18 +124,6 @@ export function keepBetterDays(
   if (!dates[0] || !kept.some(Boolean)) return fetched;
   const packedDays = dayStarts.map((at, day) => kept[day] ?? packedDayAt(row, at));
   return forecastOf(hillId, writeRow(hillId, fetchedAtMs, dates[0], packedDays)) ?? fetched;
-}
-
-/** 06:00 to 21:00. */
-export function chartOn(forecast: HillForecast, date: UkDate): ChartHour[] | undefined {
-  return dayOn(forecast, date)?.hours.map(({ hour, windKmh, gustKmh, tempC, precipMm, cloud }) => ({
-    hour,
-    windKmh,
-    gustKmh,
-    tempC,
-    precipMm,
-    inCloud: cloud && cloud !== 'none',
-  }));
 }
 
 export const toRow = (forecast: HillForecast): string => forecast.row;
