@@ -28,3 +28,7 @@ export const formatKm = (km: number): string => `${km < 9.95 ? km.toFixed(1) : f
 /** "1 hill", "2,177 hills" */
 export const counted = (count: number, one: string, many = `${one}s`): string =>
   `${formatWhole(count)} ${count === 1 ? one : many}`;
+
+/** A line must not break between a figure and its unit. */
+export const unitsUnbroken = (text: string): string =>
+  text.replace(/(\d) (?=°C|mph|km|[cm]?m\b)/g, '$1\u00A0');

@@ -1,8 +1,13 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { dayOn } from '@/core/forecast/hill-forecast';
+import { avalancheForecastFor } from '@/core/hills/avalanche-areas';
 import { hazardCards } from '@/core/score/words/hazard-cards';
+import { unitsUnbroken } from '@/core/units';
+import { useOpenLink } from '@/hooks/use-links';
 import { useAppSelector } from '@/hooks/use-store';
+import { LINK_NAMES } from '@/shared/link-names';
+import { Button } from '@/shared/ui/button';
 import { Notice } from '@/shared/ui/notice';
 import { Section } from '@/shared/ui/section';
 import { type ShownDay, titled } from './shown-day';
@@ -14,12 +19,14 @@ const NOTICE_KINDS = { serious: 'danger', caution: 'caution', underfoot: 'terrai
 const OVER = 'Should be over by now';
 
 export function DayHazards(shown: ShownDay): ReactElement | null {
-  const { forecast, date } = shown;
+  const { hill, forecast, date } = shown;
   const windUnit = useAppSelector((state) => state.settings.windUnit);
   const hourNow = useHourNow(date);
+  const openLink = useOpenLink();
   const day = forecast && dayOn(forecast, date);
   if (!day?.hazards.length) return null;
   const cards = hazardCards(day, windUnit);
+  const avalanche = cards.some(({ isSnow }) => isSnow) && avalancheForecastFor(hill);
   return (
     <Section title={titled('Hazards', shown)}>
       {cards.map(({ family, level, lines, advice, overByHour }) => {
@@ -28,12 +35,19 @@ export function DayHazards(shown: ShownDay): ReactElement | null {
           <View key={family} testID={`hazard-${family}`}>
             <Notice
               kind={NOTICE_KINDS[level]}
-              title={(isOver ? [...lines, OVER] : lines).join('\n')}
+              title={unitsUnbroken((isOver ? [...lines, OVER] : lines).join('\n'))}
               text={advice}
             />
           </View>
         );
       })}
+      {avalanche && (
+        <Button
+          icon="mountain"
+          label={`${LINK_NAMES.avalanche}: ${avalanche.area}`}
+          onPress={() => openLink('avalanche', avalanche.url)}
+        />
+      )}
     </Section>
   );
 }

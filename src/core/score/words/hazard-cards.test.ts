@@ -160,7 +160,7 @@ describe('one wind makes one card, with the worst first and each figure for its 
     ],
     [
       'serious',
-      ['Worse gale by 20:00: gusts to 65 mph', 'Gale all day: gusts to 53 mph'],
+      ['Gale all day: gusts to 53 mph, and to 65 mph by 20:00'],
       [{ gust: 85 }, during(20, 23, { gust: 105 })],
     ],
     [

@@ -5,6 +5,7 @@ import type { DayScore } from '../rules/day-score';
 import { type HazardLevel, LEVEL_OF } from '../rules/hazard-levels';
 import {
   FAMILY_OF,
+  hasGale,
   type Hazard,
   type HazardFamily,
   type HazardKind,
@@ -53,27 +54,39 @@ function windFigure({ hours }: Hazard, day: DayScore, unit: WindUnit): string {
 }
 
 /** A lesser wind's hours take in those of the greater, so it gives no figure of its own. */
-function windLines(hazards: readonly Hazard[], day: DayScore, unit: WindUnit): string[] {
+function galeLines(gale: Hazard, day: DayScore, figure: string): string[] {
+  const storm = { ...gale, hours: stormHours(gale, day) };
+  if (storm.hours.length === 0) return [line(hazardName('gale'), gale, day, figure)];
+  return [
+    line(hazardName('stormForceGale'), storm, day, figure),
+    ...(storm.hours.length < gale.hours.length ? [line(hazardName('gale'), gale, day)] : []),
+  ];
+}
+
+/** For a gale both in the scored hours and outside them. */
+function twoGaleLines(scored: Hazard, outside: Hazard, day: DayScore, unit: WindUnit): string[] {
   const peakKmh = ({ hours }: Hazard): number => highestAt(day, hours, 'gustKmh');
-  const scoredGale = hazards.find(({ kind }) => LEVEL_OF[kind] === 'serious');
-  const linesOf = (hazard: Hazard): string[] => {
-    const figure = windFigure(hazard, day, unit);
-    if (hazard.kind === 'strongWind') {
-      return [line(hazardName(hazard.kind), hazard, day, scoredGale ? undefined : figure)];
-    }
-    const isWorse = scoredGale && peakKmh(hazard) > peakKmh(scoredGale);
-    const name = isWorse ? 'Worse gale' : hazardName('gale');
-    const storm = { ...hazard, hours: stormHours(hazard, day) };
-    if (storm.hours.length === 0) return [line(name, hazard, day, figure)];
-    return [
-      line(hazardName('stormForceGale'), storm, day, figure),
-      ...(storm.hours.length < hazard.hours.length ? [line(name, hazard, day)] : []),
-    ];
-  };
-  const isStrongWind = ({ kind }: Hazard): number => Number(kind === 'strongWind');
-  return [...hazards]
-    .sort((a, b) => isStrongWind(a) - isStrongWind(b) || peakKmh(b) - peakKmh(a))
-    .flatMap(linesOf);
+  const linesOf = (gale: Hazard): string[] => galeLines(gale, day, windFigure(gale, day, unit));
+  if (peakKmh(outside) <= peakKmh(scored)) return [...linesOf(scored), ...linesOf(outside)];
+  const becomesStorm = scored.kind === 'gale' && stormHours(outside, day).length > 0;
+  if (becomesStorm) return [...linesOf(outside).slice(0, 1), ...linesOf(scored)];
+  const worse = `${formatGust(peakKmh(outside), unit)}${timing(spellOf(outside, day))}`;
+  return galeLines(scored, day, `${windFigure(scored, day, unit)}, and to ${worse}`);
+}
+
+function windLines(hazards: readonly Hazard[], day: DayScore, unit: WindUnit): string[] {
+  const [gale, secondGale] = hazards.filter(({ kind }) => kind !== 'strongWind');
+  const strongLines = hazards
+    .filter(({ kind }) => kind === 'strongWind')
+    .map((strong) => {
+      const figure = hasGale(hazards) ? undefined : windFigure(strong, day, unit);
+      return line(hazardName(strong.kind), strong, day, figure);
+    });
+  if (!gale) return strongLines;
+  const lines = secondGale
+    ? twoGaleLines(gale, secondGale, day, unit)
+    : galeLines(gale, day, windFigure(gale, day, unit));
+  return [...lines, ...strongLines];
 }
 
 /** The measurement behind a hazard, where there is one. */

@@ -6,13 +6,14 @@ import { LEVEL_OF } from '../rules/hazard-levels';
 import { hasGale, type Hazard, isOutsideWindow } from '../rules/hazards';
 import { STRONG_WIND_KMH } from '../rules/limits';
 import type { Clause } from './clause';
-import { fallingClause, winterClause } from './factor-clauses';
-import { coldestFeelC, highestAt, wetHours } from './figures';
+import { fallingClause, isWetDay, winterClause } from './factor-clauses';
+import { coldestFeelC, hasHazard, highestAt, wetHours } from './figures';
 import { chanceOf, spellOf, stormHours } from './hazard-spells';
 import { hazardName } from './hazard-words';
 import { timingOutside } from './timing';
 import { formatGust, windPhrase } from './wind-words';
 
+const KEEP_OFF = ', so keep off the tops';
 const WET = ['ground', 'falling'] as const;
 
 /** Milder weather that lasts this much longer is said too, or those hours would sound fine. */
@@ -31,6 +32,12 @@ function strongWind({ hours }: Hazard, day: DayScore, unit: WindUnit): Clause {
       : ['wind', ' will make walking hard'];
   return { ...windPhrase(day, hours, 'strong', noun), effect };
 }
+
+/** The day's rain falls in just the thunder's hours, and is no hazard of its own. */
+const isAllThundery = ({ hours }: Hazard, day: DayScore): boolean =>
+  isWetDay(day) &&
+  wetHours(day).join() === hours.join() &&
+  day.hazards.every(({ kind }) => kind === 'thunder' || LEVEL_OF[kind] !== 'serious');
 
 function outsideEffect({ hours }: Hazard): string | undefined {
   return timingOutside({ hours }).early ? undefined : ', so be down well before';
@@ -51,7 +58,13 @@ function wording(hazard: Hazard, day: DayScore, unit: WindUnit): Clause {
     case 'strongWind':
       return strongWind(hazard, day, unit);
     case 'thunder':
-      return { what: named, effect: ', so keep off the tops', covers: [] };
+      return isAllThundery(hazard, day)
+        ? {
+            what: `${named} with ${fallingClause(day)?.what}`,
+            effect: KEEP_OFF,
+            covers: ['falling'],
+          }
+        : { what: named, effect: KEEP_OFF, covers: [] };
     case 'whiteout':
       return { what: named, effect: ', hiding edges and slopes', covers: ['visibility', 'cloud'] };
     case 'freezingRain':
@@ -128,14 +141,17 @@ function stormClauses(gale: Hazard, storm: Hazard, day: DayScore, unit: WindUnit
   ];
 }
 
-/** One, or two where milder weather of its kind surrounds it. None if another's timing takes it in. */
+/** One, or two where milder weather of its kind surrounds it. None if another speaks for it. */
 export function hazardClauses(hazard: Hazard, day: DayScore, unit: WindUnit): Clause[] {
   const { kind, hours } = hazard;
   if (day.hazards.some((other) => isEchoOf(other, hazard))) return [];
+  // After a storm in the day, the evening's wind changes nobody's plans.
+  if (kind === 'galeOutsideWindow' && hasHazard(day, 'stormForceGale')) return [];
   const stormy =
     kind === 'stormForceGale' || kind === 'galeOutsideWindow' ? stormHours(hazard, day) : [];
-  if (stormy.length > 0)
+  if (stormy.length > 0) {
     return stormClauses(hazard, { kind: 'stormForceGale', hours: stormy }, day, unit);
+  }
 
   const clause = timed(wording(hazard, day, unit), hazard, day);
   const isSeriousFall = LEVEL_OF[kind] === 'serious' && clause.covers.includes('falling');

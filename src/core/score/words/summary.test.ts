@@ -49,7 +49,10 @@ describe('with no weakness, it says what is good', () =>
 
 describe('one weakness is graded by what it means on foot', () =>
   reads([
-    [[{ wind: 26 }], 'Fresh south-westerly breeze on top all day, gusting 21 mph; a dry day with clear skies.'],
+    [
+      [{ wind: 26 }],
+      'Fresh south-westerly breeze on top all day, gusting 21 mph; a dry day with clear skies.',
+    ],
     [
       [{ wind: 30 }, during(9, 10, { wind: 23.9 }), at(11, { wind: 24 })],
       'Fresh south-westerly breeze on top from 11:00, gusting 24 mph; a dry day with clear skies.',
@@ -66,11 +69,23 @@ describe('one weakness is graded by what it means on foot', () =>
       [{ gust: 40 }, during(15, 17, { gust: 48 })],
       'Fine until 15:00, then south-westerly gusts to 30 mph will buffet you on open ground.',
     ],
-    [[OVERCAST], 'Overcast skies, but the summit should stay out of cloud; a dry day with light winds.'],
-    [[IN_CLOUD], 'Summit likely in cloud all day, making navigation harder; a dry day with light winds.'],
-    [[MAYBE_IN_CLOUD], 'Summit cloud possible all day, making navigation harder; a dry day with light winds.'],
+    [
+      [OVERCAST],
+      'Overcast skies, but the summit should stay out of cloud; a dry day with light winds.',
+    ],
+    [
+      [IN_CLOUD],
+      'Summit likely in cloud all day, making navigation harder; a dry day with light winds.',
+    ],
+    [
+      [MAYBE_IN_CLOUD],
+      'Summit cloud possible all day, making navigation harder; a dry day with light winds.',
+    ],
     [[{ visibilityM: 4200 }], 'Hazy, with no distant views; a dry day with light winds.'],
-    [[{ visibilityM: 2500 }, at(9, IN_CLOUD)], 'Poor visibility all day, down to 200 m; a dry day with light winds.'],
+    [
+      [{ visibilityM: 2500 }, at(9, IN_CLOUD)],
+      'Poor visibility all day, down to 200 m; a dry day with light winds.',
+    ],
     [
       [during(9, 12, { visibilityM: 2500 }), during(9, 10, IN_CLOUD)],
       'Summit likely in cloud until 11:00; a dry day with light winds.',
@@ -80,16 +95,43 @@ describe('one weakness is graded by what it means on foot', () =>
       [during(9, 12, { visibilityM: 400 })],
       'Visibility under 1 km until 13:00 will test your navigation; a dry day with light winds.',
     ],
-    [[{ wind: 0, tempC: 1 }], 'Chilly when you stop, feeling like 1 °C; a dry day with clear skies and light winds.'],
-    [[{ wind: 0, tempC: 0.4 }], 'Cold on top, feeling like 0 °C; a dry day with clear skies and light winds.'],
-    [[{ wind: 0, tempC: 3 }, at(9, { tempC: 1 })], 'Chilly when you stop, feeling like 1 °C; a dry day with clear skies and light winds.'],
-    [[{ tempC: 24.5 }], 'Hot work on the climb, feeling like 25 °C; a dry day with clear skies and light winds.'],
-    [[at(0, { precipMm: 4.9 })], 'Damp underfoot after recent rain; a dry day with clear skies and light winds.'],
-    [[at(0, { precipMm: 5 })], 'Wet underfoot after recent rain; a dry day with clear skies and light winds.'],
-    [[at(0, { precipMm: 15 })], 'Boggy underfoot after recent rain; a dry day with clear skies and light winds.'],
-    [[at(0, { precipMm: 6, tempC: 0 })], 'Wet underfoot; a dry day with clear skies and light winds.'],
+    [
+      [{ wind: 0, tempC: 1 }],
+      'Chilly when you stop, feeling like 1 °C; a dry day with clear skies and light winds.',
+    ],
+    [
+      [{ wind: 0, tempC: 0.4 }],
+      'Cold on top, feeling like 0 °C; a dry day with clear skies and light winds.',
+    ],
+    [
+      [{ wind: 0, tempC: 3 }, at(9, { tempC: 1 })],
+      'Chilly when you stop, feeling like 1 °C; a dry day with clear skies and light winds.',
+    ],
+    [
+      [{ tempC: 24.5 }],
+      'Hot work on the climb, feeling like 25 °C; a dry day with clear skies and light winds.',
+    ],
+    [
+      [at(0, { precipMm: 4.9 })],
+      'Damp underfoot after recent rain; a dry day with clear skies and light winds.',
+    ],
+    [
+      [at(0, { precipMm: 5 })],
+      'Wet underfoot after recent rain; a dry day with clear skies and light winds.',
+    ],
+    [
+      [at(0, { precipMm: 15 })],
+      'Boggy underfoot after recent rain; a dry day with clear skies and light winds.',
+    ],
+    [
+      [at(0, { precipMm: 6, tempC: 0 })],
+      'Wet underfoot; a dry day with clear skies and light winds.',
+    ],
     [[during(0, 11, { precipMm: 0.6 })], 'Rain until 11:00, wet underfoot; light winds.'],
-    [[{ precipMm: 0.2 }, at(9, { tempC: 0.5 })], 'Light rain and snow all day, wet underfoot; light winds.'],
+    [
+      [{ precipMm: 0.2 }, at(9, { tempC: 0.5 })],
+      'Light rain and snow all day, wet underfoot; light winds.',
+    ],
   ]));
 
 const SHOWERS = { precipMm: 2, capeJPerKg: 600 };
@@ -101,7 +143,7 @@ test('a thundery July day on Ben Nevis leads with the thunder, whatever it score
   const day = scoreDay(summitDay({ heightM: 1345, technical: false }, hours, july));
   expect(day.score).toBeGreaterThanOrEqual(80);
   expect(summarise(day, 'mph')).toBe(
-    'Thunder possible from 13:00 to 15:00; rain from 13:00 to 15:00; fine until 13:00.',
+    'Thunder possible with rain from 13:00 to 15:00, so keep off the tops; fine until 13:00.',
   );
 });
 
@@ -153,7 +195,7 @@ describe('every serious hazard is said, with its own hours', () =>
     ],
     [
       [atEach([11, 19], SHOWERS)],
-      'Thunder possible from 10:00 to 11:00 and again from 18:00; rain from 10:00 to 11:00.',
+      'Thunder possible with rain from 10:00 to 11:00 and again from 18:00, so keep off the tops.',
     ],
     [
       [{ gust: 70 }, during(15, 23, { gust: 85 }), during(19, 23, { gust: 120 })],
@@ -162,6 +204,10 @@ describe('every serious hazard is said, with its own hours', () =>
     [
       [{ gust: 70 }, during(15, 23, { gust: 85 })],
       'Gale-force gusts to 53 mph from 15:00 could knock you over; strong wind all day.',
+    ],
+    [
+      [during(11, 23, { gust: 85 }), at(17, { gust: 115 }), during(18, 23, { gust: 135 })],
+      'Storm-force south-westerly gusts to 71 mph by 17:00 will blow you over; gale from 11:00.',
     ],
     [
       [SNOWSTORM, { gust: 90 }],
@@ -189,13 +235,22 @@ describe('the weakest two come in order', () =>
       [{ gust: 62 }, during(15, 17, IN_CLOUD)],
       'Gusts to 39 mph all day will buffet you on open ground; summit likely in cloud from 15:00.',
     ],
-    [[OVERCAST, { wind: 27.5 }], 'Fresh south-westerly breeze on top all day, gusting 22 mph; overcast skies; a dry day.'],
+    [
+      [OVERCAST, { wind: 27.5 }],
+      'Fresh south-westerly breeze on top all day, gusting 22 mph; overcast skies; a dry day.',
+    ],
     [
       [OVERCAST, { wind: 27 }],
       'Overcast skies, but the summit should stay out of cloud; fresh breeze on top all day.',
     ],
-    [[OVERCAST, { visibilityM: 2500 }], 'Poor visibility all day, down to 2 km; overcast skies; a dry day with light winds.'],
-    [[{ cloudCoverPct: 80 }, at(0, { precipMm: 5 })], 'Wet underfoot after recent rain; a dry day with good views and light winds.'],
+    [
+      [OVERCAST, { visibilityM: 2500 }],
+      'Poor visibility all day, down to 2 km; overcast skies; a dry day with light winds.',
+    ],
+    [
+      [{ cloudCoverPct: 80 }, at(0, { precipMm: 5 })],
+      'Wet underfoot after recent rain; a dry day with good views and light winds.',
+    ],
     [
       [{ visibilityM: 500 }, at(9, IN_CLOUD)],
       'Visibility under 1 km all day will test your navigation; a dry day with light winds.',
@@ -204,9 +259,15 @@ describe('the weakest two come in order', () =>
 
 describe('a hazard leads, then the weakest factor that it does not cover', () =>
   reads([
-    [[at(12, { gust: 85 })], 'Gale-force gusts to 53 mph around 12:00 could knock you over; fine until midday.'],
+    [
+      [at(12, { gust: 85 })],
+      'Gale-force gusts to 53 mph around 12:00 could knock you over; fine until midday.',
+    ],
     [[{ gust: 120 }], 'Storm-force south-westerly gusts to 75 mph all day will blow you over.'],
-    [[{ gust: 90 }, at(12, { gust: 113 })], 'Storm-force south-westerly gusts to 70 mph around 12:00 will blow you over; gale all day.'],
+    [
+      [{ gust: 90 }, at(12, { gust: 113 })],
+      'Storm-force south-westerly gusts to 70 mph around 12:00 will blow you over; gale all day.',
+    ],
     [
       [{ wind: 70 }, IN_CLOUD],
       'Gale-force gusts to 57 mph all day could knock you over; summit likely in cloud all day.',
@@ -227,7 +288,10 @@ describe('a hazard leads, then the weakest factor that it does not cover', () =>
       [IN_CLOUD, { tempC: -3, snowDepthM: 0.6 }],
       'Whiteout likely all day, hiding edges and slopes; cold on top, feeling like −7 °C.',
     ],
-    [[at(12, { gust: 64 })], 'Strong gusts to 40 mph around 12:00 will upset your balance; fine until midday.'],
+    [
+      [at(12, { gust: 64 })],
+      'Strong gusts to 40 mph around 12:00 will upset your balance; fine until midday.',
+    ],
     [[{ wind: 48 }], 'Strong south-westerly wind all day will make walking hard.'],
     [[{ wind: 0, tempC: -20 }], 'Severe chill all day, feeling like −20 °C; icy ground likely.'],
     [[during(9, 17, { precipMm: 5 })], 'Heavy rain all day will raise the streams.'],
@@ -239,13 +303,19 @@ describe('a hazard leads, then the weakest factor that it does not cover', () =>
       [during(12, 13, { precipMm: 5 }), at(13, { tempC: 0 })],
       'Heavy rain or snow from 11:00 to 13:00 will soak and chill you.',
     ],
-    [[at(19, { gust: 85 })], 'South-westerly gale by 19:00, so be down well before; fine until 19:00.'],
+    [
+      [at(19, { gust: 85 })],
+      'South-westerly gale by 19:00, so be down well before; fine until 19:00.',
+    ],
     [[during(6, 7, { weatherCode: 95 })], 'Thunder likely until 08:00.'],
     [
       [during(9, 17, { precipMm: 0.5, tempC: 3, wind: 30 })],
       'Cold, wind-driven rain all day brings a risk of hypothermia; fresh breeze on top all day.',
     ],
-    [[{ wind: 0, tempC: -10 }], 'Bitterly cold, feeling like −10 °C; icy ground likely; a dry day with clear skies.'],
+    [
+      [{ wind: 0, tempC: -10 }],
+      'Bitterly cold, feeling like −10 °C; icy ground likely; a dry day with clear skies.',
+    ],
     [[{ snowDepthM: 0.2 }], 'Snow and ice underfoot; a dry day with clear skies and light winds.'],
     [
       [{ wind: 0, tempC: -1 }, during(15, 17, { precipMm: 1 })],
@@ -265,7 +335,10 @@ describe('it says what is missing, and claims nothing about it', () =>
     [[{ visibilityM: null }], 'Dry, with light winds; visibility data missing.'],
     [[at(12, { cloudCoverPct: null })], 'Dry, with light winds; cloud data missing.'],
     [[{ cloudCoverPct: null }], 'Dry, with light winds; cloud data missing.'],
-    [[OVERCAST, { visibilityM: null }], 'Overcast skies; a dry day with light winds; visibility data missing.'],
+    [
+      [OVERCAST, { visibilityM: null }],
+      'Overcast skies; a dry day with light winds; visibility data missing.',
+    ],
     [[at(0, { precipMm: null })], 'Clear skies and light winds; rainfall data missing.'],
     [
       [{ precipMm: null, tempC: -5 }],
