@@ -52,6 +52,8 @@ test.describe('with the service worker', () => {
 
   test('the demo reopens on a deep link with its server gone', async ({ page, world }) => {
     await using server = await serve(DIST_DIR);
+    // The demo's forecasts keep real time, and the app refuses those of another date.
+    await world.setTime(Date.now());
     await launch(page, `${server.demoUrl}/hill/${BEN_NEVIS.id}`);
     await expect(page.getByTestId('detail-score')).toHaveText(/\d/);
     expect(world.standIn.requests).toEqual([]);

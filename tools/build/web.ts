@@ -72,6 +72,15 @@ async function writeServiceWorker(folder: string): Promise<void> {
     maximumFileSizeToCacheInBytes: 16 * 1024 * 1024,
     navigateFallback: 'index.html',
     navigateFallbackDenylist: [/^\/(health|v1\/)/],
+    importScripts: ['keep-replaced-scripts.js'],
+    // Reached only by a script that this build lacks.
+    runtimeCaching: [
+      {
+        urlPattern: /\/_expo\/static\//,
+        handler: 'CacheFirst',
+        options: { cacheName: 'replaced-scripts' },
+      },
+    ],
     inlineWorkboxRuntime: true,
     skipWaiting: true,
     clientsClaim: true,
