@@ -53,9 +53,10 @@ test('a row tapped just after a scroll is there after Back, and typing keeps the
     element.querySelector(`[data-testid="${id}"]`).click();
   }, tapped);
   await expect(page.getByTestId('detail-score')).toBeVisible();
-  // Long enough for the last report of the scroll, and the redraw that follows it.
-  await page.waitForTimeout(500);
+  // The scroll is reported once more while the list is covered, and it is redrawn soon after Back.
+  await page.clock.runFor(500);
   await button(page, 'Back').click();
+  await page.waitForTimeout(500);
   await expect(page.getByTestId(tapped)).toBeInViewport();
 
   await field(page).press('End');

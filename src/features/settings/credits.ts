@@ -41,7 +41,7 @@ export const CREDITS: Credit[] = [
   },
   {
     title: 'Links, type and icons',
-    text: 'Walkhighlands, Walking Britain, WalkLakes, The Reluctant Explorers, Eryri National Park, the National Trust, Hill Bagging, OS Maps, OpenTopoMap and MWIS are not affiliated with this app. The typeface is Cabin (SIL Open Font License 1.1), and the icons are from Lucide (ISC).',
+    text: 'Walkhighlands, Walking Britain, WalkLakes, The Reluctant Explorers, Eryri National Park, the National Trust, Hill Bagging, OS Maps, OpenTopoMap, MWIS and the Scottish Avalanche Information Service are not affiliated with this app. The typeface is Cabin (SIL Open Font License 1.1), and the icons are from Lucide (ISC).',
     links: {},
   },
 ];
