@@ -6,16 +6,13 @@ import type { Hill, HillId } from '@/core/hills/hill';
 import { MAX_AGE_MS } from './freshness';
 import { fetchedAtMsOn, type HillForecast } from './hill-forecast';
 import { createNeighbourhood } from './neighbours';
-import { BEST_SCORE, meritOf } from './ranking';
+import { DANGEROUS_SHARE, hasSeriousHazard, meritOf } from './ranking';
 
-/** The estimate starts from the hill's own merit, so its neighbours fall short by more than this. */
-const CONTRADICTED_BY_POINTS = 7;
+/** The estimate starts from the hill's own merit, so sparse neighbours must differ by more than this. */
+const CONTRADICTED_BY_POINTS = 4;
 
 /** Cloud or a gale on higher tops says little of a lower one, which is allowed this much. */
 const ALLOWED_POINTS_PER_M = 0.04;
-
-/** Whatever a lower hill has lost, a top loses this share more for each metre above it. */
-const WORSE_PER_M = 1 / 4000;
 
 type Forecasts = Readonly<Record<HillId, HillForecast>>;
 
@@ -23,6 +20,7 @@ interface Scored {
   hill: Hill;
   hillIndex: number;
   merit: number;
+  isDangerous: boolean;
   atMs: number;
 }
 
@@ -33,15 +31,10 @@ function newestFirst(catalogue: readonly Hill[], forecasts: Forecasts, date: UkD
     const forecast = forecasts[hill.id];
     const merit = meritOf(forecast, dates);
     if (!forecast || merit === null) return;
-    scored.push({ hill, hillIndex, merit, atMs: fetchedAtMsOn(forecast, date) });
+    const isDangerous = hasSeriousHazard(forecast, dates);
+    scored.push({ hill, hillIndex, merit, isDangerous, atMs: fetchedAtMsOn(forecast, date) });
   });
   return scored.sort((a, b) => b.atMs - a.atMs);
-}
-
-function meritAtHeight(heightM: number, theirMerit: number, theirHeightM: number): number {
-  return theirHeightM > heightM
-    ? theirMerit + ALLOWED_POINTS_PER_M * (theirHeightM - heightM)
-    : theirMerit - (BEST_SCORE - theirMerit) * WORSE_PER_M * (heightM - theirHeightM);
 }
 
 /** Remembered, since every row on a screen asks about the same forecasts. */
@@ -52,7 +45,7 @@ const contradictedOn = weakMapMemoize(
     let newer: ReturnType<typeof createNeighbourhood> | undefined;
     let newerCount = 0;
 
-    for (const { hill, hillIndex, merit, atMs } of scored) {
+    for (const { hill, hillIndex, merit, isDangerous, atMs } of scored) {
       for (
         let next = scored[newerCount];
         next && next.atMs > atMs + MAX_AGE_MS.current;
@@ -62,9 +55,14 @@ const contradictedOn = weakMapMemoize(
         newer.add(next.hillIndex, { first: next.merit, second: next.hill.heightM });
       }
       if (!newer) continue;
-      const theirs = newer.around(hillIndex, { first: merit, second: hill.heightM });
-      const expected = meritAtHeight(hill.heightM, theirs.first, theirs.second);
-      if (merit - expected >= CONTRADICTED_BY_POINTS) contradicted.add(hill.id);
+      const { first: theirMerit, second: theirHeightM } = newer.around(hillIndex, {
+        first: merit,
+        second: hill.heightM,
+      });
+      const expected = theirMerit + ALLOWED_POINTS_PER_M * Math.max(0, theirHeightM - hill.heightM);
+      // A dangerous day's merit is a fraction of its score, and so is the gap that counts.
+      const gap = CONTRADICTED_BY_POINTS * (isDangerous ? DANGEROUS_SHARE : 1);
+      if (merit - expected >= gap) contradicted.add(hill.id);
     }
     return contradicted;
   },

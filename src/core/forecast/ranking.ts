@@ -31,7 +31,7 @@ export const hasSeriousHazard = (forecast: HillForecast | undefined, dates: Chos
   !!forecast && dates.some((date) => hazardLevelOn(forecast, date) === 'serious');
 
 /** Puts even a dangerous 100 among the Poor, so that it falls below nearly every pick. */
-const DANGEROUS_SHARE = 1 / 3;
+export const DANGEROUS_SHARE = 1 / 3;
 
 /** A score and its hazards as one number, for comparing a hill with its neighbours. Never shown. */
 export function meritOf(forecast: HillForecast | undefined, dates: ChosenDates): number | null {

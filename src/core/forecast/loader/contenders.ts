@@ -7,6 +7,10 @@ import type { Survey } from './survey';
 
 /** The places that must be right to within `points`, and the rows that must be current. */
 const HEAD = { places: 10, points: 1, rows: 15 };
+
+/** A little over the merit of a gale. The order of hills that are no better is not worth a search. */
+const HOPELESS_MERIT = 14;
+
 const NEAREST_COUNT = 50;
 
 /** Until this many hills are checked, guesses are too rough to be worth following. */
@@ -31,7 +35,9 @@ export function contendersByScore(result: readonly Hill[], survey: Survey): Hill
   const { pick, dangerous } = survey.rank(result);
   const couldFall = pick.concat(dangerous).slice(0, HEAD.rows).filter(survey.isDue);
   const couldRise = due.filter(
-    (hill) => Math.min(BEST_SCORE, survey.bestCase(hill)) > lastPlace + HEAD.points,
+    (hill) =>
+      Math.min(BEST_SCORE, survey.bestCase(hill)) >
+      Math.max(lastPlace + HEAD.points, HOPELESS_MERIT),
   );
   const scouts = chooseScouts(result, due, survey.isChecked);
   const firstScouts = scouts.splice(0, SCOUTS_FIRST - merits.length);

@@ -98,7 +98,7 @@ export function createFetchOrder(catalogue: readonly Hill[]): (situation: Situat
       yield* queue('saving', askedAgain, inListOrder);
       yield* queue('spare', secondChoices.filter(isDue));
       yield* queue('spare', olderThan(MAX_AGE_MS.kept, result), inListOrder);
-      yield* queue('spare', olderThan(MAX_AGE_MS.stale, catalogue), inListOrder);
+      yield* queue('spare', olderThan(MAX_AGE_MS.stale, catalogue), survey.oldestFirst);
     }
 
     return {

@@ -11,10 +11,10 @@ const LUCK = { anywhere: 0.15, unexplored: 0.06 };
 const OUTLIER = { aboveM: 100, fadeM: 200 };
 
 /** An old score counts for half once its neighbours have moved by this many points. */
-const HALF_TRUSTED_AT_POINTS = 8;
+const HALF_TRUSTED_AT_POINTS = 6;
 
 /** An old score can move by this much more than its neighbours, for each point that they have. */
-const EXTRA_MOVE = 0.7;
+const EXTRA_MOVE = 1.2;
 
 /** In the same weather a higher top is windier, colder and cloudier, and keeps this share of a score. */
 const shareKeptAt = (heightM: number): number => 1 - heightM / 5000;

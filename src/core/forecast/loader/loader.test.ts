@@ -146,9 +146,12 @@ function createScenario(seed) {
       );
     };
     // Each refusal for the day that is still queued costs one more.
-    for (let hours = 0; hours < 7 * 24 && !HILLS.every(isLoaded); hours++)
+    let waiting = HILLS;
+    for (let hours = 0; hours < 7 * 24 && waiting.length > 0; hours++) {
       await clock.advance(HOUR_MS);
-    expect(HILLS.filter((hill) => !isLoaded(hill))).toEqual([]);
+      waiting = waiting.filter((hill) => !isLoaded(hill));
+    }
+    expect(waiting).toEqual([]);
     expect(app.mostInFlight).toBeLessThanOrEqual(1);
   }
 

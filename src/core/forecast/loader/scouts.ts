@@ -3,8 +3,8 @@
 import type { Hill } from '@/core/hills/hill';
 import { eastKm, northKm } from '../neighbours';
 
-/** Small enough that a fine spell 50 km across covers about two squares. */
-const SQUARE_KM = 30;
+/** A fine spell 50 km across covers two or more. The whole catalogue can afford only the larger. */
+const squareKmFor = (hillCount: number): number => (hillCount > 1500 ? 30 : 22);
 
 /** A square with fewer hills could hardly fill a top ten, so it shares a scout with those around it. */
 const SPARSE = { underHills: 4, squareKm: 90 };
@@ -20,20 +20,21 @@ export function chooseScouts(
   due: readonly Hill[],
   isChecked: (hill: Hill) => boolean,
 ): Hill[] {
+  const squareKm = squareKmFor(result.length);
   const hillsIn = new Map<number, number>();
   const seen = { squares: new Set<number>(), wideSquares: new Set<number>() };
   const see = (hill: Hill): void => {
-    seen.squares.add(squareOf(hill, SQUARE_KM));
+    seen.squares.add(squareOf(hill, squareKm));
     seen.wideSquares.add(squareOf(hill, SPARSE.squareKm));
   };
   result.forEach((hill) => {
-    const square = squareOf(hill, SQUARE_KM);
+    const square = squareOf(hill, squareKm);
     hillsIn.set(square, (hillsIn.get(square) ?? 0) + 1);
     if (isChecked(hill)) see(hill);
   });
 
   return due.filter((hill) => {
-    const square = squareOf(hill, SQUARE_KM);
+    const square = squareOf(hill, squareKm);
     const isSeen =
       (hillsIn.get(square) ?? 0) < SPARSE.underHills
         ? seen.wideSquares.has(squareOf(hill, SPARSE.squareKm))

@@ -27,6 +27,7 @@ export interface Survey {
   currentMerit(hill: Hill): number | null;
   bestCase: BestCase;
   likeliestFirst(hills: readonly Hill[]): Hill[];
+  oldestFirst(hills: readonly Hill[]): Hill[];
   /** As the list shows them. */
   rank(hills: readonly Hill[]): Ranking;
 }
@@ -58,6 +59,7 @@ export function createSurveyor(
       if (isCurrent) merits.set(hillId, meritOf(forecast, dates));
     });
 
+    const fetchedAtMs = ({ id }: Hill): number => forecasts.get(id)?.fetchedAtMs ?? 0;
     const isDue = ({ id }: Hill): boolean => !checked.has(id) && !isSetAside(id);
     const currentMerit = ({ id }: Hill): number | null => merits.get(id) ?? null;
     const bestCases = lruMemoize(() =>
@@ -71,8 +73,7 @@ export function createSurveyor(
       isChecked: ({ id }) => checked.has(id),
       isDue,
       isDueForWeek: (hill) =>
-        isDue(hill) ||
-        (!isSetAside(hill.id) && (forecasts.get(hill.id)?.fetchedAtMs ?? 0) < weekSinceMs),
+        isDue(hill) || (!isSetAside(hill.id) && fetchedAtMs(hill) < weekSinceMs),
       olderThan: (maxAgeMs, among) =>
         among.filter((hill) => isDue(hill) && !serves(forecasts.get(hill.id), maxAgeMs)),
       currentMerit,
@@ -86,6 +87,8 @@ export function createSurveyor(
           .sort((a, b) => b.key - a.key)
           .map(({ hill }) => hill);
       },
+
+      oldestFirst: (hills) => [...hills].sort((a, b) => fetchedAtMs(a) - fetchedAtMs(b)),
 
       rank(hills) {
         const byHillId = Object.fromEntries(forecasts);
