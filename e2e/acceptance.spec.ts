@@ -196,14 +196,9 @@ for (const { names, dragged, reordered, kept } of [
     await openTab(page, 'Favourites');
     await waitForScores(page);
 
-    // Rows can be dragged once the list has measured them and placed each by itself.
-    await page
-      .locator('[style*="position: absolute"]')
-      .filter({ has: rows(page) })
-      .nth(1)
-      .waitFor();
-    const { height } = await rows(page).first().boundingBox();
-    await drag(page, page.getByTestId(`drag-${dragged}`), { y: -height * (names.length - 0.8) });
+    const handle = page.getByTestId(`drag-${dragged}`);
+    const top = await page.getByTestId(`drag-${BEN_NEVIS.id}`).boundingBox();
+    await drag(page, handle, { y: top.y - (await handle.boundingBox()).y });
     await expect.poll(() => rowIds(page)).toEqual(reordered);
 
     await drag(page, page.getByTestId(`hill-row-${BEN_NEVIS.id}`), { x: -160 });

@@ -1,5 +1,5 @@
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
-// expo-router's testing library swaps in Reanimated's own mock, which crashes react-native-sortables.
+// expo-router's testing library swaps in Reanimated's own mock, which lacks parts that Favourites needs.
 jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native-reanimated'));
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),

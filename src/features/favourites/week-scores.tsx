@@ -5,7 +5,6 @@ import type { HillId } from '@/core/hills/hill';
 import { openHill } from '@/shared/navigation';
 import { useTheme } from '@/shared/ui/appearance';
 import { ROW_SPACING } from '@/shared/ui/hill-row-layout';
-import { Icon } from '@/shared/ui/icon';
 import { Text } from '@/shared/ui/text';
 import { space } from '@/shared/ui/theme';
 import { Touchable } from '@/shared/ui/touchable';
@@ -14,6 +13,9 @@ import { useWeekLook } from './use-week-look';
 /** Seven days must fit across a small phone. */
 const SCORE_MAX_SCALE = 1.15;
 export const WEEK_HEIGHT = 54;
+
+/** Text, since a screen of stormy weeks would need dozens of drawn signs, and open slowly. */
+const HAZARD_MARK = '! ';
 
 export function WeekScores({
   hillId,
@@ -37,12 +39,14 @@ export function WeekScores({
         const { fill, text: color } = band[day.style];
         return (
           <View key={day.date} style={styles.day}>
-            <View style={[styles.heading, mark && { backgroundColor: mark.fill }]}>
-              {mark && <Icon name="hazard" color={mark.text} size={10} />}
-              <Text variant="tag" tone="muted" maxScale={1} style={mark && { color: mark.text }}>
-                {shortWeekdayName(day.date)}
-              </Text>
-            </View>
+            <Text
+              variant="tag"
+              tone="muted"
+              maxScale={1}
+              style={[styles.centred, mark && { color: mark.text, backgroundColor: mark.fill }]}
+            >
+              {`${mark ? HAZARD_MARK : ''}${shortWeekdayName(day.date)}`}
+            </Text>
             <Text
               variant="strong"
               maxScale={SCORE_MAX_SCALE}
@@ -71,5 +75,5 @@ const styles = StyleSheet.create({
   day: { flex: 1 },
   score: { paddingVertical: space.xxs, textAlign: 'center' },
   struck: { textDecorationLine: 'line-through' },
-  heading: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },
+  centred: { textAlign: 'center' },
 });
