@@ -1,6 +1,5 @@
 import { z } from 'zod';
 import { HOUR_MS, SECOND_MS } from '@/core/calendar/uk-clock';
-import { clamp } from '@/core/score/arithmetic';
 import type { ModelHours, Series } from '@/core/score/model-hours';
 import type { LocationResult } from '../forecast-source';
 import { SERIES_NAMES, type Variable, VARIABLES } from './variables';
@@ -38,11 +37,10 @@ function possibleOrNull(values: unknown[], variable: Variable): Series {
 
   const { min, max, slackBelow = 0, slackAbove = 0 } = variable;
   const [lowest, highest] = [min - slackBelow, max + slackAbove];
-  return values.map((value) =>
-    typeof value === 'number' && value >= lowest && value <= highest
-      ? clamp(value, min, max)
-      : null,
-  );
+  return values.map((value) => {
+    if (typeof value !== 'number' || value < lowest || value > highest) return null;
+    return value < min ? min : value > max ? max : value;
+  });
 }
 
 /** One location's arrays, checked and under our own names. A variable left out is unknown. */

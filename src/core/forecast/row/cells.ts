@@ -2,13 +2,15 @@
 
 const FIRST_CODE = '%'.charCodeAt(0);
 const BASE = 90;
-const UNKNOWN = BASE * BASE - 1;
+export const UNKNOWN = BASE * BASE - 1;
 
 /** A cell is two characters: a whole number from 0 to 8,098, or unknown. */
 export const CELL_LENGTH = 2;
 
-const DIGITS = Array.from({ length: BASE }, (_, value) => String.fromCharCode(FIRST_CODE + value));
-const CELLS = DIGITS.flatMap((high) => DIGITS.map((low) => high + low));
+export const DIGITS = Array.from({ length: BASE }, (_, value) =>
+  String.fromCharCode(FIRST_CODE + value),
+);
+export const CELLS = DIGITS.flatMap((high) => DIGITS.map((low) => high + low));
 const UNKNOWN_CELL = CELLS[UNKNOWN] ?? '';
 
 /** One character: a whole number from 0 to 89. */

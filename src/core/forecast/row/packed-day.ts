@@ -36,11 +36,14 @@ import {
   cell,
   CELL_LENGTH,
   cellAt,
+  CELLS,
   type CellReader,
   createCellReader,
   digit,
   digitAt,
+  DIGITS,
   flagged,
+  UNKNOWN,
 } from './cells';
 
 /** Never change or reuse one: saved rows hold them. */
@@ -154,20 +157,17 @@ function unpackReadings(read: CellReader): DayReadings {
   };
 }
 
-/** Straight from the summit hour: making a reading of it first would add a tenth to a batch's time. */
+/** Straight from the summit hour and the tables of cells: this runs 5,600 times in a batch. */
 function appendHour(text: string, hour: SummitHour): string {
-  const temp = tempTenths(hour.tempC);
-  const precip = tenthsUp(hour.precipMm);
-  const { thunder } = hour;
+  const { tempC, precipMm, thunder } = hour;
+  const wind = speedTenths(hour.windKmh) ?? UNKNOWN;
+  const gust = speedTenths(hour.gustKmh) ?? UNKNOWN;
+  const temp = tempC === null ? UNKNOWN : (tempTenths(tempC) ?? 0) + TEMP_OFFSET;
+  const fall = precipMm && tenthsUp(precipMm);
+  const precip = hour.fallsAs === 'freezingRain' ? flagged(fall) : (fall ?? UNKNOWN);
   const thunderGrade = thunder === 'none' ? 1 : THUNDERS.indexOf(thunder);
-  return (
-    text +
-    (cell(speedTenths(hour.windKmh)) +
-      cell(speedTenths(hour.gustKmh)) +
-      cell(temp === null ? null : temp + TEMP_OFFSET) +
-      cell(hour.fallsAs === 'freezingRain' ? flagged(precip) : precip) +
-      digit(thunderGrade * SKY_GRADES + visibilityGrade(hour) * CLOUD_GRADES + cloudGrade(hour)))
-  );
+  const sky = thunderGrade * SKY_GRADES + visibilityGrade(hour) * CLOUD_GRADES + cloudGrade(hour);
+  return text + ((CELLS[wind] ?? '') + CELLS[gust] + CELLS[temp] + CELLS[precip] + DIGITS[sky]);
 }
 
 function unpackHour(read: CellReader, hour: number): HourReading {
@@ -183,7 +183,7 @@ function unpackHour(read: CellReader, hour: number): HourReading {
     windFrom: null,
     tempC,
     precipMm: fromTenths(precipTenths),
-    fallsAs: fallKind(tempC, isFreezingRain),
+    fallsAs: isFreezingRain ? 'freezingRain' : fallKind(tempC),
     thunder: THUNDERS[Math.floor(sky / SKY_GRADES)] ?? null,
     cloud: SUMMIT_CLOUDS[sky % CLOUD_GRADES] ?? null,
     visibility: VISIBILITIES[Math.floor((sky % SKY_GRADES) / CLOUD_GRADES)] ?? null,

@@ -44,18 +44,17 @@ export interface DayScore extends JudgedDay {
 }
 
 function findGaps(day: SummitDay, window: readonly SummitHour[]): Gap[] {
-  const found = new Set<Gap>();
+  const found: Gap[] = day.precip48hMm.includes(null) ? ['precip'] : [];
   window.forEach((hour) => {
-    if (hour.windMissing) found.add('wind');
-    else if (hour.windEstimated) found.add('upperWind');
-    if (hour.gustMissing) found.add('gust');
-    if (hour.tempC === null) found.add('temp');
-    if (hour.visibilityM === null) found.add('visibility');
-    if (hour.cloudMissing) found.add('cloud');
-    if (hour.thunder === null) found.add('thunder');
+    if (hour.gustMissing) found.push('gust');
+    if (hour.windMissing) found.push('wind');
+    else if (hour.windEstimated) found.push('upperWind');
+    if (hour.tempC === null) found.push('temp');
+    if (hour.visibilityM === null) found.push('visibility');
+    if (hour.cloudMissing) found.push('cloud');
+    if (hour.thunder === null) found.push('thunder');
   });
-  if (day.precip48hMm.includes(null)) found.add('precip');
-  return found.size === 0 ? [] : GAPS.filter((gap) => found.has(gap));
+  return found.length === 0 ? found : GAPS.filter((gap) => found.includes(gap));
 }
 
 export function judgeDay(day: SummitDay): JudgedDay {

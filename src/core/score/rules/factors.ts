@@ -21,25 +21,30 @@ export type Factors = Record<Factor, number>;
 const ramp = (value: number, { best, worst }: { best: number; worst: number }): number =>
   clamp((100 * (worst - value)) / (worst - best), 0, 100);
 
+const { best: clearM, worst: blindM } = VISIBILITY_M;
+const VISIBILITY_SPAN = Math.log(clearM / blindM);
+
 function visibilityPoints(visibilityM: number | null): number {
-  const { best, worst } = VISIBILITY_M;
-  if (visibilityM === null || visibilityM <= worst) return 0;
-  return visibilityM >= best ? 100 : (100 * Math.log(visibilityM / worst)) / Math.log(best / worst);
+  if (visibilityM === null || visibilityM <= blindM) return 0;
+  return visibilityM >= clearM ? 100 : (100 * Math.log(visibilityM / blindM)) / VISIBILITY_SPAN;
 }
 
 const cloudPoints = ({ inCloud, cloudCoverPct }: SummitHour): number =>
   inCloud ? CLOUD.inCloud : 100 - CLOUD.lossPerCoverPct * (cloudCoverPct ?? 100);
 
+const { fromC, toC, lossPerColdC, lossPerHotC } = FEELS_LIKE;
+
 export function feelsLikePoints(feelC: number): number {
-  const { fromC, toC, lossPerColdC, lossPerHotC } = FEELS_LIKE;
   if (feelC >= fromC && feelC <= toC) return 100;
   const loss = feelC < fromC ? lossPerColdC * (fromC - feelC) : lossPerHotC * (feelC - toC);
   return loss < 100 ? 100 - loss : 0;
 }
 
-function drynessPoints(precip48hMm: number | null): number {
-  if (precip48hMm === null) return GROUND.wettest;
-  return Math.max(GROUND.wettest, 100 - GROUND.lossPerMm * precip48hMm);
+const { wettest, lossPerMm } = GROUND;
+
+function addDryness(total: number, precip48hMm: number | null): number {
+  const points = precip48hMm === null ? wettest : 100 - lossPerMm * precip48hMm;
+  return total + (points > wettest ? points : wettest);
 }
 
 export const snowLies = (snowDepthM: number | null): boolean =>
@@ -74,7 +79,7 @@ export function scoreFactors(day: SummitDay, window: readonly SummitHour[]): Fac
     return true;
   });
   if (!isComplete) return null;
-  const dryness = day.precip48hMm.reduce<number>((total, mm) => total + drynessPoints(mm), 0);
+  const dryness = day.precip48hMm.reduce(addDryness, 0);
   const hours = window.length;
   return {
     wind: roundHalfUp(ramp(totalWindKmh / hours, MEAN_WIND_KMH)),

@@ -1,7 +1,7 @@
 /** A day's hazards, from whatever hours are known. */
 
 import { isWintry, snowLies } from './factors';
-import { type Hazard, type HazardKind } from './hazards';
+import type { Hazard, HazardKind } from './hazards';
 import { EVENING, hasHour, type HourSet, listHours, MORNING, SCORED } from './hour-set';
 import {
   COLD_AND_WET,
@@ -17,6 +17,9 @@ import { driftingHours, findSpells, heavyFallHours, type Spells } from './spells
 import type { SummitDay, SummitHour } from './summit';
 
 type Raise = (kind: HazardKind, hours: HourSet) => void;
+
+/** The state of the ground has no hours. */
+const ALL_DAY: readonly number[] = [];
 
 const lasts = (spell: HourSet, leastHours: number): boolean =>
   spell !== 0 && listHours(spell).length >= leastHours;
@@ -47,7 +50,8 @@ function raiseWind(
   if (spells.strongWind !== gale) raise('strongWind', spells.strongWind);
   const apart = spells.gale & apartFrom(gale);
   const runsOn = spells.gale & ~(SCORED | apart);
-  raise('galeOutsideWindow', apart | (runsOn && runsOn & worseGustHours(day, window)));
+  const worsening = runsOn ? runsOn & worseGustHours(day, window) : 0;
+  raise('galeOutsideWindow', apart | worsening);
 }
 
 function heavyKind(hours: HourSet, { snow, rain }: Spells) {
@@ -104,9 +108,10 @@ export function findHazards(day: SummitDay, window: readonly SummitHour[]): Haza
   raise('heat', spells.heat);
 
   const frozen = frozenGround(day, window);
-  if (frozen) hazards.push({ kind: frozen, hours: listHours(0) });
-  if (day.rain48hMm >= SPATE_RAIN_MM) hazards.push({ kind: 'riversInSpate', hours: listHours(0) });
-  if (spells.melting && day.rain48hMm >= THAW.rain48hMm)
-    hazards.push({ kind: 'thaw', hours: listHours(0) });
+  if (frozen) hazards.push({ kind: frozen, hours: ALL_DAY });
+  if (day.rain48hMm >= SPATE_RAIN_MM) hazards.push({ kind: 'riversInSpate', hours: ALL_DAY });
+  if (spells.melting && day.rain48hMm >= THAW.rain48hMm) {
+    hazards.push({ kind: 'thaw', hours: ALL_DAY });
+  }
   return hazards;
 }

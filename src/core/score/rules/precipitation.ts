@@ -5,24 +5,20 @@ import { FREEZING_RAIN_CODES, GROUND, WINTER } from './limits';
 const { snowFallsUpToC } = WINTER;
 
 /** The model never turns rain into snow for a colder summit, so the temperature decides. */
-export const fallsAsSnow = (tempC: number | null | undefined): boolean =>
-  (tempC ?? Infinity) <= snowFallsUpToC;
+export const fallsAsSnow = (tempC: number): boolean => tempC <= snowFallsUpToC;
 
 export type FallKind = 'rain' | 'snow' | 'freezingRain';
-
-/** What any precipitation would fall as. Null when the temperature is needed and unknown. */
-export function fallKind(tempC: number | null, isFreezingRain: boolean): FallKind | null {
-  if (isFreezingRain) return 'freezingRain';
-  if (tempC === null) return null;
-  return tempC <= snowFallsUpToC ? 'snow' : 'rain';
-}
 
 const IS_FREEZING_RAIN = Array.from({ length: 100 }, (_, code) =>
   FREEZING_RAIN_CODES.includes(code),
 );
 
-export const isFreezingRainCode = (weatherCode: number | null): boolean =>
-  weatherCode !== null && IS_FREEZING_RAIN[weatherCode] === true;
+/** What any precipitation would fall as. Null when the temperature is needed and unknown. */
+export function fallKind(tempC: number | null, weatherCode: number | null = null): FallKind | null {
+  if (weatherCode !== null && IS_FREEZING_RAIN[weatherCode]) return 'freezingRain';
+  if (tempC === null) return null;
+  return tempC <= snowFallsUpToC ? 'snow' : 'rain';
+}
 
 /** All in millimetres of water. */
 export interface RecentFall {
@@ -49,7 +45,7 @@ export function recentFall(model: ModelHours, first: number, last: number): Rece
     if (fallMm) {
       totalMm += fallMm;
       // Written out, since this runs for hundreds of hours of every hill.
-      const isCold = index >= snowFrom && (tempC[index] ?? Infinity) <= snowFallsUpToC;
+      const isCold = (tempC[index] ?? Infinity) <= snowFallsUpToC && index >= snowFrom;
       if (isCold && !IS_FREEZING_RAIN[weatherCode[index] ?? 0]) snowMm += fallMm;
     } else if (fallMm !== 0) {
       lastUnknown = index;

@@ -106,43 +106,50 @@ export const readHour = (summit: SummitHour): HourReading => ({
   visibility: VISIBILITIES[visibilityGrade(summit)],
 });
 
-const isKnown = (value: number | null): value is number => value !== null;
+const areKnown = (values: readonly (number | null)[]): values is number[] => !values.includes(null);
 
 function downToTens(metres: number, limitM: number): number | null {
   return Number.isFinite(metres) ? floor(exact(clamp(metres, -limitM, limitM)) / 10) * 10 : null;
 }
 
 export function readDay(day: SummitDay, window: readonly SummitHour[]): DayReadings {
-  let visibilityM = Infinity;
-  let cloudBaseM = Infinity;
-  let givenFreezingM = Infinity;
-  let estimatedFreezingM = Infinity;
-  let snowDepthM = -1;
+  const { heightM } = day;
+  let lowestVisibilityM = Infinity;
+  let lowestBaseM = Infinity;
+  let lowestFreezingM = Infinity;
+  /** Of the hours whose freezing level has to be worked out. */
+  let coldestC = Infinity;
+  let deepestSnowM = -1;
   let totalCoverPct = 0;
   let coverHours = 0;
-  window.forEach((hour) => {
-    if (hour.visibilityM !== null && hour.visibilityM < visibilityM) visibilityM = hour.visibilityM;
-    if (hour.cloudBaseM !== null && hour.cloudBaseM < cloudBaseM) cloudBaseM = hour.cloudBaseM;
-    const givenM = (hour.freezingLevelM ?? Infinity) - day.heightM;
-    if (givenM < givenFreezingM) givenFreezingM = givenM;
-    // The model's level is for its own ground, and can be above a summit that it says is frozen.
-    const estimateM = (hour.tempC ?? Infinity) / LAPSE_C_PER_M;
-    const needsEstimate = hour.freezingLevelM === null || (estimateM < 0 && givenM >= 0);
-    if (needsEstimate && estimateM < estimatedFreezingM) estimatedFreezingM = estimateM;
-    if (hour.snowDepthM !== null && hour.snowDepthM > snowDepthM) snowDepthM = hour.snowDepthM;
-    if (hour.cloudCoverPct === null) return;
-    totalCoverPct += hour.cloudCoverPct;
-    coverHours++;
-  });
+  window.forEach(
+    ({ visibilityM, cloudBaseM, freezingLevelM, tempC, snowDepthM, cloudCoverPct }) => {
+      if (visibilityM !== null && visibilityM < lowestVisibilityM) lowestVisibilityM = visibilityM;
+      if (cloudBaseM !== null && cloudBaseM < lowestBaseM) lowestBaseM = cloudBaseM;
+      if (freezingLevelM !== null && freezingLevelM < lowestFreezingM)
+        lowestFreezingM = freezingLevelM;
+      if (tempC !== null && tempC < coldestC) {
+        // The model's level is for its own ground, and can be above a summit that it says is frozen.
+        if (freezingLevelM === null || (tempC < 0 && freezingLevelM >= heightM)) coldestC = tempC;
+      }
+      if (snowDepthM !== null && snowDepthM > deepestSnowM) deepestSnowM = snowDepthM;
+      if (cloudCoverPct === null) return;
+      totalCoverPct += cloudCoverPct;
+      coverHours++;
+    },
+  );
+  const givenFreezingM = lowestFreezingM - heightM;
+  const estimatedFreezingM = coldestC / LAPSE_C_PER_M;
   const totalsMm = day.precip48hMm;
   return {
-    lowestVisibilityM: downToTens(visibilityM, MOST_VISIBILITY_M),
+    lowestVisibilityM: downToTens(lowestVisibilityM, MOST_VISIBILITY_M),
     meanCloudCoverPct: coverHours === 0 ? null : ceil(exact(totalCoverPct / coverHours)),
-    cloudAboveSummitM: downToTens(cloudBaseM - day.heightM, MOST_HEIGHT_M),
+    cloudAboveSummitM: downToTens(lowestBaseM - heightM, MOST_HEIGHT_M),
     freezingAboveSummitM: downToTens(Math.min(givenFreezingM, estimatedFreezingM), MOST_HEIGHT_M),
     freezingEstimated: estimatedFreezingM < givenFreezingM,
-    deepestSnowCm: snowDepthM < 0 ? null : Math.min(ceil(exact(snowDepthM * 100)), MOST_SNOW_CM),
-    wettest48hMm: totalsMm.every(isKnown) ? fromTenths(tenthsUp(Math.max(...totalsMm))) : null,
+    deepestSnowCm:
+      deepestSnowM < 0 ? null : Math.min(ceil(exact(deepestSnowM * 100)), MOST_SNOW_CM),
+    wettest48hMm: areKnown(totalsMm) ? fromTenths(tenthsUp(Math.max(...totalsMm))) : null,
     rain48hMm: fromTenths(tenthsUp(day.rain48hMm)) ?? 0,
     snow48hMm: fromTenths(tenthsUp(day.snow48hMm)) ?? 0,
   };

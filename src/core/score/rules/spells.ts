@@ -21,21 +21,7 @@ import {
 } from './limits';
 import type { SummitDay, SummitHour } from './summit';
 
-/** The first group covers 06:00 to 21:00, and the second only the scored hours. */
-export type Spells = Record<
-  | ('gale' | 'thunder' | 'whiteout' | 'freezingRain' | 'snow' | 'rain' | 'steadyFall' | 'downpour')
-  | (
-      | 'storm'
-      | 'strongWind'
-      | 'chill'
-      | 'coldAndWet'
-      | 'wetRock'
-      | 'driftingWind'
-      | 'melting'
-      | 'heat'
-    ),
-  HourSet
->;
+export type Spells = ReturnType<typeof findSpells>;
 
 // With no JIT, looking these up in every hour would be much of a batch's time.
 const UNKNOWN = NaN;
@@ -45,11 +31,14 @@ const { steady: steadyMm, overInAnHour: downpourOverMm } = HEAVY_FALL_MM;
 const { firstHour: firstWatched } = WATCH;
 const { snowLiesOverM, freezesBelowC } = WINTER;
 
-/** An unknown value is NaN here, which meets no limit. */
-export function findSpells(day: SummitDay): Spells {
+/** Each is an HourSet. An unknown value is NaN here, which meets no limit. */
+export function findSpells(day: SummitDay) {
+  // Watched from 06:00 to 21:00.
   // prettier-ignore
-  let gale = 0, thunder = 0, whiteout = 0, freezingRain = 0, snow = 0, rain = 0, steadyFall = 0, downpour = 0,
-    storm = 0, strongWind = 0, chill = 0, coldAndWet = 0, wetRock = 0, driftingWind = 0, melting = 0, heat = 0;
+  let gale = 0, thunder = 0, whiteout = 0, freezingRain = 0, snow = 0, rain = 0, steadyFall = 0, downpour = 0;
+  // Only in the scored hours.
+  // prettier-ignore
+  let storm = 0, strongWind = 0, chill = 0, coldAndWet = 0, wetRock = 0, driftingWind = 0, melting = 0, heat = 0;
   const strongWindKmh = day.technical ? STRONG_WIND_KMH.windIfTechnical : STRONG_WIND_KMH.wind;
 
   day.hours.forEach((summit) => {

@@ -5,13 +5,7 @@ import { SLACK } from '../arithmetic';
 import type { ModelHours } from '../model-hours';
 import { remember } from '../remember';
 import { SUMMIT_CLOUD, THUNDER_CODES, THUNDER_POSSIBLE, WATCH, WINDOW } from './limits';
-import {
-  type FallKind,
-  fallKind,
-  isFreezingRainCode,
-  recentFall,
-  type RecentFall,
-} from './precipitation';
+import { type FallKind, fallKind, recentFall, type RecentFall } from './precipitation';
 import { bridgeGales, summitGustKmh, summitWindAt } from './summit-wind';
 
 export interface ScoredHill {
@@ -158,7 +152,7 @@ function summitHours(model: ModelHours, shift: number, heightM: number): SummitH
       inCloud,
       cloudMissing: inCloud === null || (!inCloud && cloudCoverPct === null),
       precipMm,
-      fallsAs: fallKind(tempC, isFreezingRainCode(code)),
+      fallsAs: fallKind(tempC, code),
       snowDepthM: snowDepths[index] ?? null,
       freezingLevelM: freezingLevels[index] ?? null,
       thunder,
