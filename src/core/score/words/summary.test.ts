@@ -418,8 +418,8 @@ test('for any weather, a summary is one whole, short sentence that its hours bea
           hours.slice(0, 3).every((hour) => hour.precipMm === 0 && hour.inCloud === false),
         ],
         [
-          /(?<!recent )\brain\b(?! or snow)/i,
-          summit.hours.some(({ precipMm, tempC }) => precipMm > 0 && (tempC ?? 1) > 0.5),
+          /(?<!recent |freezing )\brain\b(?! or snow)/i,
+          summit.hours.some(({ precipMm, fallsAs }) => precipMm > 0 && fallsAs !== 'snow'),
         ],
         [
           /heavy snow|snowfall(?! (and|data))(?!,)/i,
