@@ -4,14 +4,12 @@ import type { RankingBasis } from '@/core/forecast/ranking';
 import { HILLS } from '@/core/hills/catalogue';
 import { nearestFirst } from '@/core/hills/distance';
 import type { Hill, Position } from '@/core/hills/hill';
-import { filterHills } from '@/core/picks/filters';
 import { scoringAtLeast } from '@/core/picks/picks';
 import { useChosenDates } from '@/hooks/use-chosen-day';
-import { useWantForecasts } from '@/hooks/use-forecasts';
 import { useOutOfDate } from '@/hooks/use-out-of-date';
 import { useAppSelector } from '@/hooks/use-store';
 import { positionOf } from '@/shared/store/near-me-slice';
-import { heightFilterOf } from '@/shared/store/view-slice';
+import { filteredHills, heightFilterOf } from '@/shared/store/view-slice';
 
 export interface Picks {
   dates: ChosenDates;
@@ -25,7 +23,7 @@ export interface Picks {
   question: string;
 }
 
-/** The hills for the shared day and filters. Asks for their forecasts too. */
+/** The hills for the shared day and filters. */
 export function usePicks(): Picks {
   const dates = useChosenDates();
   const { classifications, area, hideTechnical, minScore } = useAppSelector((state) => state.view);
@@ -34,18 +32,11 @@ export function usePicks(): Picks {
   const nearTo = useAppSelector((state) => positionOf(state.nearMe));
   const isOutOfDate = useOutOfDate(dates);
 
-  // A new array of either kind makes the loader or the map start again, and a batch must not.
-  const filtered = useMemo(
-    () => filterHills(HILLS, { classifications, area, height, hideTechnical }),
-    [classifications, area, height, hideTechnical],
-  );
+  const filtered = useAppSelector((state) => filteredHills(state.view, HILLS));
+  // A new array makes the map start again, and a batch must not.
   const candidates = useMemo(
     () => (nearTo ? nearestFirst(filtered, nearTo) : filtered),
     [filtered, nearTo],
-  );
-  useWantForecasts(
-    'filtered',
-    filtered.map(({ id }) => id),
   );
 
   const basis = { forecasts, dates, isOutOfDate };

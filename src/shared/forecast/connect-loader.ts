@@ -2,7 +2,7 @@ import { datesOf } from '@/core/calendar/day-choice';
 import { type UkDate, ukDateAt } from '@/core/calendar/uk-clock';
 import type { Demand, Tier } from '@/core/forecast/loader/demand';
 import { type Loader, type LoaderOptions, startLoader } from '@/core/forecast/loader/loader';
-import type { HillId } from '@/core/hills/hill';
+import type { Hill, HillId } from '@/core/hills/hill';
 import {
   batchFinished,
   cacheLoaded,
@@ -11,20 +11,26 @@ import {
   rankingStatusChanged,
   unavailableChanged,
 } from '@/shared/store/forecasts-slice';
+import { positionOf } from '@/shared/store/near-me-slice';
 import type { AppStore, RootState } from '@/shared/store/store';
+import { filteredHills } from '@/shared/store/view-slice';
 
-function demandIn({ forecasts, favourites, view, nearMe }: RootState, today: UkDate): Demand {
+function demandIn(
+  { forecasts, favourites, view, nearMe }: RootState,
+  hills: readonly Hill[],
+  today: UkDate,
+): Demand {
   const wants = Object.values(forecasts.wants);
   const wanted = (tier: Tier): HillId[] =>
     wants.filter((want) => want.tier === tier).flatMap(({ hillIds }) => hillIds);
   return {
     open: wanted('open'),
     visible: wanted('visible'),
-    filtered: wanted('filtered'),
+    filtered: filteredHills(view, hills),
     favourites: favourites.items.map(({ hillId }) => hillId),
     dates: datesOf(view.dayChoice, today),
     minScore: view.minScore,
-    nearTo: 'position' in nearMe ? nearMe.position : undefined,
+    nearTo: positionOf(nearMe),
   };
 }
 
@@ -41,7 +47,7 @@ export function connectLoader(
 ): Loader {
   const loader = startLoader({
     ...options,
-    demand: () => demandIn(store.getState(), ukDateAt(options.clock.nowMs())),
+    demand: () => demandIn(store.getState(), options.hills, ukDateAt(options.clock.nowMs())),
     events: {
       forecastsChanged: (changed) => store.dispatch(forecastsReceived(changed)),
       cacheLoaded: () => store.dispatch(cacheLoaded()),

@@ -1,8 +1,8 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSelector, createSlice, lruMemoize, type PayloadAction } from '@reduxjs/toolkit';
 import { datedChoice, type DayChoice } from '@/core/calendar/day-choice';
 import type { UkDate } from '@/core/calendar/uk-clock';
-import type { Classification } from '@/core/hills/hill';
-import type { HeightFilter } from '@/core/picks/filters';
+import type { Classification, Hill } from '@/core/hills/hill';
+import { filterHills, type HeightFilter } from '@/core/picks/filters';
 import { nearMeAnswered } from './near-me-slice';
 
 export const VIEW_MODES = ['list', 'map'] as const;
@@ -39,6 +39,20 @@ const initialState: ViewState = {
 
 export const heightFilterOf = ({ height }: ViewState): HeightFilter =>
   height === 'starting' ? 'over' : height;
+
+/** The same array until a filter changes, since a new one makes the map start again. */
+export const filteredHills = createSelector(
+  [
+    (_: ViewState, hills: readonly Hill[]) => hills,
+    (view: ViewState) => view.classifications,
+    (view: ViewState) => view.area,
+    heightFilterOf,
+    (view: ViewState) => view.hideTechnical,
+  ],
+  (hills, classifications, area, height, hideTechnical) =>
+    filterHills(hills, { classifications, area, height, hideTechnical }),
+  { memoize: lruMemoize },
+);
 
 function dropStartingHeight(view: ViewState): void {
   if (view.height === 'starting') view.height = 'any';

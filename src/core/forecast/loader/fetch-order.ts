@@ -55,23 +55,19 @@ export function createFetchOrder(catalogue: readonly Hill[]): (situation: Situat
   const secondChoicesOf = createSecondChoices(catalogue);
   const outwardsFrom = lruMemoize(nearestFirst);
 
-  /** The last result wanted, which is still worth having while another screen is on top. */
-  let result: Hill[] = [];
-
   return (situation) => {
     const { demand, nowMs, refreshAskedAtMs } = situation;
-    const { nearTo } = demand;
+    const { filtered: result, nearTo } = demand;
     const survey = surveyOf(situation, demand.dates);
     const { isDue, isDueForWeek, olderThan } = survey;
 
-    if (demand.filtered.length > 0) result = hillsOf(demand.filtered);
     const open = hillsOf(demand.open);
     const favourites = hillsOf(demand.favourites);
-    const secondChoices = secondChoicesOf([...open, ...favourites]);
+    const secondChoices = secondChoicesOf(open, favourites);
     const visible = hillsOf(demand.visible);
     const [rows, pins] = visible.length > MOST_IN_VIEW ? [[], visible] : [visible, []];
 
-    function inListOrder(hills: Hill[]): Hill[] {
+    function inListOrder(hills: readonly Hill[]): Hill[] {
       if (!nearTo) return survey.likeliestFirst(hills);
       const wanted = new Set(hills);
       return outwardsFrom(catalogue, nearTo).filter((hill) => wanted.has(hill));
@@ -92,18 +88,19 @@ export function createFetchOrder(catalogue: readonly Hill[]): (situation: Situat
       yield* queue(isBare || nearTo ? 'watched' : 'ranking', contenders());
       if (isBare) yield* queue('watched', olderThan(Infinity, result), inListOrder);
       if (pins.length !== result.length) yield* queue('ranking', contendersByScore(pins, survey));
-      yield* queue('saving', olderThan(MAX_AGE_MS.kept, secondChoices));
+      const nearby = secondChoices();
+      yield* queue('saving', olderThan(MAX_AGE_MS.kept, nearby));
       yield* queue('saving', olderThan(Infinity, pins), inListOrder);
       yield* queue('saving', olderThan(Infinity, result), inListOrder);
       yield* queue('saving', askedAgain, inListOrder);
-      yield* queue('spare', secondChoices.filter(isDue));
+      yield* queue('spare', nearby.filter(isDue));
       yield* queue('spare', olderThan(MAX_AGE_MS.kept, result), inListOrder);
       yield* queue('spare', olderThan(MAX_AGE_MS.stale, catalogue), survey.oldestFirst);
     }
 
     return {
       queues: queues(),
-      isRankingCurrent: () => result.length > 0 && askedAgain.length + contenders().length === 0,
+      isRankingCurrent: () => askedAgain.length + contenders().length === 0,
     };
   };
 }

@@ -1,5 +1,6 @@
 /** The hills near those that the user has starred or opened: where they go if the plan changes. */
 
+import { weakMapMemoize } from 'reselect';
 import { distanceKm } from '@/core/hills/distance';
 import type { Hill } from '@/core/hills/hill';
 
@@ -8,21 +9,23 @@ const WITHIN_KM = 15;
 /** Over 15 km of latitude. Comparing these first spares most of the trigonometry. */
 const WITHIN_DEGREES = 0.14;
 
-/** Remembers every first choice that it is given, and returns all their second choices. */
-export function createSecondChoices(
-  catalogue: readonly Hill[],
-): (firstChoices: readonly Hill[]) => Hill[] {
-  const known = new Set<Hill>();
-  const found = new Set<Hill>();
+/** A phone can keep the app alive for weeks, so an opened hill is not remembered for ever. */
+const OPENED_REMEMBERED = 10;
 
-  return (firstChoices) => {
-    for (const first of firstChoices.filter((hill) => !known.has(hill))) {
-      known.add(first);
-      catalogue.forEach((hill) => {
-        if (Math.abs(hill.lat - first.lat) > WITHIN_DEGREES || found.has(hill)) return;
-        if (distanceKm(first, hill) <= WITHIN_KM) found.add(hill);
-      });
-    }
-    return [...found];
+/** Notes the hills that are open, and gives a way to list the second choices, which costs more. */
+type SecondChoices = (open: readonly Hill[], favourites: readonly Hill[]) => () => Hill[];
+
+export function createSecondChoices(catalogue: readonly Hill[]): SecondChoices {
+  const near = weakMapMemoize((first: Hill) =>
+    catalogue.filter(
+      (hill) =>
+        Math.abs(hill.lat - first.lat) < WITHIN_DEGREES && distanceKm(first, hill) <= WITHIN_KM,
+    ),
+  );
+  let opened: Hill[] = [];
+
+  return (open, favourites) => {
+    opened = [...new Set([...open, ...opened])].slice(0, OPENED_REMEMBERED);
+    return () => [...new Set([...opened, ...favourites].flatMap((first) => near(first)))];
   };
 }

@@ -27,10 +27,7 @@ export function openList(
     const { dates, minScore, nearTo, filtered } = app.demand();
     const forecasts = Object.fromEntries(app.forecasts);
     const basis = { forecasts, dates, isOutOfDate: outOfDateOn(world.hills, forecasts, dates) };
-    const wanted = new Set(filtered);
-    const listed = world.hills.filter(
-      ({ id }) => wanted.has(id) && (scoreFor(forecasts[id], dates) ?? 0) >= minScore,
-    );
+    const listed = filtered.filter(({ id }) => (scoreFor(forecasts[id], dates) ?? 0) >= minScore);
     const ranking = rankHills(listed, basis);
     const inOrder = nearTo
       ? nearestFirst(listed, nearTo)

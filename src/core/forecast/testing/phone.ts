@@ -97,7 +97,7 @@ export function createWorld(options: WorldOptions = {}): World {
   return world;
 }
 
-interface Wants extends Partial<Record<Tier | 'favourites', readonly Hill[]>> {
+interface Wants extends Partial<Record<Tier | 'favourites' | 'filtered', readonly Hill[]>> {
   day?: DayChoice;
   minScore?: number;
   nearTo?: Position;
@@ -162,7 +162,7 @@ export function launch(world: World, options: LaunchOptions = {}): App {
       open: idsOf(wants.open ?? []),
       visible: idsOf(wants.visible ?? []),
       favourites: idsOf(wants.favourites ?? []),
-      filtered: idsOf(wants.filtered ?? []),
+      filtered: wants.filtered ?? [],
       dates: datesOf(wants.day ?? { day: 'today' }, ukDateAt(clock.nowMs())),
       minScore: wants.minScore ?? 0,
       nearTo: wants.nearTo,
