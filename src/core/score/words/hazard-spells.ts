@@ -37,10 +37,10 @@ export const isFall = (kind: HazardKind): boolean => behaviourOf(kind).isFall ??
 
 export function spellOf({ kind, hours }: Hazard, day: DayScore): Spell {
   const { dependsOn = [] } = behaviourOf(kind);
-  // A weather code is for the moment of its stamp, as well as the showers that led to it.
+  // A weather code is for the moment of its stamp, as well as the hour that led to it.
   const runsOn =
-    FAMILY_OF[kind] === 'thunder' &&
-    readingsAt(day, hours).some(({ thunder }) => thunder === 'likely');
+    FAMILY_OF[kind] === 'freezingRain' ||
+    (FAMILY_OF[kind] === 'thunder' && chanceOf({ kind, hours }, day) === 'likely');
   return {
     hours,
     isFall: isFall(kind),
