@@ -86,6 +86,7 @@ test('knows every kind of link that the app opens, each once', () => {
       'explore.osmaps.com',
       'opentopomap.org',
       'www.mwis.org.uk',
+      'www.sais.gov.uk',
       'maps.apple.com',
       'www.google.com',
       'open-meteo.com',

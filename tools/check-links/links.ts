@@ -1,3 +1,4 @@
+import { avalancheForecastFor } from '@/core/hills/avalanche-areas';
 import { HILLS } from '@/core/hills/catalogue';
 import { directionsUrl, guideLink, mapRouteUrl, mountainForecastUrl } from '@/core/hills/links';
 import { CREDITS } from '@/features/settings/credits';
@@ -15,6 +16,7 @@ export function outsideLinks(): OutsideLink[] {
       guideLink(hill).url,
       mapRouteUrl(hill),
       mountainForecastUrl(hill),
+      avalancheForecastFor(hill)?.url,
       directionsUrl(hill, 'apple'),
       directionsUrl(hill, 'google'),
     ].flatMap((url) => (url ? [{ url, from: `${hill.name}, hill ${hill.id}` }] : [])),
