@@ -6,7 +6,7 @@ import { type HazardLevel, LEVEL_OF } from '@/core/score/rules/hazard-levels';
 import { FAMILY_OF, type Hazard, worseFirst } from '@/core/score/rules/hazards';
 import { hazardLabel } from '@/core/score/words/hazard-words';
 import { summarise } from '@/core/score/words/summary';
-import type { WindUnit } from '@/core/units';
+import { unitsUnbroken, type WindUnit } from '@/core/units';
 
 export interface NamedHazard {
   /** On a weekend it names its day too. */
@@ -29,9 +29,6 @@ interface NamedDay {
   name: string;
   day: DayScore | undefined;
 }
-
-/** A line must not break between a figure and its unit. */
-const unitsUnbroken = (text: string): string => text.replace(/(\d) (?=°C|mph|km|m\b)/g, '$1\u00A0');
 
 /** A gale and the strong wind before it are one hazard to a walker. A day lists its worst first. */
 const distinctHazards = ({ day }: NamedDay): Hazard[] =>

@@ -5,6 +5,7 @@ import { isHeading, type ListItem, rankedList } from '@/core/picks/picks';
 import { useRefreshForecasts } from '@/hooks/use-forecasts';
 import { Button } from '@/shared/ui/button';
 import { useHillRowLayout } from '@/shared/ui/hill-row-layout';
+import { resendScroll } from '@/shared/ui/resend-scroll';
 import { space } from '@/shared/ui/theme';
 import { itemLayoutOf } from './item-layout';
 import { ListHeading, useHeadingHeight } from './list-heading';
@@ -53,6 +54,7 @@ export function PickList({ picks, onInView }: Props): ReactElement {
         getItemLayout={(_, index) => layoutAt(index)}
         initialNumToRender={6}
         windowSize={3}
+        onLayout={resendScroll}
         onViewableItemsChanged={noteInView}
         refreshControl={<RefreshControl refreshing={false} onRefresh={refresh} />}
         {...listeners}

@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import type { Hill, HillId } from '@/core/hills/hill';
 import { useWantForecasts } from '@/hooks/use-forecasts';
 import { useTheme } from '@/shared/ui/appearance';
@@ -37,9 +37,9 @@ export function PickMap({ picks, onInView }: Props): ReactElement {
         onVisibleHills={onInView}
       />
       {selected && (
-        <View testID="map-card" style={[styles.card, { borderColor, backgroundColor }]}>
+        <ScrollView testID="map-card" style={[styles.card, { borderColor, backgroundColor }]}>
           <PickRow hill={selected} dates={dates} layout={layout} nearTo={nearTo} />
-        </View>
+        </ScrollView>
       )}
     </View>
   );
@@ -47,5 +47,6 @@ export function PickMap({ picks, onInView }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   area: { flex: 1 },
-  card: { position: 'absolute', left: 0, right: 0, bottom: 0, borderTopWidth: 1 },
+  // In large text a row is taller than a small phone's map, which must stay there to be tapped.
+  card: { position: 'absolute', maxHeight: '55%', left: 0, right: 0, bottom: 0, borderTopWidth: 1 },
 });
