@@ -52,7 +52,7 @@ for (const colorScheme of ['light', 'dark'] as const) {
     await button(page, 'Add to favourites').click();
     await page.getByTestId('hourly-chart').waitFor();
     await expectAccessible(page, 'Detail');
-    await visit('Route guide', 'Close');
+    await visit('Map route', 'Close');
     await button(page, 'Back').click();
 
     await openTab(page, 'Favourites');

@@ -5,10 +5,10 @@ import { expect, test } from './support/fixtures';
 import { BEN_NEVIS, button, launch, openTab, rowIds, shown, star } from './support/steps';
 
 const TRYFAN = '1977';
-const WATCH_CROFT = '2887';
+const SLIEVE_DONARD = '20016';
 
 test('a hill with no car park or mountain forecast has no button for them', async ({ page }) => {
-  await launch(page, `/hill/${WATCH_CROFT}`);
+  await launch(page, `/hill/${SLIEVE_DONARD}`);
   await expect(button(page, 'Map route')).toBeVisible();
   await expect(button(page, 'Directions to parking')).toHaveCount(0);
   await expect(button(page, 'Mountain forecast')).toHaveCount(0);
