@@ -54,7 +54,7 @@ export async function openPostgres(connectionString: string): Promise<Database> 
   const pool = new pg.Pool({
     ...config,
     query_timeout: SILENCE_TIMEOUT_MS,
-    // Not pg's own option, which is a start-up parameter, and PgBouncer refuses those.
+    // pg's own option sends this as a start-up parameter, which PgBouncer refuses.
     onConnect: (connection) => connection.query(`set statement_timeout = ${STATEMENT_TIMEOUT_MS}`),
   });
   // Unheard, the loss of an idle connection would end the process.
