@@ -8,6 +8,7 @@ import {
   dayOf,
   during,
   IN_CLOUD,
+  MAYBE_IN_CLOUD,
   modelHours,
   OVERCAST,
   type Pattern,
@@ -286,6 +287,21 @@ describe('readings', () => {
     ['the lowest of the day', at(12, { freezingLevelM: null, tempC: 1.3 }), 200, true],
   ])('the freezing level is %s', (_, pattern, freezingAboveSummitM, freezingEstimated) => {
     expect(dayOf(pattern).readings).toMatchObject({ freezingAboveSummitM, freezingEstimated });
+  });
+
+  test('an estimated freezing level is that of the coldest hour', () => {
+    const day = dayOf({ freezingLevelM: null }, at(10, { tempC: -1.3 }));
+    expect(day.readings.freezingAboveSummitM).toBe(-200);
+  });
+
+  test('the 48-hour figures are the wettest hour, and what fell as snow', () => {
+    const day = dayOf(at(12, { precipMm: 3 }), at(13, { precipMm: 2, tempC: 0 }));
+    expect(day.readings).toMatchObject({ wettest48hMm: 5, rain48hMm: 3, snow48hMm: 2 });
+  });
+
+  test('cloud on the summit is only possible when its base is an estimate', () => {
+    const cloud = (pattern) => dayOf(pattern).hours[0].cloud;
+    expect([IN_CLOUD, MAYBE_IN_CLOUD, OVERCAST].map(cloud)).toEqual(['likely', 'possible', 'none']);
   });
 
   test('the wind comes from one of eight points', () => {

@@ -61,6 +61,7 @@ function heavyKind(hours: HourSet, { snow, rain }: Spells) {
 
 function raiseHeavyFall(day: SummitDay, spells: Spells, raise: Raise): void {
   const heavy = heavyFallHours(day, spells);
+  if (!heavy) return;
   const scored = heavy & SCORED;
   const outside = heavy & apartFrom(scored);
   raise(heavyKind(scored, spells), scored);

@@ -58,13 +58,14 @@ export interface DayReadings {
   snow48hMm: number;
 }
 
-const { ceil, floor, round } = Math;
+// Where a value cannot be negative, a bitwise operator rounds it down without a call.
+const { ceil, floor } = Math;
 const MOST_TENTHS = MOST_AMOUNT * 10;
 const { toC: warmestComfortC } = FEELS_LIKE;
 
 /** A speed in whole tenths, rounded down so that it never reaches a limit which the wind did not. */
 export const speedTenths = (kmh: number | null): number | null =>
-  kmh && (kmh < MOST_AMOUNT ? floor(kmh * 10 + SLACK) : MOST_TENTHS);
+  kmh && (kmh < MOST_AMOUNT ? (kmh * 10 + SLACK) | 0 : MOST_TENTHS);
 
 /** A fall in whole tenths, so that a trace is never dry. */
 export const tenthsUp = (amount: number | null): number | null =>
@@ -91,7 +92,7 @@ export function cloudGrade(hour: SummitHour): 0 | 1 | 2 | 3 {
 }
 
 export const compassGrade = (fromDeg: number | null): number =>
-  fromDeg === null ? 0 : (round(fromDeg / 45) % 8) + 1;
+  fromDeg === null ? 0 : (((fromDeg + 22.5) / 45) & 7) + 1;
 
 export const readHour = (summit: SummitHour): HourReading => ({
   hour: summit.hour,

@@ -28,10 +28,11 @@ const UNKNOWN = NaN;
 const { gustKmh: galeKmh } = GALE;
 const { gust: strongGustKmh } = STRONG_WIND_KMH;
 const { steady: steadyMm, overInAnHour: downpourOverMm } = HEAVY_FALL_MM;
+const { windKmh: driftingKmh } = DRIFTING_SNOW;
 const { firstHour: firstWatched } = WATCH;
 const { snowLiesOverM, freezesBelowC } = WINTER;
 
-/** Each is an HourSet. An unknown value is NaN here, which meets no limit. */
+/** Each is an HourSet, but for the total fall. An unknown value is NaN here, which meets no limit. */
 export function findSpells(day: SummitDay) {
   // Watched from 06:00 to 21:00.
   // prettier-ignore
@@ -39,6 +40,7 @@ export function findSpells(day: SummitDay) {
   // Only in the scored hours.
   // prettier-ignore
   let storm = 0, strongWind = 0, chill = 0, coldAndWet = 0, wetRock = 0, driftingWind = 0, melting = 0, heat = 0;
+  let watchedMm = 0;
   const strongWindKmh = day.technical ? STRONG_WIND_KMH.windIfTechnical : STRONG_WIND_KMH.wind;
 
   day.hours.forEach((summit) => {
@@ -52,6 +54,7 @@ export function findSpells(day: SummitDay) {
     if (chance === 'possible' || chance === 'likely') thunder |= hour;
     if (fallsAs === 'freezingRain') freezingRain |= hour;
     if (precipMm > 0) {
+      watchedMm += precipMm;
       if (fallsAs === 'snow') snow |= hour;
       else if (fallsAs !== null) rain |= hour;
       if (precipMm >= steadyMm) steadyFall |= hour;
@@ -73,7 +76,7 @@ export function findSpells(day: SummitDay) {
       if (isRaw && precipMm >= COLD_AND_WET.rainMm) coldAndWet |= hour;
     }
     if (isOnSnow && tempC > THAW.overC) melting |= hour;
-    if (tempC <= DRIFTING_SNOW.upToC && windKmh >= DRIFTING_SNOW.windKmh) driftingWind |= hour;
+    if (windKmh >= driftingKmh && tempC <= DRIFTING_SNOW.upToC) driftingWind |= hour;
     // Only freezing air can chill so much, and the index is slow to work out.
     if (tempC < freezesBelowC && feelsLikeC(tempC, windKmh || 0) <= SEVERE_CHILL_C) chill |= hour;
     if (tempC >= HEAT_C) heat |= hour;
@@ -81,7 +84,7 @@ export function findSpells(day: SummitDay) {
   // prettier-ignore
   return {
     gale, thunder, whiteout, freezingRain, snow, rain, steadyFall, downpour,
-    storm, strongWind, chill, coldAndWet, wetRock, driftingWind, melting, heat,
+    storm, strongWind, chill, coldAndWet, wetRock, driftingWind, melting, heat, watchedMm,
   };
 }
 
@@ -95,7 +98,9 @@ const FIRST_NINE_HOURS = hoursFrom(WATCH.firstHour, WATCH.firstHour + WINDOW_SPA
 const LAST_NINE_HOURS = hoursFrom(WATCH.lastHour - WINDOW_SPAN, WATCH.lastHour);
 
 /** Each downpour, and the steady hours of a long fall. */
-export function heavyFallHours({ hours }: SummitDay, { steadyFall, downpour }: Spells): HourSet {
+export function heavyFallHours({ hours }: SummitDay, spells: Spells): HourSet {
+  const { steadyFall, downpour } = spells;
+  if (exact(spells.watchedMm) < HEAVY_FALL_MM.inNineHours) return downpour;
   const ifLong = (part: HourSet, counted: HourSet): HourSet =>
     steadyFall & part && fallMm(hours, counted) >= HEAVY_FALL_MM.inNineHours
       ? steadyFall & part

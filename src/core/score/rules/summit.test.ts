@@ -2,10 +2,14 @@ import { describe, expect, test } from 'vitest';
 import { at, type Changes, DATE, during, modelHours, summitOf } from '../testing/days';
 import { scoreDay } from './day-score';
 import { feelsLikeC } from './feels-like';
-import { summitDay } from './summit';
+import { isInWindow, summitDay } from './summit';
 
 const noonOn = (heightM: number, changes: Changes) =>
   summitDay({ heightM, technical: false }, modelHours([changes]), DATE).hours[6];
+
+test('the window is 09:00 to 17:00', () => {
+  expect([8, 9, 17, 18].map(isInWindow)).toEqual([false, true, true, false]);
+});
 
 describe('summit wind', () => {
   const levels = { wind10mKmh: 20, wind925hPaKmh: 50, wind850hPaKmh: 71 };
