@@ -68,7 +68,9 @@ test('Erase asks first', async () => {
 });
 
 test('no switch is shown until the saved choices have been read', async () => {
-  await open(createAppStore({ getItem: () => new Promise(() => {}) }, createFakeClock(0)));
+  await open(
+    createAppStore({ ...AsyncStorage, getItem: () => new Promise(() => {}) }, createFakeClock(0)),
+  );
   expect(screen.queryAllByRole('switch')).toEqual([]);
   expect(screen.getByText(/haven't been read yet/)).toBeTruthy();
 });
