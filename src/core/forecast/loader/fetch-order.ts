@@ -55,6 +55,9 @@ export function createFetchOrder(catalogue: readonly Hill[]): (situation: Situat
   const secondChoicesOf = createSecondChoices(catalogue);
   const outwardsFrom = lruMemoize(nearestFirst);
 
+  /** What last had no contenders, so that scrolling a settled list does not search it again. */
+  let settled: unknown[] = [];
+
   return (situation) => {
     const { demand, nowMs, refreshAskedAtMs } = situation;
     const { filtered: result, nearTo } = demand;
@@ -73,11 +76,15 @@ export function createFetchOrder(catalogue: readonly Hill[]): (situation: Situat
       return outwardsFrom(catalogue, nearTo).filter((hill) => wanted.has(hill));
     }
 
-    const contenders = lruMemoize(() =>
-      nearTo
+    const contenders = lruMemoize((): Hill[] => {
+      const question = [survey.stamp, result, demand.minScore, nearTo];
+      if (question.every((part, index) => part === settled[index])) return [];
+      const found = nearTo
         ? contendersByDistance(inListOrder(result), demand.minScore, survey)
-        : contendersByScore(result, survey),
-    );
+        : contendersByScore(result, survey);
+      if (found.length === 0) settled = question;
+      return found;
+    });
     const isBare = result.filter(survey.isChecked).length < BARE_UNDER_HILLS;
     const isRefreshing = Math.abs(nowMs - refreshAskedAtMs) < REFRESH_LASTS_MS;
     const askedAgain = isRefreshing ? result.filter(isDue) : [];

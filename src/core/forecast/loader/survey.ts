@@ -2,7 +2,7 @@
 
 import { lruMemoize } from 'reselect';
 import { type ChosenDates, weekFrom } from '@/core/calendar/day-choice';
-import { ukDateAt } from '@/core/calendar/uk-clock';
+import { MINUTE_MS, type UkDate, ukDateAt } from '@/core/calendar/uk-clock';
 import type { Hill, HillId } from '@/core/hills/hill';
 import { ageMs, coveringSinceMs, MAX_AGE_MS } from '../freshness';
 import { fetchedAtMsOn, type HillForecast, isOfCurrentRules } from '../hill-forecast';
@@ -17,6 +17,8 @@ export interface Held {
 }
 
 export interface Survey {
+  /** Changes with the dates, the minute, and any forecast. */
+  stamp: string;
   /** The service has answered for it within the hour. */
   isChecked(hill: Hill): boolean;
   isDue(hill: Hill): boolean;
@@ -48,20 +50,24 @@ export function createSurveyor(
       isOfCurrentRules(forecast);
 
     const checked = new Set<HillId>();
-    const merits = new Map<HillId, number | null>();
+    let totalAgeMs = 0;
+    const minute = Math.floor(nowMs / MINUTE_MS);
     forecasts.forEach((forecast, hillId) => {
-      if (!serves(forecast, MAX_AGE_MS.current)) return void oldForecasts.set(hillId, forecast);
-      checked.add(hillId);
-      // A day kept from an earlier answer is not current, though asking again would not help.
-      const isCurrent = dates.every(
-        (date) => ageMs(fetchedAtMsOn(forecast, date), nowMs) <= MAX_AGE_MS.current,
-      );
-      if (isCurrent) merits.set(hillId, meritOf(forecast, dates));
+      totalAgeMs += minute * MINUTE_MS - forecast.fetchedAtMs;
+      if (serves(forecast, MAX_AGE_MS.current)) checked.add(hillId);
+      else oldForecasts.set(hillId, forecast);
     });
+
+    function currentMerit({ id }: Hill): number | null {
+      const forecast = checked.has(id) ? forecasts.get(id) : undefined;
+      // A day kept from an earlier answer is not current, though asking again would not help.
+      const isKept = (date: UkDate): boolean =>
+        !!forecast && ageMs(fetchedAtMsOn(forecast, date), nowMs) > MAX_AGE_MS.current;
+      return !forecast || dates.some(isKept) ? null : meritOf(forecast, dates);
+    }
 
     const fetchedAtMs = ({ id }: Hill): number => forecasts.get(id)?.fetchedAtMs ?? 0;
     const isDue = ({ id }: Hill): boolean => !checked.has(id) && !isSetAside(id);
-    const currentMerit = ({ id }: Hill): number | null => merits.get(id) ?? null;
     const bestCases = lruMemoize(() =>
       guessBestCases(catalogue, (hill) => ({
         now: currentMerit(hill),
@@ -70,6 +76,7 @@ export function createSurveyor(
     );
 
     return {
+      stamp: [dates, minute, forecasts.size, totalAgeMs].join(),
       isChecked: ({ id }) => checked.has(id),
       isDue,
       isDueForWeek: (hill) =>
