@@ -21,7 +21,7 @@ const SHARES: Record<Priority, Limits> = {
   watched: { minute: 0.97, hour: 0.95, day: 0.88 },
   ranking: { minute: 0.8, hour: 0.85, day: 0.8 },
   saving: { minute: 0.78, hour: 0.8, day: 0.65 },
-  spare: { minute: 0.5, hour: 0.45, day: 0.5 },
+  spare: { minute: 0.4, hour: 0.45, day: 0.5 },
 };
 
 /** Background work leaves this share of the day for each waking hour still to come. */
