@@ -53,7 +53,7 @@ export function Sheet({
             <Text role="heading" variant="lead" maxScale={PINNED_MAX_SCALE} style={styles.title}>
               {title}
             </Text>
-            <Touchable onPress={onClose}>
+            <Touchable onPress={onClose} style={styles.close}>
               <Text variant="strong" tone="action" maxScale={PINNED_MAX_SCALE}>
                 {closeLabel}
               </Text>
@@ -84,5 +84,6 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
   },
   title: { flex: 1 },
+  close: { paddingHorizontal: space.sm, marginRight: -space.sm },
   body: { padding: space.lg, gap: space.sm },
 });
