@@ -1,5 +1,6 @@
 /** Guesses the best that a hill might score if it were fetched now. A guess is never shown. */
 
+import { weakMapMemoize } from 'reselect';
 import type { Hill } from '@/core/hills/hill';
 import { createNeighbourhood } from '../neighbours';
 import { BEST_SCORE } from '../ranking';
@@ -67,6 +68,10 @@ function movesOfNeighbours(catalogue: readonly Hill[], checked: Checked[]) {
   return (hillIndex: number) => neighbourhood.around(hillIndex, unexplored);
 }
 
+const indexesIn = weakMapMemoize(
+  (catalogue: readonly Hill[]) => new Map(catalogue.map((hill, index) => [hill, index])),
+);
+
 export type BestCase = (hill: Hill) => number;
 
 export function guessBestCases(
@@ -92,7 +97,10 @@ export function guessBestCases(
     return trust * (before + moved + EXTRA_MOVE * size) + (1 - trust) * afresh;
   }
 
-  const bestCases = new Map<Hill, number>();
-  catalogue.forEach((hill, hillIndex) => bestCases.set(hill, guess(hillIndex, hill)));
-  return (hill) => bestCases.get(hill) ?? 0;
+  const indexOf = indexesIn(catalogue);
+  const guesses = new Array<number | undefined>(catalogue.length);
+  return (hill) => {
+    const hillIndex = indexOf.get(hill);
+    return hillIndex === undefined ? 0 : (guesses[hillIndex] ??= guess(hillIndex, hill));
+  };
 }
