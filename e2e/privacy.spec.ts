@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { AxeBuilder } from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
+import { fixedWeather } from '../src/core/stand-in/weather';
 import { EVENTS } from '../src/core/telemetry/events';
 import { expect, START_MS, test } from './support/fixtures';
 import * as walker from './support/steps';
@@ -9,7 +10,7 @@ const { button, chip, choice, launch, openTab, shown } = walker;
 
 const UUID_V4 = /^[0-9a-f]{8}-[0-9a-f]{4}-4[0-9a-f]{3}-[89ab][0-9a-f]{3}-[0-9a-f]{12}$/;
 const POSITION = { latitude: 54.412345, longitude: -3.087654 };
-const HILL = { id: '2359', name: 'Scafell Pike' };
+const HILL = { id: '278', name: 'Ben Nevis' };
 
 const toggle = (page: Page, name: string) => page.getByRole('switch', { name });
 const identifier = (page: Page) => page.getByTestId('install-id');
@@ -50,9 +51,12 @@ test('a visit that uses every feature leaks nothing, to the network or to the lo
   await context.grantPermissions(['geolocation']);
   await context.setGeolocation(POSITION);
 
+  world.standIn.setWeather(fixedWeather({ tempC: -2, snowDepthM: 0.4 }));
   await launch(page);
   await walker.waitForScores(page);
   await choice(page, 'Tomorrow').click();
+  await button(page, 'Over 600 m').click();
+  await choice(page, 'Under 600 m').click();
   await chip(page, 'Wainwright').click();
   await walker.chooseArea(page, 'Cairngorms');
   await button(page, 'Clear filters').click();
@@ -70,9 +74,12 @@ test('a visit that uses every feature leaks nothing, to the network or to the lo
   await expect(page).toHaveURL(`/hill/${HILL.id}`);
   await crashTwice(page, uncaughtErrors, `${HILL.name} from ${POSITION.latitude}`);
   expect(world.outsideRequests).toEqual([]);
-  await button(page, 'Route guide').click();
-  const guideUrl = await page.locator('iframe').getAttribute('src');
-  await button(page, 'Close').click();
+  const pageUrls = [];
+  for (const link of ['Route guide', /^Avalanche forecast/]) {
+    await button(page, link).click();
+    pageUrls.push(await page.locator('iframe').getAttribute('src'));
+    await button(page, 'Close').click();
+  }
   await button(page, 'Back').click();
 
   await openTab(page, 'Settings');
@@ -93,6 +100,13 @@ test('a visit that uses every feature leaks nothing, to the network or to the lo
   await test.step('every kind of event was recorded', () => {
     const names = new Set(log.events.map(({ event }) => event.name));
     expect(names).toEqual(new Set(Object.keys(EVENTS)));
+    expect(log.events.map(({ event }) => event)).toEqual(
+      expect.arrayContaining([
+        { name: 'filter_changed', filter: 'height' },
+        { name: 'link_opened', kind: 'avalanche', outcome: 'opened' },
+        { name: 'visit_began', cache_age: 'none' },
+      ]),
+    );
     expect(log.crashes).toMatchObject([
       { kind: 'uncaught', errorClass: 'RangeError' },
       { kind: 'rejection', errorClass: 'TypeError' },
@@ -100,7 +114,17 @@ test('a visit that uses every feature leaks nothing, to the network or to the lo
   });
 
   await test.step('the log holds nothing that was planted', async () => {
-    const planted = ['zqx', 'scafell', HILL.id, 'cairngorms', 'wainwright', '54.41', '3.08'];
+    const planted = [
+      'zqx',
+      'nevis',
+      'lochaber',
+      `"${HILL.id}"`,
+      '600 m',
+      'cairngorms',
+      'wainwright',
+      '54.41',
+      '3.08',
+    ];
     const text = (
       JSON.stringify(log) + (await storedLog(page)).replace(installId, '')
     ).toLowerCase();
@@ -110,8 +134,8 @@ test('a visit that uses every feature leaks nothing, to the network or to the lo
     expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain('54.4123');
   });
 
-  await test.step('only files, forecasts, sync calls and the page asked for were requested', () => {
-    expect(world.outsideRequests).toEqual([guideUrl]);
+  await test.step('only files, forecasts, sync calls and the pages asked for were requested', () => {
+    expect(world.outsideRequests).toEqual(pageUrls);
     const posts = requests.filter((request) => request.method() !== 'GET');
     expect(posts.map((request) => request.url())).toEqual([
       `${baseURL}/sync-codes`,

@@ -10,9 +10,9 @@ import { space } from '@/shared/ui/theme';
 import { Touchable } from '@/shared/ui/touchable';
 import { useWeekLook } from './use-week-look';
 
-/** Seven days must fit across a small phone. */
+/** Seven days of "100?" must fit across a small phone. */
 const SCORE_MAX_SCALE = 1.15;
-export const WEEK_HEIGHT = 54;
+export const WEEK_HEIGHT = 52;
 
 /** Text, since a screen of stormy weeks would need dozens of drawn signs, and open slowly. */
 const HAZARD_MARK = '! ';
@@ -48,7 +48,7 @@ export function WeekScores({
               {`${mark ? HAZARD_MARK : ''}${shortWeekdayName(day.date)}`}
             </Text>
             <Text
-              variant="strong"
+              variant="control"
               maxScale={SCORE_MAX_SCALE}
               style={[
                 styles.score,

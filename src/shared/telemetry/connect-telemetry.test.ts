@@ -147,7 +147,9 @@ describe('whether fetching works', () => {
   test("each visit notes its newest forecast's age, and its first wait for a current ranking", async () => {
     const { clock, eventsOf } = await launch();
     const saved = savedAt(-50 * HOUR_MS, -5 * HOUR_MS);
-    expect(timings(eventsOf(EXPLORE, saved, cacheLoaded()))).toEqual(['1-6 h']);
+    expect(timings(eventsOf(EXPLORE, safetyAcknowledged(), saved, cacheLoaded()))).toEqual([
+      '1-6 h',
+    ]);
     await clock.advance(12_000);
     expect(eventsOf(CURRENT, rankingStatusChanged(false), CURRENT)).toEqual([
       { name: 'ranking_current', wait: '10-60 s' },
@@ -160,11 +162,19 @@ describe('whether fetching works', () => {
     expect(timings(eventsOf(BACK, CURRENT))).toEqual(['6-24 h', 'under 3 s']);
   });
 
+  test('a ranking that nobody wants yet, behind the safety notice, is not counted', async () => {
+    const { clock, eventsOf } = await launch();
+    expect(timings(eventsOf(EXPLORE, CURRENT, safetyAcknowledged()))).toEqual([]);
+    await clock.advance(4000);
+    expect(timings(eventsOf(rankingStatusChanged(false), CURRENT))).toEqual(['3-10 s']);
+  });
+
   test('time on other screens is no wait, and leaving is noted only from Explore', async () => {
     const { clock, eventsOf } = await launch();
-    expect(timings(eventsOf(cacheLoaded(), routeShown('search'), LEFT, BACK))).toEqual(['none']);
+    eventsOf(safetyAcknowledged(), routeShown('search'));
+    expect(timings(eventsOf(cacheLoaded(), CURRENT, LEFT, BACK))).toEqual(['none']);
     await clock.advance(5 * MINUTE_MS);
-    expect(timings(eventsOf(EXPLORE, CURRENT, LEFT))).toEqual(['under 3 s']);
+    expect(timings(eventsOf(EXPLORE, LEFT))).toEqual(['under 3 s']);
 
     await clock.advance(HOUR_MS);
     expect(timings(eventsOf(BACK, rankingStatusChanged(false), LEFT))).toEqual([

@@ -11,6 +11,8 @@ import { safetyAcknowledged } from '@/shared/store/settings-slice';
 import type { RootState } from '@/shared/store/store';
 import { appSwitched, routeShown } from './actions';
 
+const EXPLORE = '';
+
 function visitBegan({ forecasts }: RootState, nowMs: number): UsageEvent {
   const agesMs = Object.values(forecasts.byHillId).map((it) => ageMs(it.fetchedAtMs, nowMs));
   return {
@@ -29,11 +31,22 @@ export function timeVisits(
   let route: string | undefined;
   const waitedMs = (): number => clock.nowMs() - waitBeganMs;
 
-  function onLeaving({ forecasts }: RootState): void {
-    leftAtMs = clock.nowMs();
-    if (!awaited.currentRanking || route !== '' || forecasts.isRankingCurrent) return;
-    record({ name: 'ranking_current', wait: 'left first' });
+  /** Away from Explore no ranking is wanted, and the loader calls that current. */
+  function endWait(wait: UsageEvent<'ranking_current'>['wait'], { settings }: RootState): void {
+    if (!awaited.currentRanking || route !== EXPLORE || !settings.safetyAcknowledged) return;
+    record({ name: 'ranking_current', wait });
     awaited.currentRanking = false;
+  }
+
+  /** A ranking that was current from the first has no change of status to show for it. */
+  function onLeavingExplore(state: RootState): void {
+    if (state.forecasts.isRankingCurrent) endWait(longWaitBucket(0), state);
+  }
+
+  function onLeaving(state: RootState): void {
+    leftAtMs = clock.nowMs();
+    onLeavingExplore(state);
+    endWait('left first', state);
   }
 
   function onReturn(state: RootState): void {
@@ -48,7 +61,8 @@ export function timeVisits(
     if (safetyAcknowledged.match(action)) {
       waitBeganMs = clock.nowMs();
     } else if (routeShown.match(action)) {
-      if (action.payload === '' && route !== undefined) waitBeganMs = clock.nowMs();
+      if (action.payload !== EXPLORE) onLeavingExplore(state);
+      else if (route !== undefined) waitBeganMs = clock.nowMs();
       route = action.payload;
     } else if (appSwitched.match(action)) {
       (action.payload ? onReturn : onLeaving)(state);
@@ -57,9 +71,8 @@ export function timeVisits(
     } else if (rankingShown.match(action) && awaited.firstScores) {
       record({ name: 'first_ranking', wait: waitBucket(waitedMs()) });
       awaited.firstScores = false;
-    } else if (rankingStatusChanged.match(action) && action.payload && awaited.currentRanking) {
-      record({ name: 'ranking_current', wait: longWaitBucket(waitedMs()) });
-      awaited.currentRanking = false;
+    } else if (rankingStatusChanged.match(action) && action.payload) {
+      endWait(longWaitBucket(waitedMs()), state);
     }
   };
 }
