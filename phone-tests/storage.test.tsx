@@ -7,6 +7,7 @@ import { pass, press } from './support/app';
 import { disk, failing } from './support/native-storage';
 import { relaunch } from './support/relaunch';
 
+/* eslint-disable @typescript-eslint/no-require-imports -- A mock's factory runs before any import. */
 jest.mock('@react-native-async-storage/async-storage', () => {
   require('react-native').NativeModules.RNCAsyncStorage = require('./support/native-storage');
   return jest.requireActual('@react-native-async-storage/async-storage');
