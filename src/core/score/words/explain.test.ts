@@ -106,6 +106,12 @@ test.each<[Pattern, string | undefined]>([
   expect(freezingLevel(dayOf(pattern), 1000)).toBe(words);
 });
 
+test('a level saved by older rules is not put above a frozen summit', () => {
+  const day = dayOf({ tempC: -3 });
+  const readings = { ...day.readings, freezingAboveSummitM: 500, freezingEstimated: false };
+  expect(freezingLevel({ ...day, readings }, 1000)).toBeUndefined();
+});
+
 test('each gap has a note', () => {
   const gaps = {
     visibilityM: null,

@@ -92,11 +92,14 @@ function measuredCloud(day: DayScore): string {
   return `Cloud base ${gapM > 0 ? `about ${formatMetres(gapM)}` : 'just'} above the summit; ${cover}`;
 }
 
+const isBelowFreezing = (day: DayScore): boolean =>
+  Math.min(...known(day, 'tempC')) < WINTER.freezesBelowC;
+
 /** Why the ground loses its winter points, if it does. */
 function wintryReason(day: DayScore): string | undefined {
   const { deepestSnowCm, freezingAboveSummitM } = day.readings;
   if (snowLies((deepestSnowCm ?? 0) / 100)) return snowDepth(day);
-  if (Math.min(...known(day, 'tempC')) < WINTER.freezesBelowC) return 'summit below freezing';
+  if (isBelowFreezing(day)) return 'summit below freezing';
   const isFrozenLower = freezingAboveSummitM !== null && freezingAboveSummitM < 0;
   return isFrozenLower ? 'freezing level below the summit' : undefined;
 }
@@ -194,10 +197,13 @@ export function explainDay(day: DayScore, unit: WindUnit): DayExplanation {
 }
 
 /** The lowest in the window. Undefined when it is unknown. */
-export function freezingLevel({ readings }: DayScore, heightM: number): string | undefined {
-  const { freezingAboveSummitM, freezingEstimated } = readings;
+export function freezingLevel(day: DayScore, heightM: number): string | undefined {
+  const { freezingAboveSummitM, freezingEstimated } = day.readings;
   if (freezingAboveSummitM === null) return undefined;
-  if (freezingAboveSummitM >= 0) return 'Freezing level above the summit';
+  if (freezingAboveSummitM >= 0) {
+    // The first rules saved the model's own level, which can be above a summit that is frozen.
+    return isBelowFreezing(day) ? undefined : 'Freezing level above the summit';
+  }
   const levelM = roughHeightM(Math.max(0, heightM + freezingAboveSummitM));
   // Rounding must not lift it clear of the summit.
   const shownM = levelM < heightM ? levelM : levelM - HEIGHT_STEP_M;
