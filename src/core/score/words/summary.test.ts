@@ -210,6 +210,10 @@ describe('every serious hazard is said, with its own hours', () =>
       'Storm-force south-westerly gusts to 71 mph by 17:00 will blow you over; gale from 11:00.',
     ],
     [
+      [{ gust: 85 }, during(11, 17, { precipMm: 0.6 }), during(18, 21, { precipMm: 5 })],
+      'Gale-force south-westerly gusts to 53 mph all day; rain from 10:00; heavy rain from 17:00.',
+    ],
+    [
       [SNOWSTORM, { gust: 90 }],
       'Gale-force gusts to 56 mph all day; whiteout likely all day; heavy snow all day.',
     ],

@@ -66,7 +66,12 @@ const isAboutFall = ({ covers }: Clause): boolean => covers.includes('falling');
 function clausesFor(day: DayScore, unit: WindUnit): Clause[] {
   const main = mainClauses(day, unit);
   const falling = isWetDay(day) && !main.some(isAboutFall) && fallingClause(day);
-  return falling ? [...main, falling] : main;
+  if (!falling) return main;
+  // The day's rain comes before the evening's weather, unless that leads the sentence.
+  const evening = main.filter(
+    ({ spell }, place) => place > 0 && spell?.hours.every((hour) => hour > WINDOW.lastHour),
+  );
+  return [...main.filter((clause) => !evening.includes(clause)), falling, ...evening];
 }
 
 /** The hour at which a fine morning gives way to the weather of one of `clauses`. */
