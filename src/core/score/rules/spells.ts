@@ -21,7 +21,15 @@ import {
 } from './limits';
 import type { SummitDay, SummitHour } from './summit';
 
-export type Spells = ReturnType<typeof findSpells>;
+type WatchedSpell = 'gale' | 'thunder' | 'whiteout' | 'freezingRain';
+type FallSpell = 'snow' | 'rain' | 'steadyFall' | 'downpour';
+type WindSpell = 'storm' | 'strongWind' | 'driftingWind' | 'chill';
+type OtherSpell = 'coldAndWet' | 'wetRock' | 'melting' | 'heat';
+
+export interface Spells extends Record<WatchedSpell | FallSpell | WindSpell | OtherSpell, HourSet> {
+  /** All that falls from 06:00 to 21:00. */
+  watchedMm: number;
+}
 
 // With no JIT, looking these up in every hour would be much of a batch's time.
 const UNKNOWN = NaN;
@@ -32,8 +40,8 @@ const { windKmh: driftingKmh } = DRIFTING_SNOW;
 const { firstHour: firstWatched } = WATCH;
 const { snowLiesOverM, freezesBelowC } = WINTER;
 
-/** Each is an HourSet, but for the total fall. An unknown value is NaN here, which meets no limit. */
-export function findSpells(day: SummitDay) {
+/** An unknown value is NaN here, which meets no limit. */
+export function findSpells(day: SummitDay): Spells {
   // Watched from 06:00 to 21:00.
   // prettier-ignore
   let gale = 0, thunder = 0, whiteout = 0, freezingRain = 0, snow = 0, rain = 0, steadyFall = 0, downpour = 0;
