@@ -2,6 +2,7 @@ import * as fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { weekFrom } from '@/core/calendar/day-choice';
 import { ukHourMs } from '@/core/calendar/uk-clock';
+import { HILLS } from '@/core/hills/catalogue';
 import { scoreDay } from '@/core/score/rules/day-score';
 import { LEVEL_OF } from '@/core/score/rules/hazard-levels';
 import { summitDay } from '@/core/score/rules/summit';
@@ -14,6 +15,7 @@ import {
   type Pattern,
   SEEDED,
 } from '@/core/score/testing/days';
+import { fixedWeather } from '@/core/stand-in/weather';
 import {
   buildForecast,
   dayOn,
@@ -23,6 +25,7 @@ import {
   scoreOn,
   toRow,
 } from './hill-forecast';
+import { trueForecast } from './testing/phone';
 
 const HILL = { id: '278', heightM: 1000, technical: false };
 const [SATURDAY, SUNDAY, MONDAY] = ['2027-01-09', '2027-01-10', '2027-01-11'];
@@ -32,6 +35,16 @@ const fetchedOn = (date: string, ...patterns: Pattern[]) =>
   buildForecast(HILL, modelHours(patterns, date, WEEK_HOURS), ukHourMs(date, 7));
 const weekScores = (forecast, from = SATURDAY) =>
   weekFrom(from).map((date) => scoreOn(forecast, date));
+
+test.each([
+  ['Helvellyn', ['strongWind', 'wetRock']],
+  ['Skiddaw', []],
+])('a wet 42 km/h on %s gives %j', (name, kinds) => {
+  const hill = HILLS.find((each) => each.name === name);
+  const weather = fixedWeather({ wind10mKmh: 42, precipMm: 0.3 });
+  const forecast = trueForecast(hill, weather, ukHourMs(SATURDAY, 7));
+  expect(dayOn(forecast, SATURDAY).hazards.map(({ kind }) => kind)).toEqual(kinds);
+});
 
 describe('the days kept', () => {
   test('are the seven from the UK date of the fetch', () => {

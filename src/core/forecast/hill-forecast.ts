@@ -48,14 +48,16 @@ const datesToKeep = lruMemoize((nowMs: number): { today: UkDate; dates: [UkDate,
 
 /** Undefined when the hours give no score and no hazard for any day from today. */
 export function buildForecast(
-  hill: Pick<Hill, 'id' | 'heightM' | 'technical'>,
+  hill: Pick<Hill, 'id' | 'heightM' | 'technical' | 'terrainWarning'>,
   hours: ModelHours,
   fetchedAtMs: number,
 ): HillForecast | undefined {
   const { today, dates } = datesToKeep(fetchedAtMs);
+  // Helvellyn is not hidden as technical, but wind and wet rock matter as much on its edges.
+  const technical = hill.technical || hill.terrainWarning?.kind === 'some-routes';
   let tellsSomething = false;
   const packedDays = dates.map((date) => {
-    const day = summitDay(hill, hours, date);
+    const day = summitDay({ heightM: hill.heightM, technical }, hours, date);
     const judged = judgeDay(day);
     tellsSomething ||= date >= today && (judged.score !== null || judged.hazards.length > 0);
     return packDay(judged, day.hours);
