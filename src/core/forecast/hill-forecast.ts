@@ -31,7 +31,9 @@ function forecastOf(hillId: HillId, row: string): HillForecast | undefined {
   const index = indexRow(row);
   if (!index) return undefined;
   const scores = index.dayStarts.map((at) => packedScore(row, at));
-  const hazardLevels = index.dayStarts.map((at) => packedHazardLevel(row, at));
+  const hazardLevels = index.dayStarts.map((at, day) =>
+    packedHazardLevel(row, at, scores[day] ?? null),
+  );
   return { hillId, row, ...index, scores, hazardLevels };
 }
 

@@ -240,20 +240,26 @@ export const packDay = (day: JudgedDay, hours: readonly SummitHour[]): string =>
 
 export const packedScore = (row: string, at: number): number | null => cellAt(row, at);
 
-/** The cells of the factors are left out of a day with no score. */
-const gapsAt = (row: string, at: number): number =>
-  at + HEAD_LENGTH + (packedScore(row, at) === null ? 0 : FACTORS_LENGTH);
+/** The factors are left out of a day with no score. */
+const headLength = (score: number | null): number =>
+  score === null ? HEAD_LENGTH : HEAD_LENGTH + FACTORS_LENGTH;
 
 export const packedIsPartial = (row: string, at: number): boolean =>
-  cellAt(row, gapsAt(row, at)) !== 0;
+  cellAt(row, at + headLength(packedScore(row, at))) !== 0;
 
-export function packedHazardLevel(row: string, at: number): HazardLevel | null {
+/** Every day of every row is read at start-up, so this is handed the score that is already known. */
+export function packedHazardLevel(
+  row: string,
+  at: number,
+  score: number | null,
+): HazardLevel | null {
   const count = digitAt(row, at + CELL_LENGTH);
   if (count === 0) return null;
-  const first = gapsAt(row, at) + GAPS_TO_HAZARDS_LENGTH;
-  let worst = Infinity;
-  for (let index = 0; index < count; index++) {
-    worst = Math.min(worst, LEVEL_RANK_BY_ID[digitAt(row, first + index * HAZARD_LENGTH)] ?? 0);
+  const first = at + headLength(score) + GAPS_TO_HAZARDS_LENGTH;
+  let worst: number = HAZARD_LEVELS.length;
+  for (let index = 0; index < count && worst > 0; index++) {
+    const rank = LEVEL_RANK_BY_ID[digitAt(row, first + index * HAZARD_LENGTH)] ?? 0;
+    if (rank < worst) worst = rank;
   }
   return HAZARD_LEVELS[worst] ?? null;
 }
