@@ -4,7 +4,7 @@ import { HOUR_MS } from '@/core/calendar/uk-clock';
 import { trueForecast } from '@/core/forecast/testing/phone';
 import { hillById } from '@/core/hills/catalogue';
 import { fixedWeather } from '@/core/stand-in/weather';
-import { daysOlderThan, weekLook } from './week-look';
+import { staleDays, weekLook } from './week-look';
 
 const NOW_MS = Date.parse('2027-01-06T08:00Z');
 const WEEK = weekFrom('2027-01-06');
@@ -35,8 +35,7 @@ test('a day that the forecast does not reach has no score', () => {
   expect(nextDay.at(-1)).toMatchObject({ text: '—', style: 'none', spoken: 'Wednesday No score' });
 });
 
-test('days are old once past the age, and when they come from the future', () => {
-  const after = (hours) =>
-    daysOlderThan(12 * HOUR_MS, forecastWith({}), WEEK, NOW_MS + hours * HOUR_MS);
+test('days are stale after 12 hours, and when they come from the future', () => {
+  const after = (hours) => staleDays(forecastWith({}), WEEK, NOW_MS + hours * HOUR_MS);
   expect([12, 13, -1].map(after)).toEqual([[], WEEK, WEEK]);
 });

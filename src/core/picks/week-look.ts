@@ -1,6 +1,6 @@
 import { weekdayName } from '@/core/calendar/date-names';
 import type { UkDate } from '@/core/calendar/uk-clock';
-import { ageMs } from '@/core/forecast/freshness';
+import { isStale } from '@/core/forecast/freshness';
 import { fetchedAtMsOn, type HillForecast, isPartialOn } from '@/core/forecast/hill-forecast';
 import { NO_SCORE, type ScoreLook, scoreLook } from './score-look';
 
@@ -9,13 +9,12 @@ export interface DayLook extends Pick<ScoreLook, 'style' | 'flag' | 'spoken'> {
   text: string;
 }
 
-export const daysOlderThan = (
-  maxAgeMs: number,
+export const staleDays = (
   forecast: HillForecast | undefined,
   dates: readonly UkDate[],
   nowMs: number,
 ): UkDate[] =>
-  forecast ? dates.filter((date) => ageMs(fetchedAtMsOn(forecast, date), nowMs) > maxAgeMs) : [];
+  forecast ? dates.filter((date) => isStale(fetchedAtMsOn(forecast, date), nowMs)) : [];
 
 /** Seven small scores have no room for caveats, so an old or partial day loses its band's colour. */
 export function weekLook(
