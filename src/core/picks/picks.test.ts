@@ -6,7 +6,7 @@ import { fixedWeather } from '@/core/stand-in/weather';
 import { ageCaveats } from './age-words';
 import { coverageOf } from './coverage';
 import { filterHills } from './filters';
-import { outlookFor } from './outlook';
+import { briefingFor } from './briefing';
 import { rankedList, scoringAtLeast } from './picks';
 import { scoreLook } from './score-look';
 
@@ -140,31 +140,40 @@ describe('coverage', () => {
 describe('a weekend', () => {
   function weekend(times) {
     const week = forecast(hill('1'), at(times));
-    return { ...outlookFor(week, WEEKEND, 'mph'), score: scoreLook(week, WEEKEND).score };
+    return { ...briefingFor(week, WEEKEND, 'mph'), score: scoreLook(week, WEEKEND).score };
   }
 
   test("is the mean of both days, leads with the worse, and keeps the other's hazard", () => {
-    const outlook = weekend({ '2027-01-09T12': THUNDER, '2027-01-10T12': GALE });
-    expect(outlook.score).toBe(65);
-    expect(outlook.hazards).toEqual([
+    const briefing = weekend({ '2027-01-09T12': THUNDER, '2027-01-10T12': GALE });
+    expect(briefing.score).toBe(65);
+    expect(briefing.hazards).toEqual([
       { label: 'Sun: Gale', level: 'serious' },
       { label: expect.stringMatching(/^Sat: Thunder/), level: 'serious' },
     ]);
-    expect(outlook.summaries).toEqual([
+    expect(briefing.summaries).toEqual([
       expect.stringMatching(/^Sun 30\/100 /),
       expect.stringMatching(/^Sat 100\/100 /),
     ]);
-    expect(outlook.betterDay).toMatch(/^Sat: Thunder.*, 100\/100$/);
+    expect(briefing.betterDay).toMatch(/^Sat: Thunder.*, 100\/100$/);
   });
 
   test('leads with a dangerous day, though it scores more', () => {
-    const outlook = weekend({ '2027-01-09T12': { gust10mKmh: 60 }, '2027-01-10T12': THUNDER });
-    expect(outlook.summaries[0]).toMatch(/^Sun 100\/100 /);
+    const briefing = weekend({ '2027-01-09T12': { gust10mKmh: 60 }, '2027-01-10T12': THUNDER });
+    expect(briefing.summaries[0]).toMatch(/^Sun 100\/100 /);
   });
 
   test('has no score when one day has none, and leads with that day', () => {
-    const outlook = weekend({ '2027-01-10T12': { gust10mKmh: null } });
-    expect(outlook).toMatchObject({ score: null, betterDay: 'Sat 100/100' });
+    const briefing = weekend({ '2027-01-10T12': { gust10mKmh: null } });
+    expect(briefing).toMatchObject({ score: null, betterDay: 'Sat 100/100' });
+  });
+
+  test('that is out of date praises neither day, even when the other is dangerous', () => {
+    const week = forecast(hill('1'), at({ '2027-01-09T12': THUNDER }));
+    expect(briefingFor(week, WEEKEND, 'mph', true)).toEqual({
+      partial: false,
+      hazards: [{ label: 'Sat: Thunder', level: 'serious' }],
+      summaries: [expect.stringMatching(/^Out of date/)],
+    });
   });
 
   test('is partial when one day is', () => {
@@ -174,12 +183,12 @@ describe('a weekend', () => {
 });
 
 test('a gale by day and another in the evening count as one hazard', () => {
-  const { hazards } = outlookFor(forecast(hill('1'), GALE), TODAY, 'mph');
+  const { hazards } = briefingFor(forecast(hill('1'), GALE), TODAY, 'mph');
   expect(hazards).toEqual([{ label: 'Gale', level: 'serious' }]);
 });
 
-test('a forecast that has run out gives no outlook', () => {
-  expect(outlookFor(forecast(hill('1')), ['2027-01-13'], 'mph')).toBeUndefined();
+test('a forecast that has run out gives no briefing', () => {
+  expect(briefingFor(forecast(hill('1')), ['2027-01-13'], 'mph')).toBeUndefined();
 });
 
 test.each([

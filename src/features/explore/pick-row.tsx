@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 import type { ChosenDates } from '@/core/calendar/day-choice';
 import { distanceKm } from '@/core/hills/distance';
 import type { Hill, Position } from '@/core/hills/hill';
-import { useOutlook } from '@/hooks/use-outlook';
+import { useBriefing } from '@/hooks/use-briefing';
 import { HillRow } from '@/shared/ui/hill-row';
 import type { HillRowLayout } from '@/shared/ui/hill-row-layout';
 
@@ -14,7 +14,7 @@ interface Props {
 }
 
 export const PickRow = memo(function PickRow({ hill, dates, layout, nearTo }: Props): ReactElement {
-  const outlook = useOutlook(hill.id, dates);
+  const briefing = useBriefing(hill.id, dates);
   const km = nearTo && distanceKm(nearTo, hill);
-  return <HillRow hill={hill} layout={layout} distanceKm={km} {...outlook} />;
+  return <HillRow hill={hill} layout={layout} distanceKm={km} {...briefing} />;
 });

@@ -4,7 +4,7 @@ import { GestureDetector, type PanGesture } from 'react-native-gesture-handler';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import type { Hill } from '@/core/hills/hill';
 import { useChosenDates } from '@/hooks/use-chosen-day';
-import { useOutlook } from '@/hooks/use-outlook';
+import { useBriefing } from '@/hooks/use-briefing';
 import { useTheme } from '@/shared/ui/appearance';
 import { IconButton } from '@/shared/ui/button';
 import { HillRow } from '@/shared/ui/hill-row';
@@ -35,7 +35,7 @@ export const useFavouriteRowHeight = (): number => useHeadLayout().height - TRIM
 
 export function FavouriteRow({ hill, drag, onRemove, onOptions }: Props): ReactElement {
   const { danger, hairline, paper } = useTheme();
-  const outlook = useOutlook(hill.id, useChosenDates());
+  const briefing = useBriefing(hill.id, useChosenDates());
   const layout = useHeadLayout();
   // On the web, the mouse button coming up after a swipe would also click the row.
   const [swiping, setSwiping] = useState(false);
@@ -56,7 +56,7 @@ export function FavouriteRow({ hill, drag, onRemove, onOptions }: Props): ReactE
       <View style={[styles.row, { backgroundColor: paper, borderColor: hairline }]}>
         <View style={[styles.head, { height: layout.height - TRIM }]}>
           <View style={styles.hill}>
-            <HillRow hill={hill} layout={layout} disabled={swiping} {...outlook} />
+            <HillRow hill={hill} layout={layout} disabled={swiping} {...briefing} />
           </View>
           <View style={styles.controls}>
             <GestureDetector gesture={drag}>

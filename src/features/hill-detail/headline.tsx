@@ -2,21 +2,18 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ChosenDates } from '@/core/calendar/day-choice';
 import type { HillId } from '@/core/hills/hill';
-import { useIsOutOfDate } from '@/hooks/use-out-of-date';
-import { useOutlook } from '@/hooks/use-outlook';
+import { useBriefing } from '@/hooks/use-briefing';
 import { useFontScale } from '@/shared/ui/appearance';
 import { HazardBadge } from '@/shared/ui/badges';
 import { Text } from '@/shared/ui/text';
 import { space } from '@/shared/ui/theme';
 import { ScoreRing } from './score-ring';
 
-const OUT_OF_DATE = 'Out of date. Newer forecasts nearby are worse, so don’t rely on this one.';
-
 /** The score, never without its worst hazard and the sentence that says what it means. */
 export function Headline({ hillId, dates }: { hillId: HillId; dates: ChosenDates }): ReactElement {
-  const { outlook, look, caveats } = useOutlook(hillId, dates);
-  const sentences = useIsOutOfDate(hillId, dates) ? [OUT_OF_DATE] : outlook.summaries;
-  const [worst] = outlook.hazards;
+  const { briefing, look, caveats } = useBriefing(hillId, dates);
+  const sentences = briefing.summaries;
+  const [worst] = briefing.hazards;
   const flexBasis = 150 * useFontScale();
   return (
     <View style={styles.headline}>

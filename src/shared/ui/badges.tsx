@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Hill } from '@/core/hills/hill';
-import type { NamedHazard } from '@/core/picks/outlook';
+import type { NamedHazard } from '@/core/picks/briefing';
 import { useTheme } from './appearance';
 import { Icon } from './icon';
 import { Text } from './text';

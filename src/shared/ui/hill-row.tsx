@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { placeOf } from '@/core/hills/areas';
 import type { Hill } from '@/core/hills/hill';
-import type { Outlook } from '@/core/picks/outlook';
+import type { Briefing } from '@/core/picks/briefing';
 import type { ScoreLook } from '@/core/picks/score-look';
 import { formatKm, formatMetres } from '@/core/units';
 import { openHill } from '@/shared/navigation';
@@ -17,7 +17,7 @@ import { Touchable } from './touchable';
 
 interface HillRowProps {
   hill: Hill;
-  outlook: Outlook;
+  briefing: Briefing;
   look: ScoreLook;
   /** Reasons to trust the score less, in a word or two each. */
   caveats: string[];
@@ -26,16 +26,13 @@ interface HillRowProps {
   disabled?: boolean;
 }
 
-/** It stands in for a summary that would otherwise praise weather that has gone. */
-const OUT_OF_DATE = 'Out of date: newer forecasts nearby are worse.';
-
-const spoken = ({ hill, outlook, look, caveats, distanceKm }: HillRowProps): string =>
+const spoken = ({ hill, briefing, look, caveats, distanceKm }: HillRowProps): string =>
   [
     hill.name,
     look.spoken,
-    ...outlook.hazards.map(({ label }) => label),
+    ...briefing.hazards.map(({ label }) => label),
     ...caveats,
-    ...(look.style === 'outOfDate' ? [OUT_OF_DATE] : outlook.summaries),
+    ...briefing.summaries,
     hill.technical && 'Technical',
     distanceKm !== undefined && `${formatKm(distanceKm)} away`,
     formatMetres(hill.heightM),
@@ -46,10 +43,9 @@ const spoken = ({ hill, outlook, look, caveats, distanceKm }: HillRowProps): str
     .join('; ');
 
 export function HillRow(props: HillRowProps): ReactElement {
-  const { hill, outlook, look, caveats, layout, distanceKm, disabled } = props;
+  const { hill, briefing, look, caveats, layout, distanceKm, disabled } = props;
   const { hairline, paper } = useTheme();
-  const [worstHazard, ...otherHazards] = outlook.hazards;
-  const isOutOfDate = look.style === 'outOfDate';
+  const [worstHazard, ...otherHazards] = briefing.hazards;
   return (
     <Touchable
       testID={`hill-row-${hill.id}`}
@@ -104,11 +100,11 @@ export function HillRow(props: HillRowProps): ReactElement {
         </View>
         <View style={[styles.clipped, { height: layout.summaryHeight }]}>
           <Text testID="row-summary" variant="small" numberOfLines={layout.summaryLines}>
-            {isOutOfDate ? OUT_OF_DATE : outlook.summaries[0]}
+            {briefing.summaries[0]}
           </Text>
-          {!isOutOfDate && outlook.betterDay !== undefined && (
+          {briefing.betterDay !== undefined && (
             <Text variant="small" tone="muted">
-              {outlook.betterDay}
+              {briefing.betterDay}
             </Text>
           )}
         </View>

@@ -3,41 +3,41 @@ import { missingScoreMessage } from '@/core/forecast/wording';
 import type { HillId } from '@/core/hills/hill';
 import { ageCaveats } from '@/core/picks/age-words';
 import { fetchedAtMsFor } from '@/core/picks/coverage';
-import { type Outlook, outlookFor } from '@/core/picks/outlook';
+import { type Briefing, briefingFor } from '@/core/picks/briefing';
 import { type ScoreLook, scoreLook } from '@/core/picks/score-look';
-import { useClock } from './use-clock';
-import { useHillForecast } from './use-forecasts';
-import { useIsOutOfDate } from './use-out-of-date';
-import { useAppSelector } from './use-store';
+import { useClock } from '@/hooks/use-clock';
+import { useHillForecast } from '@/hooks/use-forecasts';
+import { useIsOutOfDate } from '@/hooks/use-out-of-date';
+import { useAppSelector } from '@/hooks/use-store';
 
 /** Watches one hill alone, so a batch arriving redraws only the rows that it changed. */
-export function useOutlook(
+export function useBriefing(
   hillId: HillId,
   dates: ChosenDates,
-): { outlook: Outlook; look: ScoreLook; caveats: string[] } {
+): { briefing: Briefing; look: ScoreLook; caveats: string[] } {
   const forecast = useHillForecast(hillId);
   const isOutOfDate = useIsOutOfDate(hillId, dates);
   const age = useClock((nowMs) =>
     forecast ? ageCaveats(fetchedAtMsFor(forecast, dates), nowMs).join() : '',
   );
   const windUnit = useAppSelector((state) => state.settings.windUnit);
-  const outlook = forecast && outlookFor(forecast, dates, windUnit);
-  const hasOutlook = outlook !== undefined;
+  const briefing = forecast && briefingFor(forecast, dates, windUnit, isOutOfDate);
+  const hasBriefing = briefing !== undefined;
   const whyMissing = useAppSelector(({ forecasts: { problem, unavailable } }) =>
-    hasOutlook ? '' : missingScoreMessage(problem, unavailable.includes(hillId)),
+    hasBriefing ? '' : missingScoreMessage(problem, unavailable.includes(hillId)),
   );
   const look = scoreLook(forecast, dates, isOutOfDate);
 
-  if (!outlook) {
+  if (!briefing) {
     return {
-      outlook: { partial: false, hazards: [], summaries: [whyMissing] },
+      briefing: { partial: false, hazards: [], summaries: [whyMissing] },
       look,
       caveats: [],
     };
   }
   return {
-    outlook,
+    briefing,
     look,
-    caveats: [outlook.partial ? 'Partial' : '', ...age.split(',')].filter(Boolean),
+    caveats: [briefing.partial ? 'Partial' : '', ...age.split(',')].filter(Boolean),
   };
 }

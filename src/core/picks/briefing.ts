@@ -14,8 +14,8 @@ export interface NamedHazard {
   level: HazardLevel;
 }
 
-/** What a row or a map card says about the chosen day, or both days of a weekend. */
-export interface Outlook {
+/** What a row or Detail's headline says about the chosen day, or both days of a weekend. */
+export interface Briefing {
   partial: boolean;
   /** The worst first. */
   hazards: NamedHazard[];
@@ -24,6 +24,9 @@ export interface Outlook {
   /** The better day of a weekend, in the few words that a row has room for. */
   betterDay?: string;
 }
+
+/** It stands in for summaries that would praise weather that has gone. */
+const OUT_OF_DATE = 'Out of date. Newer forecasts nearby are worse, so don’t rely on this one.';
 
 interface NamedDay {
   name: string;
@@ -56,17 +59,18 @@ function inBrief(named: NamedDay): string {
 }
 
 /** Undefined when the forecast reaches none of the dates. */
-export function outlookFor(
+export function briefingFor(
   forecast: HillForecast,
   dates: ChosenDates,
   windUnit: WindUnit,
-): Outlook | undefined {
+  isOutOfDate = false,
+): Briefing | undefined {
   const days = dates
     .map((date): NamedDay => ({ name: shortWeekdayName(date), day: dayOn(forecast, date) }))
     .sort(worseDayFirst);
   if (days.every(({ day }) => !day)) return undefined;
   const isWeekend = dates.length > 1;
-  return {
+  const warnings = {
     partial: days.some(({ day }) => day?.partial),
     hazards: days
       .flatMap((named) => distinctHazards(named).map((hazard) => ({ name: named.name, hazard })))
@@ -75,6 +79,10 @@ export function outlookFor(
         label: (isWeekend ? `${name}: ` : '') + hazardLabel(hazard),
         level: LEVEL_OF[hazard.kind],
       })),
+  };
+  if (isOutOfDate) return { ...warnings, summaries: [OUT_OF_DATE] };
+  return {
+    ...warnings,
     summaries: days.map((named) => {
       const { name, day } = named;
       const summary = day ? unitsUnbroken(summarise(day, windUnit)) : 'No forecast yet.';
