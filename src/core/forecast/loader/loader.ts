@@ -64,6 +64,7 @@ export function startLoader(options: LoaderOptions): Loader {
   let lastOpened = '';
   let refreshAskedAtMs = -Infinity;
   let cancelSettling: (() => void) | undefined;
+  let isBusyWithRankingCurrent = false;
 
   const plan = (): Plan =>
     fetchOrder({
@@ -119,7 +120,8 @@ export function startLoader(options: LoaderOptions): Loader {
     if (batch?.priority !== 'open' && batch?.priority !== 'watched')
       report({ outOfQuota: heldBack });
     if (batch) {
-      await serve(batch);
+      isBusyWithRankingCurrent = isRankingCurrent();
+      await serve(batch).finally(() => (isBusyWithRankingCurrent = false));
       return clock.nowMs();
     }
     // With no hill waiting, an old failure is no longer anyone's problem.
@@ -148,13 +150,22 @@ export function startLoader(options: LoaderOptions): Loader {
     wake();
   }
 
+  /** A request in flight can take many seconds, in which the last ranking must not vouch for this. */
+  function serveNewDemand(): void {
+    if (isBusyWithRankingCurrent && !plan().isRankingCurrent()) {
+      isBusyWithRankingCurrent = false;
+      report({ isRankingCurrent: false });
+    }
+    wake();
+  }
+
   return {
     demandChanged() {
       const opened = demand().open.join();
       if (opened !== '' && opened !== lastOpened) retryNow();
       lastOpened = opened;
       cancelSettling?.();
-      cancelSettling = clock.after(DEMAND_SETTLES_MS, wake);
+      cancelSettling = clock.after(DEMAND_SETTLES_MS, serveNewDemand);
     },
 
     foregroundChanged() {
@@ -177,7 +188,7 @@ export function startLoader(options: LoaderOptions): Loader {
     refreshAsked() {
       refreshAskedAtMs = clock.nowMs();
       faults.startAfresh();
-      wake();
+      serveNewDemand();
     },
   };
 }

@@ -66,6 +66,19 @@ test('when little has changed it rests within 200 hills, with a current head and
   expect(app.rows(Infinity).filter(({ standing }) => standing !== 'pick')).toEqual([]);
 });
 
+test('a settled ranking does not vouch for a new one while a slow request is in flight', async () => {
+  const { world, app } = comeBack(13, breezy, { filtered: MUNROS.slice(0, 20) });
+  await world.clock.advance(3.2 * SECOND_MS);
+  expect(app.isRankingCurrent).toBe(true);
+  const requestCount = world.asked().length;
+
+  app.want({ filtered: HILLS });
+  await world.clock.advance(200);
+
+  expect(world.asked()).toHaveLength(requestCount);
+  expect(app.isRankingCurrent).toBe(false);
+});
+
 test('a flicker of signal in unchanged weather costs no hill its place offline next morning', async () => {
   const { world, app } = comeBack(13, breezy, { filtered: HILLS });
   await world.clock.advance(2.5 * SECOND_MS);
