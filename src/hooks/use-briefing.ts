@@ -2,7 +2,7 @@ import type { ChosenDates } from '@/core/calendar/day-choice';
 import { missingScoreMessage } from '@/core/forecast/wording';
 import type { HillId } from '@/core/hills/hill';
 import { ageCaveats } from '@/core/picks/age-words';
-import { fetchedAtMsFor } from '@/core/picks/coverage';
+import { fetchedAtMsFor } from '@/core/picks/fetch-times';
 import { type Briefing, briefingFor } from '@/core/picks/briefing';
 import { type ScoreLook, scoreLook } from '@/core/picks/score-look';
 import { useClock } from '@/hooks/use-clock';

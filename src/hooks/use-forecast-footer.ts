@@ -4,7 +4,7 @@ import { problemMessage } from '@/core/forecast/wording';
 import type { Hill } from '@/core/hills/hill';
 import { updatedLabel } from '@/core/picks/age-words';
 import { type Checking, progressOf } from '@/core/picks/checking-words';
-import { fetchTimesMs } from '@/core/picks/coverage';
+import { fetchTimesMs } from '@/core/picks/fetch-times';
 import type { ForecastFooterProps } from '@/shared/ui/forecast-footer';
 import { useChecking } from './use-checking';
 import { useNowMs } from './use-clock';

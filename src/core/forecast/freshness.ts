@@ -11,6 +11,9 @@ export const CLOCK_SLACK_MS = 2 * MINUTE_MS;
 export const ageMs = (fetchedAtMs: number, nowMs: number): number =>
   fetchedAtMs > nowMs + CLOCK_SLACK_MS ? Infinity : nowMs - fetchedAtMs;
 
+export const isCurrent = (fetchedAtMs: number, nowMs: number): boolean =>
+  ageMs(fetchedAtMs, nowMs) <= MAX_AGE_MS.current;
+
 export const isStale = (fetchedAtMs: number, nowMs: number): boolean =>
   ageMs(fetchedAtMs, nowMs) > MAX_AGE_MS.stale;
 

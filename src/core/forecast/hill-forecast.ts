@@ -27,6 +27,8 @@ export interface HillForecast extends Readonly<RowIndex> {
   readonly hazardLevels: readonly (HazardLevel | null)[];
 }
 
+export type Forecasts = Readonly<Record<HillId, HillForecast>>;
+
 function forecastOf(hillId: HillId, row: string): HillForecast | undefined {
   const index = indexRow(row);
   if (!index) return undefined;

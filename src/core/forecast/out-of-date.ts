@@ -4,7 +4,7 @@ import { weakMapMemoize } from 'reselect';
 import type { UkDate } from '@/core/calendar/uk-clock';
 import type { Hill, HillId } from '@/core/hills/hill';
 import { MAX_AGE_MS } from './freshness';
-import { fetchedAtMsOn, type HillForecast } from './hill-forecast';
+import { fetchedAtMsOn, type Forecasts, type HillForecast } from './hill-forecast';
 import { createNeighbourhood } from './neighbours';
 import { DANGEROUS_SHARE, hasSeriousHazard, meritOf } from './ranking';
 
@@ -13,8 +13,6 @@ const CONTRADICTED_BY_POINTS = 4;
 
 /** Cloud or a gale on higher tops says little of a lower one, which is allowed this much. */
 const ALLOWED_POINTS_PER_M = 0.04;
-
-type Forecasts = Readonly<Record<HillId, HillForecast>>;
 
 interface Scored {
   hill: Hill;

@@ -1,7 +1,7 @@
 import type { ChosenDates } from '@/core/calendar/day-choice';
 import type { Hill, HillId } from '@/core/hills/hill';
 import { roundHalfUp } from '@/core/score/arithmetic';
-import { hazardLevelOn, type HillForecast, scoreOn } from './hill-forecast';
+import { type Forecasts, hazardLevelOn, type HillForecast, scoreOn } from './hill-forecast';
 
 export const weekendScore = (saturday: number | null, sunday: number | null): number | null =>
   saturday === null || sunday === null ? null : roundHalfUp((saturday + sunday) / 2);
@@ -45,7 +45,7 @@ export type Standing = (typeof STANDINGS)[number];
 export type Ranking = Record<Standing, Hill[]>;
 
 export interface RankingBasis {
-  forecasts: Readonly<Record<HillId, HillForecast>>;
+  forecasts: Forecasts;
   dates: ChosenDates;
   /** Newer forecasts nearby contradict this hill's own. */
   isOutOfDate(hillId: HillId): boolean;

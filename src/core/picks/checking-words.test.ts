@@ -43,6 +43,7 @@ test.each([
   [{ current: 2, old: 7, isSettled: true }, SO_FAR, /^7 others .* over an hour ago/, true],
   [{ current: 8, failed: 1 }, SO_FAR, /^1 other could not be checked/, true],
   [{ current: 2, old: 7, problem: OFFLINE }, SO_FAR, /^7 others could not be checked/, false],
+  [{ failed: 9, saved: 9 }, 'No current score for these hills', /missing or incomplete/, false],
   [{ old: 9 }, 'Waiting for forecast', /are old/, false],
   [{ old: 9, isSettled: true }, 'No current forecast for these hills', /are old/, true],
   [{ old: 9, problem: OFFLINE }, 'Connect to load forecast', /are old/, false],

@@ -61,6 +61,12 @@ export function noPicksWords(checking: Checking, minScore: number): NoPicksWords
       text: 'Try another day, or a lower minimum.',
     };
   }
+  if (failed === total && !problem) {
+    return {
+      title: 'No current score for these hills',
+      text: 'Their forecasts are missing or incomplete. Try another day, or no minimum.',
+    };
+  }
   const offersCheck = !problem && !isUnfinished(checking);
   if (current > 0) {
     const rest = counted(total - current, 'other');

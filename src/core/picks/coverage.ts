@@ -1,27 +1,9 @@
 import type { ChosenDates } from '@/core/calendar/day-choice';
-import { ageMs, coveringSinceMs, MAX_AGE_MS } from '@/core/forecast/freshness';
-import { fetchedAtMsOn, type HillForecast } from '@/core/forecast/hill-forecast';
+import { coveringSinceMs, isCurrent } from '@/core/forecast/freshness';
+import { type Forecasts, isOfCurrentRules } from '@/core/forecast/hill-forecast';
+import { scoreFor } from '@/core/forecast/ranking';
 import type { Hill, HillId } from '@/core/hills/hill';
-
-type Forecasts = Readonly<Record<HillId, HillForecast>>;
-
-/** A weekend is as old as its older day. */
-export const fetchedAtMsFor = (forecast: HillForecast, dates: ChosenDates): number =>
-  Math.min(fetchedAtMsOn(forecast, dates[0]), fetchedAtMsOn(forecast, dates[1] ?? dates[0]));
-
-/** The different times at which these hills were fetched, oldest first. A batch shares one. */
-export function fetchTimesMs(
-  hills: readonly Hill[],
-  forecasts: Forecasts,
-  dates: ChosenDates,
-): number[] {
-  const timesMs = new Set<number>();
-  for (const { id } of hills) {
-    const forecast = forecasts[id];
-    if (forecast) timesMs.add(fetchedAtMsFor(forecast, dates));
-  }
-  return [...timesMs].sort((a, b) => a - b);
-}
+import { fetchedAtMsFor } from './fetch-times';
 
 /** How far a set of hills has been checked. Each is current, failed, old or missing. */
 export interface Coverage {
@@ -29,7 +11,7 @@ export interface Coverage {
   /** With a forecast for the dates, of any age. */
   saved: number;
   current: number;
-  /** Asked for, but the answer was of no use for these dates. */
+  /** Asked for, but the answer gave no score for these dates. */
   failed: number;
   old: number;
   missing: number;
@@ -44,7 +26,6 @@ export function coverageOf(
   const coverage = { total: hills.length, saved: 0, current: 0, failed: 0, old: 0, missing: 0 };
   const givenUp = new Set(unavailable);
   const sinceMs = coveringSinceMs(dates);
-  const isCurrent = (timeMs: number): boolean => ageMs(timeMs, nowMs) <= MAX_AGE_MS.current;
   for (const { id } of hills) {
     const forecast = byHillId[id];
     if (!forecast || forecast.fetchedAtMs < sinceMs) {
@@ -52,10 +33,14 @@ export function coverageOf(
       continue;
     }
     coverage.saved += 1;
-    if (isCurrent(fetchedAtMsFor(forecast, dates))) coverage.current += 1;
-    // A new answer too poor to replace these days has failed as surely as no answer.
-    else if (givenUp.has(id) || isCurrent(forecast.fetchedAtMs)) coverage.failed += 1;
-    else coverage.old += 1;
+    if (!isCurrent(forecast.fetchedAtMs, nowMs) || !isOfCurrentRules(forecast)) {
+      coverage[givenUp.has(id) ? 'failed' : 'old'] += 1;
+      continue;
+    }
+    // A new answer that has no score of its own for these days has failed as surely as no answer.
+    const hasOwnScore =
+      scoreFor(forecast, dates) !== null && isCurrent(fetchedAtMsFor(forecast, dates), nowMs);
+    coverage[hasOwnScore ? 'current' : 'failed'] += 1;
   }
   return coverage;
 }

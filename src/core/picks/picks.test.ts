@@ -132,6 +132,17 @@ describe('coverage', () => {
     expect(coverage(2, ['2', '3'])).toMatchObject({ current: 1, failed: 2, old: 0, missing: 0 });
   });
 
+  test('does not count a new forecast that gives the day no score as checked', () => {
+    const gustless = forecast(hills[0], at({ '2027-01-06T12': { gust10mKmh: null } }));
+    const held = { byHillId: { 1: gustless }, unavailable: [] };
+    expect(coverageOf(hills, held, TODAY, NOW_MS)).toMatchObject({ current: 0, failed: 1 });
+  });
+
+  test('counts a forecast from older rules as old, as the loader does', () => {
+    const held = { byHillId: { 1: { ...forecast(hills[0]), rulesVersion: 1 } }, unavailable: [] };
+    expect(coverageOf(hills, held, TODAY, NOW_MS)).toMatchObject({ current: 0, old: 1 });
+  });
+
   test('counts a forecast that ends before the day as missing', () => {
     expect(coverage(7 * 24)).toMatchObject({ saved: 1, missing: 2 });
   });

@@ -2,7 +2,7 @@ import { isStale } from '@/core/forecast/freshness';
 import { isPartialOn } from '@/core/forecast/hill-forecast';
 import type { RankingBasis } from '@/core/forecast/ranking';
 import type { Hill } from '@/core/hills/hill';
-import { fetchedAtMsFor, fetchTimesMs } from '@/core/picks/coverage';
+import { fetchedAtMsFor, fetchTimesMs } from '@/core/picks/fetch-times';
 import { scoreLook } from '@/core/picks/score-look';
 import { useClock } from '@/hooks/use-clock';
 import type { MapPin } from './map/types';

@@ -4,7 +4,7 @@ import { lruMemoize } from 'reselect';
 import { type ChosenDates, weekFrom } from '@/core/calendar/day-choice';
 import { MINUTE_MS, type UkDate, ukDateAt } from '@/core/calendar/uk-clock';
 import type { Hill, HillId } from '@/core/hills/hill';
-import { ageMs, coveringSinceMs, MAX_AGE_MS } from '../freshness';
+import { ageMs, coveringSinceMs, isCurrent, MAX_AGE_MS } from '../freshness';
 import { fetchedAtMsOn, type HillForecast, isOfCurrentRules } from '../hill-forecast';
 import { outOfDateOn } from '../out-of-date';
 import { meritOf, rankHills, type Ranking } from '../ranking';
@@ -62,7 +62,7 @@ export function createSurveyor(
       const forecast = checked.has(id) ? forecasts.get(id) : undefined;
       // A day kept from an earlier answer is not current, though asking again would not help.
       const isKept = (date: UkDate): boolean =>
-        !!forecast && ageMs(fetchedAtMsOn(forecast, date), nowMs) > MAX_AGE_MS.current;
+        !!forecast && !isCurrent(fetchedAtMsOn(forecast, date), nowMs);
       return !forecast || dates.some(isKept) ? null : meritOf(forecast, dates);
     }
 
