@@ -1,7 +1,7 @@
 import { useSegments } from 'expo-router';
 import { useEffect, useSyncExternalStore } from 'react';
 import type { UsageLog } from '@/core/telemetry/usage-log';
-import { routeShown } from '@/shared/telemetry/actions';
+import { routeShown } from '@/shared/store/activity';
 import { telemetry } from '@/shared/telemetry/telemetry';
 import { useAppDispatch } from './use-store';
 

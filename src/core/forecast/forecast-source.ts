@@ -4,6 +4,9 @@ import type { ModelHours } from '@/core/score/model-hours';
 
 export type QuotaWindow = 'minute' | 'hour' | 'day';
 
+/** The calls allowed in each window. */
+export type QuotaLimits = Record<QuotaWindow, number>;
+
 /** Why a whole request gave nothing. */
 export type FetchFailure =
   /** No answer at all: no network, a reset, or a timeout. */

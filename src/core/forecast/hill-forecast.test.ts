@@ -23,7 +23,6 @@ import {
   hazardLevelOn,
   isPartialOn,
   scoreOn,
-  toRow,
 } from './hill-forecast';
 import { trueForecast } from './testing/phone';
 
@@ -107,7 +106,7 @@ describe('a stored row', () => {
   const survives = (patterns: Pattern[], hill = HILL) => {
     const hours = modelHours(patterns, SATURDAY, 48);
     const forecast = buildForecast(hill, hours, ukHourMs(SATURDAY, 7));
-    const reopened = fromRow(hill.id, toRow(forecast));
+    const reopened = fromRow(hill.id, forecast.row);
     const scored = scoreDay(summitDay(hill, hours, SATURDAY));
     expect(reopened).toEqual(forecast);
     expect(dayOn(reopened, SATURDAY)).toEqual(scored);
@@ -164,10 +163,10 @@ describe('a stored row', () => {
     };
     const forecast = fetchedOn(SUNDAY, everything);
     expect(dayOn(forecast, SATURDAY).hazards).toHaveLength(14);
-    expect(2177 * (Buffer.byteLength(toRow(forecast)) + 20)).toBeLessThanOrEqual(4_000_000);
+    expect(2177 * (Buffer.byteLength(forecast.row) + 20)).toBeLessThanOrEqual(4_000_000);
   });
 
-  const row = toRow(fetchedOn(SATURDAY, at(12, { gust: 85 })));
+  const { row } = fetchedOn(SATURDAY, at(12, { gust: 85 }));
 
   test('is refused when any character changes, or it is cut short anywhere', () => {
     for (let index = 0; index < row.length; index++) {

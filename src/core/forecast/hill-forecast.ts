@@ -132,8 +132,6 @@ export function keepBetterDays(
   return forecastOf(hillId, writeRow(hillId, fetchedAtMs, dates[0], packedDays)) ?? fetched;
 }
 
-export const toRow = (forecast: HillForecast): string => forecast.row;
-
 /** Undefined when the row is damaged, is another hill's, or is from a later version of the app. */
 export const fromRow = (hillId: HillId, row: string): HillForecast | undefined =>
   isIntact(hillId, row) ? forecastOf(hillId, row) : undefined;

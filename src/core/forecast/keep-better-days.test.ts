@@ -9,7 +9,6 @@ import {
   fromRow,
   isOfCurrentRules,
   keepBetterDays,
-  toRow,
 } from './hill-forecast';
 
 const HILL = { id: '278', heightM: 1000, technical: false };
@@ -32,7 +31,7 @@ describe('a refresh whose gusts end after 26 hours', () => {
   });
 
   test('opens the same from its row', () => {
-    expect(fromRow(HILL.id, toRow(kept))).toEqual(kept);
+    expect(fromRow(HILL.id, kept.row)).toEqual(kept);
   });
 
   test('does not make them younger when it happens again', () => {

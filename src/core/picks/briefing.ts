@@ -2,8 +2,8 @@ import { shortWeekdayName } from '@/core/calendar/date-names';
 import type { ChosenDates } from '@/core/calendar/day-choice';
 import { dayOn, type HillForecast } from '@/core/forecast/hill-forecast';
 import type { DayScore } from '@/core/score/rules/day-score';
-import { type HazardLevel, LEVEL_OF } from '@/core/score/rules/hazard-levels';
-import { FAMILY_OF, type Hazard, worseFirst } from '@/core/score/rules/hazards';
+import { type HazardLevel, isSerious, LEVEL_OF } from '@/core/score/rules/hazard-levels';
+import { worseFirst, worstOfEachFamily } from '@/core/score/rules/hazards';
 import { hazardLabel } from '@/core/score/words/hazard-words';
 import { summarise } from '@/core/score/words/summary';
 import { unitsUnbroken, type WindUnit } from '@/core/units';
@@ -33,15 +33,7 @@ interface NamedDay {
   day: DayScore | undefined;
 }
 
-/** A gale and the strong wind before it are one hazard to a walker. A day lists its worst first. */
-const distinctHazards = ({ day }: NamedDay): Hazard[] =>
-  day?.hazards.filter(
-    ({ kind }, index, all) =>
-      all.findIndex((other) => FAMILY_OF[other.kind] === FAMILY_OF[kind]) === index,
-  ) ?? [];
-
-const isDangerous = ({ day }: NamedDay): boolean =>
-  !!day?.hazards.some(({ kind }) => LEVEL_OF[kind] === 'serious');
+const isDangerous = ({ day }: NamedDay): boolean => !!day?.hazards.some(isSerious);
 
 /** A serious hazard is worse than any score, and no score is worse than a low one. */
 const worseDayFirst = (a: NamedDay, b: NamedDay): number =>
@@ -73,7 +65,9 @@ export function briefingFor(
   const warnings = {
     partial: days.some(({ day }) => day?.partial),
     hazards: days
-      .flatMap((named) => distinctHazards(named).map((hazard) => ({ name: named.name, hazard })))
+      .flatMap(({ name, day }) =>
+        worstOfEachFamily(day?.hazards ?? []).map((hazard) => ({ name, hazard })),
+      )
       .sort((a, b) => worseFirst(a.hazard, b.hazard))
       .map(({ name, hazard }) => ({
         label: (isWeekend ? `${name}: ` : '') + hazardLabel(hazard),

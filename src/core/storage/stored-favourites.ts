@@ -1,7 +1,7 @@
 import { jsonrepair } from 'jsonrepair';
 import { z } from 'zod';
 import { type Favourite, favouriteSchema, numbered } from '@/core/favourites';
-import { parseStored } from './parsing';
+import { parseJson } from '@/core/parsing';
 
 export interface FavouritesReading {
   items: Favourite[];
@@ -39,7 +39,7 @@ const tracesIn = (text: string): number =>
   Math.max(...Object.keys(favouriteSchema.shape).map((field) => text.split(field).length - 1));
 
 export function readFavourites(text: string): FavouritesReading {
-  const list = parseStored(storedList, text);
+  const list = parseJson(storedList, text);
   const entries = list?.items ?? repairedEntries(text);
   const readable = entries.flatMap((entry) => storedFavourite.safeParse(entry).data ?? []);
   return {

@@ -4,10 +4,10 @@
  */
 
 import { z } from 'zod';
+import { parseJson } from '@/core/parsing';
 import { DAY_MS, SECOND_MS } from '../calendar/uk-clock';
 import { within } from '../pacing';
 import type { Clock, KeyValueStorage } from '../ports';
-import { parseStored } from '../storage/parsing';
 import { CODE_LIFETIME_DAYS } from './contract';
 
 const ROW_PREFIX = 'sync-retry:v1:';
@@ -32,7 +32,7 @@ export function createRetryKeys({ storage, clock, randomUuid }: Dependencies): R
   const orGiveUp = <T>(work: Promise<T>): Promise<T | undefined> =>
     within(clock, STORAGE_WAIT_MS, work).catch(() => undefined);
 
-  const read = async (row: string) => parseStored(rowSchema, (await storage.getItem(row)) ?? '');
+  const read = async (row: string) => parseJson(rowSchema, (await storage.getItem(row)) ?? '');
 
   async function readOrMake(row: string): Promise<string> {
     const saved = await read(row);

@@ -1,14 +1,8 @@
 import { readFileSync } from 'node:fs';
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
-import {
-  ageBucket,
-  EVENTS,
-  isLoggedEvent,
-  isUsageEvent,
-  resultsBucket,
-  waitBucket,
-} from './events';
+import { ageBucket, resultsBucket, waitBucket } from './buckets';
+import { EVENTS, isLoggedEvent, isUsageEvent } from './events';
 import REGISTRY_V1 from './fixtures/registry-v1.json';
 import { anyEvent } from './testing/any-event';
 

@@ -1,6 +1,6 @@
 import { SECOND_MS } from '@/core/calendar/uk-clock';
+import { parseJson } from '@/core/parsing';
 import type { Clock, KeyValueStorage } from '@/core/ports';
-import { parseStored } from '@/core/storage/parsing';
 import { createStoredKey } from '@/core/storage/stored-key';
 import { type Crash, scrubCrash } from './crash';
 import { isUsageEvent, type UsageEvent } from './events';
@@ -105,7 +105,7 @@ export function createLocalTelemetry({ storage, clock, appVersion }: Options): L
       const text = await stored.read();
       if (text === undefined) return;
       // No copy is kept of a damaged log, since Erase has to leave nothing behind.
-      log = parseStored(usageLogSchema, text ?? '') ?? EMPTY_LOG;
+      log = parseJson(usageLogSchema, text ?? '') ?? EMPTY_LOG;
       if (text !== null && text !== JSON.stringify(log)) stored.withdraw();
       await flush();
     },

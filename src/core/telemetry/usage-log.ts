@@ -2,7 +2,7 @@
 
 import { z } from 'zod';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/core/calendar/uk-clock';
-import { listOfValid } from '@/core/storage/parsing';
+import { listOfValid } from '@/core/parsing';
 import { type Crash, crashSchema } from './crash';
 import { isLoggedEvent, type UsageEvent } from './events';
 import type { Consent } from './telemetry';

@@ -5,9 +5,7 @@ import {
   positionChecked,
   positionOf,
 } from '@/shared/store/near-me-slice';
-import type { AppDispatch, RootState } from '@/shared/store/store';
-
-type Thunk = (dispatch: AppDispatch, getState: () => RootState) => Promise<void>;
+import type { Thunk } from '@/shared/store/store';
 
 export const findMe = (): Thunk => async (dispatch, getState) => {
   const wasRefused = getState().nearMe.status === 'refused';

@@ -69,7 +69,7 @@ function HillDetail({ hill }: { hill: Hill }): ReactElement {
           {showsWorking && <HillLinks hill={hill} />}
         </View>
       </ScrollView>
-      <ForecastFooter {...footer} progress={undefined} />
+      <ForecastFooter {...footer} />
       <SafetyFooter />
     </>
   );

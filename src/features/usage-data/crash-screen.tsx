@@ -12,12 +12,12 @@ export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactElement 
   useEffect(() => void telemetry.recordCrash(error, 'render'), [error]);
   return (
     <Appearance>
-      <Apology retry={retry} />
+      <CrashMessage retry={retry} />
     </Appearance>
   );
 }
 
-function Apology({ retry }: Pick<ErrorBoundaryProps, 'retry'>): ReactElement {
+function CrashMessage({ retry }: Pick<ErrorBoundaryProps, 'retry'>): ReactElement {
   const backgroundColor = useTheme().paper;
   return (
     <ScrollView role="alert" style={{ backgroundColor }} contentContainerStyle={styles.body}>

@@ -1,7 +1,7 @@
+/** Things that the user did which change no state. The usage log is derived from actions alone. */
+
 import { createAction } from '@reduxjs/toolkit';
 import type { SyncFailure } from '@/core/sync/client';
-
-/** Things that the user did which change no state. The usage log is derived from actions alone. */
 
 export type LinkKind =
   | 'route_guide'
@@ -13,6 +13,12 @@ export type LinkKind =
   | 'walklakes_page'
   | 'avalanche';
 export type LinkOutcome = 'opened' | 'offline' | 'failed';
+
+/** The route's pattern, such as "hill/[id]", which has no parameters filled in. Explore's is "". */
+export const routeShown = createAction<string>('activity/routeShown');
+
+/** True on a return to the foreground. */
+export const appSwitched = createAction<boolean>('activity/appSwitched');
 
 export const searchMade = createAction<{ resultCount: number }>('activity/searchMade');
 

@@ -12,7 +12,7 @@ interface Want {
 interface ForecastsState {
   byHillId: Record<HillId, HillForecast>;
   cacheLoaded: boolean;
-  /** Nothing that is still to be fetched could change the head of the ranking last wanted. */
+  /** Nothing that is still to be fetched could change the head of Explore's ranking. */
   isRankingCurrent: boolean;
   problem: ForecastProblem | null;
   /** Hills for which the service's last answer was of no use. */

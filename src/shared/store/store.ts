@@ -46,7 +46,7 @@ export interface RootState {
 }
 
 /** A thunk's third argument. */
-export interface Saving {
+interface Saving {
   /** For the user's own data that is no slice's. Saved forecasts give way to it. */
   storage: KeyValueStorage;
   /** Whether these slices, as they are now, would survive a restart. It never rejects or hangs. */
@@ -54,6 +54,12 @@ export interface Saving {
 }
 export type AppDispatch = ThunkDispatch<RootState, Saving, UnknownAction>;
 export type AppStore = EnhancedStore<RootState> & { dispatch: AppDispatch };
+
+export type Thunk<Result = void> = (
+  dispatch: AppDispatch,
+  getState: () => RootState,
+  saving: Saving,
+) => Promise<Result>;
 
 const SAVED_SLICES: readonly SavedSlice[] = ['view', 'favourites', 'settings', 'entitlement'];
 const LONGEST_WAIT_MS = 3 * SECOND_MS;

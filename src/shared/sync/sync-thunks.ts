@@ -9,14 +9,8 @@ import { randomUuid } from '@/shared/platform/random-uuid';
 import { syncFinished } from '@/shared/store/activity';
 import { favouritesReceived } from '@/shared/store/favourites-slice';
 import { redeemEnded, redeemStarted } from '@/shared/store/redeem-slice';
-import type { AppDispatch, RootState, Saving } from '@/shared/store/store';
+import type { Thunk } from '@/shared/store/store';
 import { localEntitlementStore } from './entitlement-store';
-
-type Thunk<Result = void> = (
-  dispatch: AppDispatch,
-  getState: () => RootState,
-  saving: Saving,
-) => Promise<Result>;
 
 const client = createSyncClient({
   fetch: (url, init) => fetch(url, init),

@@ -3,7 +3,14 @@ import { describe, expect, test, vi } from 'vitest';
 import { HOUR_MS, MINUTE_MS } from '@/core/calendar/uk-clock';
 import { createFakeClock } from '@/core/testing/fake-clock';
 import { createMemoryStorage } from '@/core/testing/memory-storage';
-import { linkFollowed, rankingShown, searchMade, syncFinished } from '@/shared/store/activity';
+import {
+  appSwitched,
+  linkFollowed,
+  rankingShown,
+  routeShown,
+  searchMade,
+  syncFinished,
+} from '@/shared/store/activity';
 import * as favourites from '@/shared/store/favourites-slice';
 import {
   batchFinished,
@@ -15,7 +22,6 @@ import { nearMeAnswered } from '@/shared/store/near-me-slice';
 import { safetyAcknowledged, usageDataChosen } from '@/shared/store/settings-slice';
 import { createAppStore } from '@/shared/store/store';
 import * as view from '@/shared/store/view-slice';
-import { appSwitched, routeShown } from './actions';
 import { connectTelemetry } from './connect-telemetry';
 
 const SETTINGS = 'persist:settings:v1';

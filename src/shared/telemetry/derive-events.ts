@@ -2,8 +2,15 @@
 
 import type { UnknownAction } from '@reduxjs/toolkit';
 import type { Clock } from '@/core/ports';
-import { EVENTS, resultsBucket, type UsageEvent } from '@/core/telemetry/events';
-import { linkFollowed, searchMade, syncFinished } from '@/shared/store/activity';
+import { resultsBucket } from '@/core/telemetry/buckets';
+import { EVENTS, type UsageEvent } from '@/core/telemetry/events';
+import {
+  appSwitched,
+  linkFollowed,
+  routeShown,
+  searchMade,
+  syncFinished,
+} from '@/shared/store/activity';
 import {
   favouriteAdded,
   favouriteRemoved,
@@ -23,7 +30,6 @@ import {
   minScoreChosen,
   modeChosen,
 } from '@/shared/store/view-slice';
-import { appSwitched, routeShown } from './actions';
 import { timeVisits } from './time-visits';
 
 type Screen = UsageEvent<'screen_viewed'>['screen'];

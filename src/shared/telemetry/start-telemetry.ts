@@ -3,8 +3,8 @@ import { systemClock } from '@/shared/platform/clock';
 import { watchForCrashes } from '@/shared/platform/crash-hooks';
 import { onChangeInOtherTab } from '@/shared/platform/other-tabs';
 import { randomUuid } from '@/shared/platform/random-uuid';
+import { appSwitched } from '@/shared/store/activity';
 import type { AppStore } from '@/shared/store/store';
-import { appSwitched } from './actions';
 import { connectTelemetry } from './connect-telemetry';
 import { telemetry } from './telemetry';
 

@@ -3,13 +3,13 @@
 import type { UnknownAction } from '@reduxjs/toolkit';
 import { ageMs } from '@/core/forecast/freshness';
 import type { Clock } from '@/core/ports';
-import { ageBucket, longWaitBucket, type UsageEvent, waitBucket } from '@/core/telemetry/events';
+import { ageBucket, longWaitBucket, waitBucket } from '@/core/telemetry/buckets';
+import type { UsageEvent } from '@/core/telemetry/events';
 import { NEW_VISIT_AFTER_MS } from '@/core/telemetry/usage-log';
-import { rankingShown } from '@/shared/store/activity';
+import { appSwitched, rankingShown, routeShown } from '@/shared/store/activity';
 import { cacheLoaded, rankingStatusChanged } from '@/shared/store/forecasts-slice';
 import { safetyAcknowledged } from '@/shared/store/settings-slice';
 import type { RootState } from '@/shared/store/store';
-import { appSwitched, routeShown } from './actions';
 
 const EXPLORE = '';
 
@@ -31,7 +31,7 @@ export function timeVisits(
   let route: string | undefined;
   const waitedMs = (): number => clock.nowMs() - waitBeganMs;
 
-  /** Away from Explore no ranking is wanted, and the loader calls that current. */
+  /** The loader ranks on every screen, but only on Explore is anyone waiting for it. */
   function endWait(wait: UsageEvent<'ranking_current'>['wait'], { settings }: RootState): void {
     if (!awaited.currentRanking || route !== EXPLORE || !settings.safetyAcknowledged) return;
     record({ name: 'ranking_current', wait });

@@ -3,7 +3,7 @@
 import type { Hill, HillId } from '@/core/hills/hill';
 import { nextTurn } from '@/core/pacing';
 import type { Clock, KeyValueStorage } from '@/core/ports';
-import { fromRow, type HillForecast, toRow } from '../hill-forecast';
+import { fromRow, type HillForecast } from '../hill-forecast';
 import { hasRoomFor, HEADROOM_CHARS, removeProbe } from './probe';
 
 const ROW_KEY_PREFIX = 'forecast:';
@@ -38,7 +38,7 @@ export function createForecastCache(
 
   const encode = (forecast: HillForecast): Entry => [
     keyOf(forecast.hillId),
-    `${totalAgeingMs()} ${toRow(forecast)}`,
+    `${totalAgeingMs()} ${forecast.row}`,
   ];
 
   function decode([key, value]: readonly [string, string | null]): HillForecast | undefined {

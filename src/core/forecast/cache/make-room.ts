@@ -3,7 +3,7 @@
 import { ukDateAt } from '@/core/calendar/uk-clock';
 import type { Hill, HillId } from '@/core/hills/hill';
 import type { Clock, KeyValueStorage } from '@/core/ports';
-import { type HillForecast, scoreOn, toRow } from '../hill-forecast';
+import { type HillForecast, scoreOn } from '../hill-forecast';
 import { createForecastCache } from './cache';
 import { hasRoomFor, HEADROOM_CHARS } from './probe';
 
@@ -50,7 +50,7 @@ export function createMakeRoom({ hills, storage, clock, favourites }: Options): 
       const going = spare.splice(0, ROWS_REMOVED_AT_ONCE);
       if (going.length === 0) return false;
       await cache.remove(going.map(({ hillId }) => hillId));
-      removedInVainChars += going.reduce((sum, forecast) => sum + toRow(forecast).length, 0);
+      removedInVainChars += going.reduce((sum, forecast) => sum + forecast.row.length, 0);
     }
     removedInVainChars = 0;
     return true;

@@ -5,7 +5,7 @@ import type { Hill } from '@/core/hills/hill';
 import { nextTurn, within } from '@/core/pacing';
 import type { Clock, KeyValueStorage, Random } from '@/core/ports';
 import { createHeldForecasts } from '../cache/held-forecasts';
-import type { ForecastSource } from '../forecast-source';
+import type { ForecastSource, QuotaLimits } from '../forecast-source';
 import type { HillForecast } from '../hill-forecast';
 import { AIM_MS } from './batch-size';
 import type { Demand } from './demand';
@@ -14,7 +14,7 @@ import { fetchBatch } from './fetch-batch';
 import { createFetchOrder, type Plan } from './fetch-order';
 import { type Batch, nextBatch } from './next-batch';
 import type { BatchOutcome } from './problem';
-import { createQuota, type Limits } from './quota';
+import { createQuota } from './quota';
 import { createStatus, type StatusEvents } from './status';
 import { startWorkLoop } from './work-loop';
 
@@ -30,7 +30,7 @@ const OVERDUE_MS = AIM_MS + 3 * SECOND_MS;
 export interface LoaderOptions {
   hills: readonly Hill[];
   source: ForecastSource;
-  limits: Limits | null;
+  limits: QuotaLimits | null;
   storage: KeyValueStorage;
   clock: Clock;
   random: Random;

@@ -1,10 +1,8 @@
 import { z } from 'zod';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/core/calendar/uk-clock';
+import { parseJson } from '@/core/parsing';
 import type { Clock, KeyValueStorage, Random } from '@/core/ports';
-import { parseStored } from '@/core/storage/parsing';
-import type { QuotaWindow } from '../forecast-source';
-
-export type Limits = Record<QuotaWindow, number>;
+import type { QuotaLimits, QuotaWindow } from '../forecast-source';
 
 /**
  * Who a request is for: the open hill, hills in view or starred, the head of a ranking, the rest of
@@ -16,7 +14,7 @@ export type Priority = 'open' | 'watched' | 'ranking' | 'saving' | 'spare';
  * How much of each limit a priority may fill. What it leaves is kept for those above it, and spare
  * stays under half so that a second phone on the same address has as much.
  */
-const SHARES: Record<Priority, Limits> = {
+const SHARES: Record<Priority, Record<QuotaWindow, number>> = {
   open: { minute: 1, hour: 1, day: 1 },
   watched: { minute: 0.97, hour: 0.95, day: 0.88 },
   ranking: { minute: 0.8, hour: 0.85, day: 0.8 },
@@ -81,7 +79,7 @@ const WINDOWS: readonly { window: QuotaWindow; clearsAtMs: (chargedAtMs: number)
   { window: 'hour', clearsAtMs: (chargedAtMs) => chargedAtMs + HOUR_MS },
   { window: 'minute', clearsAtMs: (chargedAtMs) => chargedAtMs + MINUTE_MS },
 ];
-type Window = (typeof WINDOWS)[number];
+type WindowRule = (typeof WINDOWS)[number];
 
 function shareOf(window: QuotaWindow, priority: Priority, nowMs: number): number {
   if (window !== 'day' || priority === 'open' || priority === 'watched')
@@ -93,7 +91,7 @@ function shareOf(window: QuotaWindow, priority: Priority, nowMs: number): number
 
 interface Options {
   /** Null for a service that has none. */
-  limits: Limits | null;
+  limits: QuotaLimits | null;
   storage: KeyValueStorage;
   clock: Clock;
   random: Random;
@@ -115,7 +113,7 @@ export function createQuota({ limits, storage, clock, random }: Options): Quota 
     return [...charges.values()].sort((a, b) => a.atMs - b.atMs);
   }
 
-  const standing = ({ window, clearsAtMs }: Window, priority: Priority) => {
+  const standing = ({ window, clearsAtMs }: WindowRule, priority: Priority) => {
     const nowMs = clock.nowMs();
     const counted = currentCharges().filter(({ atMs }) => clearsAtMs(atMs) > nowMs);
     const spent = counted.reduce((sum, { calls }) => sum + calls, 0);
@@ -127,7 +125,7 @@ export function createQuota({ limits, storage, clock, random }: Options): Quota 
   async function sync(): Promise<void> {
     try {
       const stored = (await storage.getItem(LEDGER_KEY)) ?? '[]';
-      for (const charge of parseStored(ledgerSchema, stored) ?? []) {
+      for (const charge of parseJson(ledgerSchema, stored) ?? []) {
         if (!charges.has(charge.id)) charges.set(charge.id, charge);
       }
       const merged = JSON.stringify(currentCharges());

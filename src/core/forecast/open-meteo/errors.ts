@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { parseJson } from '@/core/parsing';
 import type { FetchFailure, QuotaWindow } from '../forecast-source';
 
 const BAD_REQUEST = 400;
@@ -15,13 +16,7 @@ function limitNamedIn(reason: string): QuotaWindow | 'concurrent' {
 }
 
 /** Empty when the body is not Open-Meteo's own, such as a gateway's error page. */
-function reasonIn(text: string): string {
-  try {
-    return errorSchema.parse(JSON.parse(text)).reason;
-  } catch {
-    return '';
-  }
-}
+const reasonIn = (text: string): string => parseJson(errorSchema, text)?.reason ?? '';
 
 export function readErrorResponse(status: number, text: string): FetchFailure {
   if (status === NETWORK_SIGN_IN_REQUIRED) return { kind: 'intercepted' };

@@ -1,7 +1,7 @@
 /** Which of two forecasts of one day to believe, when the newer has gaps. */
 
 import type { DayScore, Gap } from '@/core/score/rules/day-score';
-import { LEVEL_OF } from '@/core/score/rules/hazard-levels';
+import { isSerious } from '@/core/score/rules/hazard-levels';
 import { FAMILY_OF, type Hazard, type HazardFamily, worseFirst } from '@/core/score/rules/hazards';
 
 /** The gaps in which each serious hazard could go unseen. */
@@ -12,8 +12,6 @@ const HIDDEN_BY: Partial<Record<HazardFamily, readonly Gap[]>> = {
   freezingRain: ['thunder'],
   heavyFall: ['precip'],
 };
-
-const isSerious = ({ kind }: Hazard): boolean => LEVEL_OF[kind] === 'serious';
 
 /** The hazards of `day` that `other` lacks, or has only in a milder form. */
 const hazardsOnlyIn = (day: DayScore, other: DayScore): Hazard[] =>

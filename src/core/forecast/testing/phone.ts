@@ -13,12 +13,11 @@ import { createStandIn, type StandIn } from '@/core/stand-in/stand-in';
 import { fixedWeather, type Weather } from '@/core/stand-in/weather';
 import { createFakeClock, type FakeClock } from '@/core/testing/fake-clock';
 import { createMemoryStorage } from '@/core/testing/memory-storage';
-import type { ForecastSource } from '../forecast-source';
+import type { ForecastSource, QuotaLimits } from '../forecast-source';
 import { buildForecast, type HillForecast } from '../hill-forecast';
 import type { Demand, Tier } from '../loader/demand';
 import { startLoader } from '../loader/loader';
 import type { ForecastProblem } from '../loader/problem';
-import type { Limits } from '../loader/quota';
 import { createOpenMeteoSource } from '../open-meteo/source';
 
 const WEDNESDAY_MS = Date.parse('2027-01-06T08:00Z');
@@ -54,7 +53,7 @@ export function mostCallsWithin(requests: StandIn['requests'], windowMs: number)
 interface WorldOptions {
   hills?: readonly Hill[];
   weather?: Weather;
-  limits?: Limits | null;
+  limits?: QuotaLimits | null;
   startMs?: number;
   seed?: number;
 }
@@ -62,7 +61,7 @@ interface WorldOptions {
 /** What outlives a launch of the app. */
 export interface World {
   hills: readonly Hill[];
-  limits: Limits | null;
+  limits: QuotaLimits | null;
   /** True time, which the service keeps. */
   clock: FakeClock;
   /** How far ahead the phone's own clock is. */

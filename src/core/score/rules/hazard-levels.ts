@@ -1,4 +1,4 @@
-import type { HazardKind } from './hazards';
+import type { Hazard, HazardKind } from './hazards';
 
 /** Worst first. A serious day is no pick, a caution is flagged, and the ground is only mentioned. */
 export const HAZARD_LEVELS = ['serious', 'caution', 'underfoot'] as const;
@@ -31,6 +31,8 @@ export const LEVEL_OF: Record<HazardKind, HazardLevel> = {
   icyGround: 'underfoot',
   thaw: 'underfoot',
 };
+
+export const isSerious = ({ kind }: Hazard): boolean => LEVEL_OF[kind] === 'serious';
 
 export const worstLevel = (levels: readonly (HazardLevel | null)[]): HazardLevel | null =>
   HAZARD_LEVELS.find((level) => levels.includes(level)) ?? null;

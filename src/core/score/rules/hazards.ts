@@ -51,6 +51,13 @@ const RANK_OF = Object.fromEntries(HAZARD_KINDS.map((kind, rank) => [kind, rank]
 
 export const worseFirst = (a: Hazard, b: Hazard): number => RANK_OF[a.kind] - RANK_OF[b.kind];
 
+/** A gale and the strong wind before it are one hazard to a walker. Give them worst first. */
+export const worstOfEachFamily = (hazards: readonly Hazard[]): Hazard[] =>
+  hazards.filter(
+    ({ kind }, index) =>
+      hazards.findIndex((other) => FAMILY_OF[other.kind] === FAMILY_OF[kind]) === index,
+  );
+
 export const isOutsideWindow = (kind: HazardKind): boolean => kind.endsWith('OutsideWindow');
 
 export const hasGale = (hazards: readonly Hazard[]): boolean =>

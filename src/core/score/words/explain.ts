@@ -5,7 +5,7 @@ import { sum } from '../arithmetic';
 import { BAND_NAMES, bandOf } from '../rules/bands';
 import type { DayScore, Gap } from '../rules/day-score';
 import { type Factors, snowLies, weightedScore } from '../rules/factors';
-import { LEVEL_OF } from '../rules/hazard-levels';
+import { isSerious } from '../rules/hazard-levels';
 import { FAMILY_OF, hasGale } from '../rules/hazards';
 import { type Factor, GALE, GROUND, WEIGHT_PCT, WINTER } from '../rules/limits';
 import { windowOf } from '../rules/summit';
@@ -147,7 +147,7 @@ function capNotes(day: DayScore, factors: Factors, unit: WindUnit): string[] {
 /** A gale is left out, since the cap counts it. */
 function uncountedNotes({ score, hazards }: DayScore): string[] {
   const names = hazards
-    .filter(({ kind }) => LEVEL_OF[kind] === 'serious' && FAMILY_OF[kind] !== 'wind')
+    .filter((hazard) => isSerious(hazard) && FAMILY_OF[hazard.kind] !== 'wind')
     .map(({ kind }) => `the ${hazardName(kind).toLowerCase()}`);
   if (score === null || names.length === 0) return [];
   const band = bandOf(score);

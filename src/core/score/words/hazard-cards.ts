@@ -10,6 +10,7 @@ import {
   type HazardFamily,
   type HazardKind,
   isOutsideWindow,
+  worstOfEachFamily,
 } from '../rules/hazards';
 import { STRONG_WIND_KMH } from '../rules/limits';
 import { coldestFeelC, fallMmAt, formatMm, highestAt, snowDepth } from './figures';
@@ -137,9 +138,5 @@ function cardFor(worst: Hazard, day: DayScore, unit: WindUnit): HazardCard {
   };
 }
 
-export function hazardCards(day: DayScore, unit: WindUnit): HazardCard[] {
-  const families = day.hazards.map(({ kind }) => FAMILY_OF[kind]);
-  return day.hazards
-    .filter(({ kind }, index) => families.indexOf(FAMILY_OF[kind]) === index)
-    .map((worst) => cardFor(worst, day, unit));
-}
+export const hazardCards = (day: DayScore, unit: WindUnit): HazardCard[] =>
+  worstOfEachFamily(day.hazards).map((worst) => cardFor(worst, day, unit));

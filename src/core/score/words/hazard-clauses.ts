@@ -2,7 +2,7 @@
 
 import { formatTemp, type WindUnit } from '@/core/units';
 import type { DayScore } from '../rules/day-score';
-import { LEVEL_OF } from '../rules/hazard-levels';
+import { isSerious } from '../rules/hazard-levels';
 import { hasGale, type Hazard, isOutsideWindow } from '../rules/hazards';
 import { STRONG_WIND_KMH } from '../rules/limits';
 import type { Clause } from './clause';
@@ -37,7 +37,7 @@ function strongWind({ hours }: Hazard, day: DayScore, unit: WindUnit): Clause {
 const isAllThundery = ({ hours }: Hazard, day: DayScore): boolean =>
   isWetDay(day) &&
   wetHours(day).join() === hours.join() &&
-  day.hazards.every(({ kind }) => kind === 'thunder' || LEVEL_OF[kind] !== 'serious');
+  day.hazards.every((hazard) => hazard.kind === 'thunder' || !isSerious(hazard));
 
 function outsideEffect({ hours }: Hazard): string | undefined {
   return timingOutside({ hours }).early ? undefined : ', so be down well before';
@@ -154,7 +154,7 @@ export function hazardClauses(hazard: Hazard, day: DayScore, unit: WindUnit): Cl
   }
 
   const clause = timed(wording(hazard, day, unit), hazard, day);
-  const isSeriousFall = LEVEL_OF[kind] === 'serious' && clause.covers.includes('falling');
+  const isSeriousFall = isSerious(hazard) && clause.covers.includes('falling');
   const lighter = isSeriousFall && outlasts(wetHours(day), hours) && fallingClause(day);
   return lighter ? [clause, { ...lighter, needsTime: true }] : [clause];
 }

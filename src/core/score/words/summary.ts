@@ -3,7 +3,7 @@
 import type { WindUnit } from '@/core/units';
 import type { DayScore } from '../rules/day-score';
 import type { Factors } from '../rules/factors';
-import { LEVEL_OF } from '../rules/hazard-levels';
+import { isSerious, LEVEL_OF } from '../rules/hazard-levels';
 import { type Hazard, isOutsideWindow } from '../rules/hazards';
 import { type Factor, FACTORS, WEAK_BELOW, WINDOW } from '../rules/limits';
 import { capitalised, type Clause } from './clause';
@@ -27,8 +27,7 @@ const weaknesses = (factors: Factors): Factor[] =>
   FACTORS.filter((name) => factors[name] < WEAK_BELOW).sort((a, b) => factors[a] - factors[b]);
 
 /** A serious kind of weather, at any hour. */
-const isUrgent = ({ kind }: Hazard): boolean =>
-  LEVEL_OF[kind] === 'serious' || isOutsideWindow(kind);
+const isUrgent = (hazard: Hazard): boolean => isSerious(hazard) || isOutsideWindow(hazard.kind);
 
 const isFlagged = ({ kind }: Hazard): boolean => LEVEL_OF[kind] !== 'underfoot';
 

@@ -4,8 +4,8 @@ import { z } from 'zod';
 import { type Entitlement, entitlementSchema } from '@/core/entitlement/entitlement';
 import { favouriteSchema, merged } from '@/core/favourites';
 import { CLASSIFICATIONS } from '@/core/hills/hill';
+import { listOfValid, parseJson } from '@/core/parsing';
 import { HEIGHT_FILTERS } from '@/core/picks/filters';
-import { listOfValid, parseStored } from '@/core/storage/parsing';
 import { readFavourites } from '@/core/storage/stored-favourites';
 import { favouritesLoss, settingsLoss } from '@/core/storage/wording';
 import { WIND_UNITS } from '@/core/units';
@@ -59,7 +59,7 @@ const viewSchema = z.object({
 export const VIEW_FORMAT: SliceFormat<ViewState> = {
   version: 1,
   schema: viewSchema,
-  read: (text) => ({ state: parseStored(viewSchema, text) ?? VIEW }),
+  read: (text) => ({ state: parseJson(viewSchema, text) ?? VIEW }),
   join: (stored, own) => ({ ...stored, ...changedFrom(VIEW, own) }),
 };
 
@@ -89,7 +89,7 @@ export const SETTINGS_FORMAT: SliceFormat<Settings> = {
   version: 1,
   schema: settingsSchema,
   read(text) {
-    const found = parseStored(z.record(z.string(), z.unknown()), text) ?? {};
+    const found = parseJson(z.record(z.string(), z.unknown()), text) ?? {};
     const state = settingsSchema.parse(found);
     return { state, loss: settingsLoss((field) => found[field] !== state[field]) };
   },
@@ -101,7 +101,7 @@ export const ENTITLEMENT_FORMAT: SliceFormat<Entitlement> = {
   schema: entitlementSchema,
   // Initial state is never saved, so the key exists only where the status was granted.
   read: (text) => ({
-    state: parseStored(entitlementSchema, text) ?? { status: 'free_forever', source: 'install' },
+    state: parseJson(entitlementSchema, text) ?? { status: 'free_forever', source: 'install' },
   }),
   join: (stored, own) => (stored.status === 'free_forever' ? stored : own),
 };

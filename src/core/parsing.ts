@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 /** Undefined if the text is not JSON, or does not fit the schema. */
-export function parseStored<T>(schema: z.ZodType<T>, text: string): T | undefined {
+export function parseJson<T>(schema: z.ZodType<T>, text: string): T | undefined {
   try {
     return schema.parse(JSON.parse(text));
   } catch {
