@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { HOUR_MS } from '@/core/calendar/uk-clock';
 import { HILLS } from '@/core/hills/catalogue';
+import { distanceKm } from '@/core/hills/distance';
 import { fixedWeather } from '@/core/stand-in/weather';
 import { outOfDateOn } from './out-of-date';
 import { trueForecast } from './testing/phone';
@@ -60,4 +61,19 @@ test('each day is judged by itself, and a weekend by either', () => {
     isMarked(SCAFELL_PIKE, GREAT_GABLE, sundayGale, { dates }),
   );
   expect(marked).toEqual([false, true, true]);
+});
+
+test('old forecasts that are themselves contradicted do not shield an older one', () => {
+  const lakes = HILLS.filter((hill) => distanceKm(hill, SCAFELL_PIKE) < 20);
+  const fine = (hill, hoursOld) => trueForecast(hill, fixedWeather(), NOW_MS - hoursOld * HOUR_MS);
+  const forecasts = {
+    ...Object.fromEntries(lakes.map((hill) => [hill.id, fine(hill, 3)])),
+    [SCAFELL_PIKE.id]: fine(SCAFELL_PIKE, 13),
+    [GREAT_GABLE.id]: trueForecast(GREAT_GABLE, fixedWeather(GALE), NOW_MS),
+  };
+  const isOutOfDate = outOfDateOn(HILLS, forecasts, [SATURDAY]);
+
+  expect(lakes.filter(({ id }) => !isOutOfDate(id)).map(({ name }) => name)).toEqual([
+    'Great Gable',
+  ]);
 });

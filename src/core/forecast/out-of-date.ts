@@ -43,7 +43,8 @@ const contradictedOn = weakMapMemoize(
     let newer: ReturnType<typeof createNeighbourhood> | undefined;
     let newerCount = 0;
 
-    for (const { hill, hillIndex, merit, isDangerous, atMs } of scored) {
+    for (const judged of scored) {
+      const { hill, hillIndex, merit, isDangerous, atMs } = judged;
       for (
         let next = scored[newerCount];
         next && next.atMs > atMs + MAX_AGE_MS.current;
@@ -60,7 +61,10 @@ const contradictedOn = weakMapMemoize(
       const expected = theirMerit + ALLOWED_POINTS_PER_M * Math.max(0, theirHeightM - hill.heightM);
       // A dangerous day's merit is a fraction of its score, and so is the gap that counts.
       const gap = CONTRADICTED_BY_POINTS * (isDangerous ? DANGEROUS_SHARE : 1);
-      if (merit - expected >= gap) contradicted.add(hill.id);
+      if (merit - expected < gap) continue;
+      contradicted.add(hill.id);
+      // At its own merit, it would vouch for older hills against the forecasts that contradict it.
+      judged.merit = expected;
     }
     return contradicted;
   },
