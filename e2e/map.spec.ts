@@ -51,31 +51,58 @@ async function stillPixels(page: Page, ...colours: string[]): ReturnType<typeof 
 
 const span = (found) => found.at(-1).y - found[0].y;
 
+const mapLibreInFront = (page: Page) =>
+  expect(map(page).locator('div:not([inert]) > div > canvas')).toBeVisible();
+
 /** Arran's dozen hills lie well apart. */
-async function openArran(page: Page): Promise<void> {
+async function openArran(page: Page, ready = mapLibreInFront): Promise<void> {
   await launch(page);
   await chooseArea(page, 'Arran');
   await choice(page, 'Map').click();
-  await expect(map(page)).toHaveAccessibleName('Map of 12 hills');
+  await ready(page);
 }
 
-test('the map and its coastline download only when it is opened', async ({ page }) => {
+const saying = (text: string | RegExp) => (page: Page) => expect(shown(page, text)).toBeVisible();
+
+test('the coastline downloads after the first scores, and MapLibre when the map is opened', async ({
+  page,
+}) => {
   const scripts = [];
   page.on(
     'response',
     (response) => /\.m?js$/.test(response.url()) && scripts.push(response.text().catch(() => '')),
   );
   const downloaded = async () => (await Promise.all(scripts)).join();
-  const coastline = /(\[-\d\.\d+,5\d\.\d+\],){50}/;
+  const hasCoastline = async () => /(\[-\d\.\d+,5\d\.\d+\],){50}/.test(await downloaded());
 
-  await launch(page);
-  expect(coastline.test(await downloaded())).toBe(false);
+  await page.goto('/');
+  await button(page, 'Got it').waitFor();
+  expect(await hasCoastline()).toBe(false);
+  await button(page, 'Got it').click();
+  await expect.poll(hasCoastline).toBe(true);
   expect((await downloaded()).includes('maplibregl')).toBe(false);
 
   await choice(page, 'Map').click();
-  await expectPainted(page, LIGHT.map.land);
-  expect(coastline.test(await downloaded())).toBe(true);
+  await mapLibreInFront(page);
   expect((await downloaded()).includes('maplibregl')).toBe(true);
+});
+
+test('pins show and move before MapLibre has come, and it takes over where they were left', async ({
+  page,
+  world,
+}) => {
+  world.standIn.setWeather(fixedWeather());
+  const request = new Promise((done) => page.route('**/maplibre-gl-*.js', done));
+  await openArran(page, saying(/Natural Earth/));
+  const [before] = await stillPixels(page, LIGHT.band.great.fill);
+  await drag(page, map(page), { y: 120 });
+  const [moved] = await stillPixels(page, LIGHT.band.great.fill);
+  expect(moved.y - before.y).toBeGreaterThan(90);
+
+  await (await request).continue();
+  await mapLibreInFront(page);
+  const [after] = await stillPixels(page, LIGHT.band.great.fill);
+  expect(Math.hypot(after.x - moved.x, after.y - moved.y)).toBeLessThan(4);
 });
 
 test('pins take their bands’ colours, and the map asks no other host for anything', async ({
@@ -86,7 +113,7 @@ test('pins take their bands’ colours, and the map asks no other host for anyth
   await chip(page, 'Munro').click();
   await choice(page, 'Map').click();
   await expect(map(page)).toHaveAccessibleName('Map of 282 hills');
-  await expect(map(page).locator('canvas')).toBeVisible();
+  await mapLibreInFront(page);
   await expectPainted(page, ...BAND_FILLS);
   expect(world.outsideRequests).toEqual([]);
 
@@ -157,8 +184,7 @@ test('with no WebGL it says so, and draws a map that can be dragged and tapped',
   await page.addInitScript(() => {
     HTMLCanvasElement.prototype.getContext = () => null;
   });
-  await openArran(page);
-  await expect(shown(page, /this browser has no WebGL/)).toBeVisible();
+  await openArran(page, saying(/this browser has no WebGL/));
   const [before] = await stillPixels(page, ...BAND_FILLS);
 
   await drag(page, map(page), { y: 120 });
@@ -168,10 +194,15 @@ test('with no WebGL it says so, and draws a map that can be dragged and tapped',
   await expect(card(page)).toContainText('Arran');
 });
 
+test('if MapLibre cannot be downloaded it says so, and keeps the simpler map', async ({ page }) => {
+  await page.route('**/maplibre-gl-*.js', (route) => route.abort());
+  await openArran(page, saying(/the full one has not downloaded/));
+  await expectPainted(page, ...BAND_FILLS);
+});
+
 test('if the map cannot be downloaded it says so, and the list still works', async ({ page }) => {
-  await page.route('**/maplibre-surface-*.js', (route) => route.abort());
-  await openArran(page);
-  await expect(shown(page, 'The map has not downloaded')).toBeVisible();
+  await page.route('**/web-surface-*.js', (route) => route.abort());
+  await openArran(page, saying('The map has not downloaded'));
   await choice(page, 'List').click();
   await expect(shown(page, /^Goat ?fell$/i)).toBeVisible();
 });

@@ -5,13 +5,18 @@ import { useChecking } from '@/hooks/use-checking';
 import { useFooterOfView } from '@/hooks/use-forecast-footer';
 import { useWantForecasts } from '@/hooks/use-forecasts';
 import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
+import { systemClock } from '@/shared/platform/clock';
 import { rankingShown } from '@/shared/store/activity';
 import { ForecastFooter } from '@/shared/ui/forecast-footer';
 import { FarAreaNotice } from './far-area-notice';
+import { prepareMap } from './map/hill-map';
 import { NoPicks } from './no-picks';
 import { PickList } from './pick-list';
 import { PickMap } from './pick-map';
 import { type Picks, usePicks } from './use-picks';
+
+/** By then the first scores have had the network and the processor to themselves. */
+const PREPARE_MAP_AFTER_MS = 1000;
 
 /** Apart from the controls, so that arriving forecasts redraw none of them. */
 export function Results(): ReactElement {
@@ -22,7 +27,9 @@ export function Results(): ReactElement {
 
   const hasRanking = checking.saved > 0;
   useEffect(() => {
-    if (hasRanking) dispatch(rankingShown());
+    if (!hasRanking) return undefined;
+    dispatch(rankingShown());
+    return systemClock.after(PREPARE_MAP_AFTER_MS, prepareMap);
   }, [hasRanking, dispatch]);
 
   return (
@@ -43,10 +50,9 @@ function Viewport({ picks, checking }: { picks: Picks; checking: Checking }): Re
   const shown = isEmpty || inView.length === 0 ? picks.candidates : inView;
   const footer = useFooterOfView(shown, picks.dates, checking);
 
-  // A new question gets a new list, which starts at the top and draws one screenful first.
   const view =
     mode === 'list' ? (
-      <PickList key={picks.question} picks={picks} onInView={setInView} />
+      <PickList picks={picks} onInView={setInView} />
     ) : (
       <PickMap picks={picks} onInView={setInView} />
     );

@@ -21,3 +21,6 @@ function PhoneSurface(props: SurfaceProps): ReactElement | null {
 }
 
 export const HillMap: FC<HillMapProps> = (props) => <MapFrame {...props} surface={PhoneSurface} />;
+
+/** Fetches what the map will need. A phone has it all already. */
+export const prepareMap = (): void => undefined;

@@ -1,9 +1,14 @@
-import { type FC, lazy, type ReactElement, Suspense } from 'react';
+import { type FC, useEffect, useState } from 'react';
 import { EmptyState } from '@/shared/ui/empty-state';
+import type * as Phone from './hill-map';
 import { MapFrame } from './map-frame';
-import type { HillMapProps, SurfaceProps } from './types';
+import type { SurfaceProps } from './types';
 
-const NotDownloaded: FC<SurfaceProps> = () => (
+type Surface = FC<SurfaceProps>;
+
+const Loading: Surface = () => <EmptyState icon="map" title="Loading the map…" />;
+
+const NotDownloaded: Surface = () => (
   <EmptyState
     icon="map"
     title="The map has not downloaded"
@@ -11,20 +16,15 @@ const NotDownloaded: FC<SurfaceProps> = () => (
   />
 );
 
-// MapLibre and the coastline stay out of the first download.
-const LazySurface = lazy(() =>
-  import('./maplibre-surface').then(
-    ({ MapLibreSurface }) => ({ default: MapLibreSurface }),
-    () => ({ default: NotDownloaded }),
-  ),
-);
+/** The coastline stays out of the first download. */
+const loadSurface = (): Promise<{ WebSurface: Surface }> =>
+  import('./web-surface').catch(() => ({ WebSurface: NotDownloaded }));
 
-function WebSurface(props: SurfaceProps): ReactElement {
-  return (
-    <Suspense fallback={<EmptyState icon="map" title="Loading the map…" />}>
-      <LazySurface {...props} />
-    </Suspense>
-  );
-}
+export const prepareMap: typeof Phone.prepareMap = () => void loadSurface();
 
-export const HillMap: FC<HillMapProps> = (props) => <MapFrame {...props} surface={WebSurface} />;
+// Not React.lazy, whose fallback stays up for 300 ms even when the script is to hand.
+export const HillMap: typeof Phone.HillMap = (props) => {
+  const [{ WebSurface }, setLoaded] = useState({ WebSurface: Loading });
+  useEffect(() => void loadSurface().then(setLoaded), []);
+  return <MapFrame {...props} surface={WebSurface} />;
+};

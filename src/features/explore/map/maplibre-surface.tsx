@@ -1,33 +1,41 @@
-import { type GeoJSONSource, Map as MapLibre, setWorkerUrl } from 'maplibre-gl';
+import type * as Library from 'maplibre-gl';
 import { type FC, useEffect, useEffectEvent, useRef, useState } from 'react';
-import { useTheme } from '@/shared/ui/appearance';
 import type { Theme } from '@/shared/ui/theme';
 import { MAX_ZOOM, MIN_ZOOM } from './camera';
 import { Credit } from './credit';
 import { placeLabels } from './labels';
 import { labelFeatures, styleFor } from './maplibre-style';
 import { discFeatures } from './pins';
-import { SvgSurface } from './svg-surface';
 import type { SurfaceProps } from './types';
 
 const EASE_MS = 300;
 // All that we need of MapLibre's style sheet, which Expo would put in the first download.
 const CONTAINER = { position: 'absolute', inset: 0, touchAction: 'none', cursor: 'grab' } as const;
 
-setWorkerUrl('/maplibre-gl-worker.mjs');
+export type MapLibre = typeof Library;
 
-const WebGlSurface: FC<SurfaceProps & { theme: Theme; onNoWebGl(): void }> = (props) => {
-  const { size, camera, goal, hills, discs, theme } = props;
+interface Props extends SurfaceProps {
+  maplibre: MapLibre;
+  theme: Theme;
+  /** Until then another surface covers this one, and moves the camera. */
+  isInFront: boolean;
+  onDrawn(): void;
+  onNoWebGl(): void;
+}
+
+export const MapLibreSurface: FC<Props> = (props) => {
+  const { size, camera, goal, hills, discs, theme, isInFront } = props;
   const container = useRef<HTMLDivElement>(null);
-  const [map, setMap] = useState<MapLibre>();
+  const [map, setMap] = useState<Library.Map>();
   const latest = useEffectEvent(() => props);
 
   useEffect(() => {
     if (!container.current) return;
-    const { camera, theme, onNoWebGl } = latest();
-    let created: MapLibre;
+    const { maplibre, camera, theme, onDrawn, onNoWebGl } = latest();
+    maplibre.setWorkerUrl('/maplibre-gl-worker.mjs');
+    let created: Library.Map;
     try {
-      created = new MapLibre({
+      created = new maplibre.Map({
         container: container.current,
         style: styleFor(theme),
         center: [camera.lon, camera.lat],
@@ -45,10 +53,7 @@ const WebGlSurface: FC<SurfaceProps & { theme: Theme; onNoWebGl(): void }> = (pr
     created.keyboard.disableRotation();
     created.on('style.load', () => setMap(created));
     created.on('click', ({ lngLat: { lat, lng } }) => latest().onTap({ lat, lon: lng }));
-    created.on('moveend', () => {
-      const { lat, lng } = created.getCenter();
-      latest().onSettle({ lat, lon: lng, zoom: created.getZoom() });
-    });
+    created.on('load', onDrawn);
     return () => created.remove();
   }, []);
 
@@ -57,33 +62,28 @@ const WebGlSurface: FC<SurfaceProps & { theme: Theme; onNoWebGl(): void }> = (pr
   }, [map, goal]);
 
   useEffect(() => {
-    map?.getSource<GeoJSONSource>('pins')?.setData(discFeatures(discs));
+    if (!map || !isInFront) return;
+    const { lat, lon, zoom } = latest().camera;
+    map.jumpTo({ center: [lon, lat], zoom });
+    return map.on('moveend', () => {
+      const { lat, lng } = map.getCenter();
+      latest().onSettle({ lat, lon: lng, zoom: map.getZoom() });
+    }).unsubscribe;
+  }, [map, isInFront]);
+
+  useEffect(() => {
+    map?.getSource<Library.GeoJSONSource>('pins')?.setData(discFeatures(discs));
   }, [map, discs]);
 
   useEffect(() => {
     const labels = placeLabels(hills, camera, size);
-    map?.getSource<GeoJSONSource>('labels')?.setData(labelFeatures(labels, theme));
+    map?.getSource<Library.GeoJSONSource>('labels')?.setData(labelFeatures(labels, theme));
   }, [map, hills, camera, size, theme]);
 
   return (
     <>
-      <div ref={container} style={CONTAINER} />
-      <Credit />
+      <div ref={container} style={CONTAINER} inert={!isInFront} />
+      {isInFront && <Credit />}
     </>
-  );
-};
-
-export const MapLibreSurface: FC<SurfaceProps> = (props) => {
-  const theme = useTheme();
-  const [hasWebGl, setHasWebGl] = useState(true);
-  if (!hasWebGl) return <SvgSurface {...props} note="A simpler map: this browser has no WebGL" />;
-  // The colours are part of the style, so light and dark are each a map of their own.
-  return (
-    <WebGlSurface
-      key={theme.map.land}
-      {...props}
-      theme={theme}
-      onNoWebGl={() => setHasWebGl(false)}
-    />
   );
 };
