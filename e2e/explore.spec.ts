@@ -211,6 +211,16 @@ test('rows hold their places while the list is scrolled, until the new ranking i
   expect(await scrollTop(page)).toBe(0);
 });
 
+test('a new day starts at the top of the list', async ({ page }) => {
+  await launch(page);
+  await waitForScores(page);
+  await page.getByTestId('picks').evaluate((list) => (list.scrollTop = 5000));
+  await expect(rows(page).first()).not.toBeInViewport();
+  await choice(page, 'Tomorrow').click();
+  await expect(rows(page).first()).toBeInViewport();
+  expect(await scrollTop(page)).toBe(0);
+});
+
 test('going back from a hill returns to the same place in the list', async ({ page }) => {
   await launch(page);
   await waitForScores(page);

@@ -26,9 +26,12 @@ type Filter = ChipProps & { id: string };
 export function FilterBar(): ReactElement {
   const dispatch = useAppDispatch();
   const borderColor = useTheme().hairline;
-  const view = useAppSelector((state) => state.view);
-  const { classifications, area, minScore, hideTechnical } = view;
-  const height = heightFilterOf(view);
+  // One by one, so that a change of day redraws no chip.
+  const classifications = useAppSelector(({ view }) => view.classifications);
+  const area = useAppSelector(({ view }) => view.area);
+  const height = useAppSelector(({ view }) => heightFilterOf(view));
+  const minScore = useAppSelector(({ view }) => view.minScore);
+  const hideTechnical = useAppSelector(({ view }) => view.hideTechnical);
   const [sheet, setSheet] = useState<SheetName | null>(null);
   const closeSheet = (): void => setSheet(null);
 

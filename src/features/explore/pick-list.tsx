@@ -1,5 +1,12 @@
-import { type ReactElement, useCallback, useRef } from 'react';
-import { FlatList, RefreshControl, StyleSheet, View, type ViewToken } from 'react-native';
+import { type ReactElement, useDeferredValue, useLayoutEffect, useRef, useState } from 'react';
+import {
+  FlatList,
+  RefreshControl,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type ViewToken,
+} from 'react-native';
 import type { Hill } from '@/core/hills/hill';
 import { isHeading, type ListItem, rankedList } from '@/core/picks/picks';
 import { useRefreshForecasts } from '@/hooks/use-forecasts';
@@ -13,26 +20,37 @@ import { PickRow } from './pick-row';
 import type { Picks } from './use-picks';
 import { useSteadyOrder } from './use-steady-order';
 
-const keyOf = (item: ListItem): string => (isHeading(item) ? item : item.id);
+/** By place, so that another ranking changes the words in the rows and builds no new ones. */
+const keyOf = (_: ListItem, index: number): string => String(index);
+
+/** The title, days, filters, footer and tabs take at least this much of the window. */
+const SURROUND_HEIGHT = 250;
 
 interface Props {
   picks: Picks;
-  /** FlatList refuses a new function here. */
   onInView: (hills: readonly Hill[]) => void;
 }
 
 export function PickList({ picks, onInView }: Props): ReactElement {
-  const { hills, basis, dates, nearTo } = picks;
-  const { items, outdated, listeners } = useSteadyOrder(nearTo ? hills : rankedList(hills, basis));
+  const { hills, basis, dates, nearTo, question } = picks;
+  const latest = nearTo ? hills : rankedList(hills, basis);
+  const { items, outdated, listKey, listeners } = useSteadyOrder(latest, question);
   const layout = useHillRowLayout(dates.length);
   const layoutAt = itemLayoutOf(items, { row: layout.height, heading: useHeadingHeight() });
   const refresh = useRefreshForecasts();
 
-  const noteInView = useCallback(
-    ({ viewableItems }: { viewableItems: ViewToken<ListItem>[] }) =>
-      onInView(viewableItems.flatMap(({ item }) => (isHeading(item) ? [] : item))),
-    [onInView],
-  );
+  // A new question's first frame draws only the rows that can be seen.
+  const viewHeight = useWindowDimensions().height - SURROUND_HEIGHT;
+  const screenful =
+    items.findIndex((_, index) => layoutAt(index + 1).offset >= viewHeight) + 1 || items.length;
+  const isNewQuestion = useDeferredValue(question) !== question;
+
+  const [viewable, setViewable] = useState<{ viewableItems: ViewToken[] }>();
+  // Before the frame is shown, so that the footer gives the age of the rows that are in it.
+  useLayoutEffect(() => {
+    const shown = viewable?.viewableItems.flatMap(({ index }) => items[index ?? -1] ?? []);
+    if (shown) onInView(shown.flatMap((item) => (isHeading(item) ? [] : item)));
+  }, [viewable, items, onInView]);
 
   const list = useRef<FlatList<ListItem>>(null);
   const scrollToTop = (): void => list.current?.scrollToOffset({ offset: 0, animated: false });
@@ -40,9 +58,10 @@ export function PickList({ picks, onInView }: Props): ReactElement {
   return (
     <View style={styles.area}>
       <FlatList
+        key={listKey}
         ref={list}
         testID="picks"
-        data={items}
+        data={isNewQuestion ? items.slice(0, screenful) : items}
         keyExtractor={keyOf}
         renderItem={({ item }) =>
           isHeading(item) ? (
@@ -52,10 +71,10 @@ export function PickList({ picks, onInView }: Props): ReactElement {
           )
         }
         getItemLayout={(_, index) => layoutAt(index)}
-        initialNumToRender={6}
+        initialNumToRender={screenful}
         windowSize={3}
         onLayout={resendScroll}
-        onViewableItemsChanged={noteInView}
+        onViewableItemsChanged={setViewable}
         refreshControl={<RefreshControl refreshing={false} onRefresh={refresh} />}
         {...listeners}
       />

@@ -12,6 +12,8 @@ interface SteadyOrder {
   items: readonly ListItem[];
   /** The list is scrolled down an order that newer forecasts have changed. */
   outdated: boolean;
+  /** Changes when a new question finds the list scrolled, so that it starts again at the top. */
+  listKey: number;
   listeners: {
     onScroll: (event: NativeSyntheticEvent<NativeScrollEvent>) => void;
     onPointerDown: () => void;
@@ -27,14 +29,21 @@ const sameOrder = (a: readonly ListItem[], b: readonly ListItem[]): boolean =>
 
 /**
  * Holds the order still while the list is touched or scrolled down, so that rows do not jump as
- * forecasts arrive. Their scores still change in place.
+ * forecasts arrive. Their scores still change in place. A new `question` is always answered at once.
  */
-export function useSteadyOrder(latest: readonly ListItem[]): SteadyOrder {
+export function useSteadyOrder(latest: readonly ListItem[], question: string): SteadyOrder {
   const [touched, setTouched] = useState(false);
   const [scrolled, setScrolled] = useState(false);
   const [shown, setShown] = useState(latest);
   const release = useRef<ReturnType<typeof setTimeout>>(undefined);
   useEffect(() => () => clearTimeout(release.current), []);
+
+  const [answered, setAnswered] = useState({ question, listKey: 0 });
+  if (answered.question !== question) {
+    setAnswered({ question, listKey: answered.listKey + Number(scrolled) });
+    setTouched(false);
+    setScrolled(false);
+  }
 
   const held = touched || scrolled;
   const isLatest = sameOrder(shown, latest);
@@ -50,6 +59,7 @@ export function useSteadyOrder(latest: readonly ListItem[]): SteadyOrder {
   return {
     items: shown,
     outdated: scrolled && !isLatest,
+    listKey: answered.listKey,
     listeners: {
       onScroll: ({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > AT_TOP_PX),
       onPointerDown: press,
