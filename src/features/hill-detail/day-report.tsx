@@ -8,6 +8,7 @@ import { useIsOutOfDate } from '@/hooks/use-out-of-date';
 import { useAppSelector } from '@/hooks/use-store';
 import { Notice } from '@/shared/ui/notice';
 import { Section } from '@/shared/ui/section';
+import { BelowTheFold } from './below-the-fold';
 import { HourlyChart } from './chart/hourly-chart';
 import { DaylightTimes } from './daylight-times';
 import { FactorList } from './factor-list';
@@ -35,25 +36,27 @@ export function DayReport(shown: ShownDay): ReactElement {
           />
         </Section>
       )}
-      {day && (
-        <Section title={titled('Hour by hour', shown)}>
-          <HourlyChart
-            hours={day.hours}
-            windUnit={windUnit}
-            sunriseHour={hourOn(date, sun.sunriseMs)}
-            sunsetHour={sunsetHour}
-            nowHour={nowHour}
-          />
-        </Section>
-      )}
-      <Section title={titled('Daylight', shown)}>
-        <DaylightTimes {...sun} />
-        {sunsetHour < WINDOW.lastHour && (
-          <Notice
-            text={`The sun sets at ${ukTimeAt(sun.sunsetMs)}, before the scored hours end at ${hourName(WINDOW.lastHour)}. Start early and carry a head torch.`}
-          />
+      <BelowTheFold>
+        {day && (
+          <Section title={titled('Hour by hour', shown)}>
+            <HourlyChart
+              hours={day.hours}
+              windUnit={windUnit}
+              sunriseHour={hourOn(date, sun.sunriseMs)}
+              sunsetHour={sunsetHour}
+              nowHour={nowHour}
+            />
+          </Section>
         )}
-      </Section>
+        <Section title={titled('Daylight', shown)}>
+          <DaylightTimes {...sun} />
+          {sunsetHour < WINDOW.lastHour && (
+            <Notice
+              text={`The sun sets at ${ukTimeAt(sun.sunsetMs)}, before the scored hours end at ${hourName(WINDOW.lastHour)}. Start early and carry a head torch.`}
+            />
+          )}
+        </Section>
+      </BelowTheFold>
     </>
   );
 }

@@ -1,4 +1,4 @@
-import { type ReactElement, useDeferredValue, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { datesOf, type DayChoice } from '@/core/calendar/day-choice';
@@ -12,6 +12,7 @@ import { ForecastFooter } from '@/shared/ui/forecast-footer';
 import { Screen } from '@/shared/ui/screen';
 import { PINNED_MAX_SCALE, Text } from '@/shared/ui/text';
 import { space } from '@/shared/ui/theme';
+import { BelowTheFold } from './below-the-fold';
 import { DayCaveat } from './day-caveat';
 import { DayHazards } from './day-hazards';
 import { DayHeading } from './day-heading';
@@ -39,8 +40,6 @@ function HillDetail({ hill }: { hill: Hill }): ReactElement {
   useWantForecasts('open', [hill.id]);
   const forecast = useHillForecast(hill.id);
   const footer = useForecastFooter([hill], dates);
-  // The score and hazards show at once, and the working below them a moment later.
-  const showsWorking = useDeferredValue(true, false);
   const days = dates.map((date) => ({ hill, forecast, date, named: dates.length > 1 }));
 
   return (
@@ -65,8 +64,12 @@ function HillDetail({ hill }: { hill: Hill }): ReactElement {
           {days.map((day, index) => (
             <DayHazards key={index} {...day} />
           ))}
-          {showsWorking && days.map((day, index) => <DayReport key={index} {...day} />)}
-          {showsWorking && <HillLinks hill={hill} />}
+          {days.map((day, index) => (
+            <DayReport key={index} {...day} />
+          ))}
+          <BelowTheFold>
+            <HillLinks hill={hill} />
+          </BelowTheFold>
         </View>
       </ScrollView>
       <ForecastFooter {...footer} />

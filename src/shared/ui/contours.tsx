@@ -23,15 +23,18 @@ const RINGS = Array.from({ length: 11 }, (_, ring) =>
   ),
 );
 
+/** One path for each weight of line, since every screen draws them as it opens. */
+const INDEX_RINGS = RINGS.filter((_, ring) => ring % INDEX_CONTOUR_EVERY === 0).join('');
+const OTHER_RINGS = RINGS.filter((_, ring) => ring % INDEX_CONTOUR_EVERY !== 0).join('');
+
 /** Faint contour lines behind the top right corner of its parent. */
 export function Contours(): ReactElement {
   const { contour } = useTheme();
   return (
     <View aria-hidden style={styles.backdrop}>
       <Svg width={WIDTH} height={HEIGHT} fill="none" stroke={contour} opacity={0.22}>
-        {RINGS.map((path, ring) => (
-          <Path key={ring} d={path ?? ''} strokeWidth={ring % INDEX_CONTOUR_EVERY ? 0.7 : 1.5} />
-        ))}
+        <Path d={INDEX_RINGS} strokeWidth={1.5} />
+        <Path d={OTHER_RINGS} strokeWidth={0.7} />
       </Svg>
     </View>
   );

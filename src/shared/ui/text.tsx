@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { Text as NativeText, type TextProps, type TextStyle } from 'react-native';
+import { Text as NativeText, StyleSheet, type TextProps, type TextStyle } from 'react-native';
+import { weakMapMemoize } from 'reselect';
 import { useFontScale, useTheme } from './appearance';
 import { TYPE, type TypeVariant } from './theme';
 
@@ -12,6 +13,12 @@ export function scaledType(variant: TypeVariant, scale: number): TextStyle {
   const type = TYPE[variant];
   return { ...type, fontSize: type.fontSize * scale, lineHeight: type.lineHeight * scale };
 }
+
+/** Made once for each look. The web turns it into classes, which cost far less than inline styles. */
+const styleOf = weakMapMemoize(
+  (variant: TypeVariant, scale: number, color: string): TextStyle =>
+    StyleSheet.create({ text: { ...scaledType(variant, scale), color } }).text,
+);
 
 interface Props extends TextProps {
   variant?: TypeVariant;
@@ -27,7 +34,6 @@ export function Text({
   style,
   ...props
 }: Props): ReactElement {
-  const type = scaledType(variant, Math.min(useFontScale(), maxScale));
-  const color = useTheme()[tone];
-  return <NativeText allowFontScaling={false} style={[type, { color }, style]} {...props} />;
+  const look = styleOf(variant, Math.min(useFontScale(), maxScale), useTheme()[tone]);
+  return <NativeText allowFontScaling={false} style={[look, style]} {...props} />;
 }

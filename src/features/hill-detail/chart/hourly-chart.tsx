@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg from 'react-native-svg';
 import { hourName } from '@/core/calendar/date-names';
 import { clamp } from '@/core/score/arithmetic';
@@ -11,7 +11,7 @@ import { WINDOW_NAME } from '@/core/score/words/timing';
 import type { WindUnit } from '@/core/units';
 import { useTheme } from '@/shared/ui/appearance';
 import { Text } from '@/shared/ui/text';
-import { space } from '@/shared/ui/theme';
+import { MAX_CONTENT_WIDTH, space } from '@/shared/ui/theme';
 import { CloudPanel, FallPanel } from './bar-panels';
 import { ChartText, type TimeAxis } from './frame';
 import { TempPanel, WindPanel } from './line-panels';
@@ -27,7 +27,6 @@ interface Props {
 /** The first hour's rain falls in the hour before it. */
 const SPAN = { fromHour: WATCH.firstHour - 1, toHour: WATCH.lastHour + 0.5 };
 const TICKS = WATCHED_HOURS.filter((hour) => hour % 3 === 0);
-const WIDTH_BEFORE_LAYOUT = 288;
 /** Half the width of "Now", and how near it a tick's figure can stand. */
 const NOW_ROOM = { toEdge: 14, toTick: 22 };
 
@@ -55,7 +54,9 @@ function HourAxis({ axis }: { axis: TimeAxis }): ReactElement {
 
 export function HourlyChart(props: Props): ReactElement {
   const { hours, windUnit, sunriseHour, sunsetHour, nowHour } = props;
-  const [width, setWidth] = useState(WIDTH_BEFORE_LAYOUT);
+  // The likely width, so that layout seldom has the chart drawn a second time.
+  const screenWidth = Math.min(useWindowDimensions().width, MAX_CONTENT_WIDTH);
+  const [width, setWidth] = useState(screenWidth - 2 * space.lg);
   const hourWidth = width / (SPAN.toHour - SPAN.fromHour);
   const axis: TimeAxis = {
     width,
