@@ -1,4 +1,4 @@
-import { distanceKm } from './distance';
+import { distanceKm, nearestFirst } from './distance';
 import type { Position } from './hill';
 
 /**
@@ -16,8 +16,6 @@ const AREAS = [
 
 /** Undefined outside every area. Where two overlap, the nearer one. */
 export function avalancheForecastFor(hill: Position): { area: string; url: string } | undefined {
-  const [nearest] = AREAS.filter((area) => distanceKm(hill, area) <= area.km).sort(
-    (a, b) => distanceKm(hill, a) - distanceKm(hill, b),
-  );
+  const nearest = nearestFirst(AREAS, hill).find((area) => distanceKm(hill, area) <= area.km);
   return nearest && { area: nearest.name, url: `https://www.sais.gov.uk/${nearest.path}/` };
 }

@@ -1,4 +1,4 @@
-import type { Hill, Position } from './hill';
+import type { Position } from './hill';
 
 const EARTH_RADIUS_KM = 6371.0088;
 const RADIANS_PER_DEGREE = Math.PI / 180;
@@ -13,9 +13,12 @@ export function distanceKm(a: Position, b: Position): number {
   return 2 * EARTH_RADIUS_KM * Math.asin(Math.sqrt(Math.min(haversine, 1)));
 }
 
-export function nearestFirst(hills: readonly Hill[], position: Position): Hill[] {
-  return hills
-    .map((hill) => ({ hill, km: distanceKm(position, hill) }))
+export function nearestFirst<Place extends Position>(
+  places: readonly Place[],
+  position: Position,
+): Place[] {
+  return places
+    .map((place) => ({ place, km: distanceKm(position, place) }))
     .sort((a, b) => a.km - b.km)
-    .map(({ hill }) => hill);
+    .map(({ place }) => place);
 }
