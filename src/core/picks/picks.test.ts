@@ -4,9 +4,9 @@ import { nearestFirst } from '@/core/hills/distance';
 import { modelHours } from '@/core/stand-in/model';
 import { fixedWeather } from '@/core/stand-in/weather';
 import { ageCaveats } from './age-words';
+import { briefingFor } from './briefing';
 import { coverageOf } from './coverage';
 import { filterHills } from './filters';
-import { briefingFor } from './briefing';
 import { rankedList, scoringAtLeast } from './picks';
 import { scoreLook } from './score-look';
 
