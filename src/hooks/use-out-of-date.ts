@@ -10,6 +10,6 @@ export function useOutOfDate(dates: readonly UkDate[]): (hillId: HillId) => bool
   return outOfDateOn(HILLS, forecasts, dates);
 }
 
-/** Whether newer forecasts nearby contradict this hill's score on any of the dates. */
+/** Whether newer forecasts contradict this hill's score on any of the dates. */
 export const useIsOutOfDate = (hillId: HillId, dates: readonly UkDate[]): boolean =>
   useAppSelector(({ forecasts }) => outOfDateOn(HILLS, forecasts.byHillId, dates)(hillId));

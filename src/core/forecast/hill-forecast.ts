@@ -29,7 +29,7 @@ export interface HillForecast extends Readonly<RowIndex> {
 
 export type Forecasts = Readonly<Record<HillId, HillForecast>>;
 
-function forecastOf(hillId: HillId, row: string): HillForecast | undefined {
+export function forecastOf(hillId: HillId, row: string): HillForecast | undefined {
   const index = indexRow(row);
   if (!index) return undefined;
   const scores = index.dayStarts.map((at) => packedScore(row, at));

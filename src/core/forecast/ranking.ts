@@ -47,7 +47,7 @@ export type Ranking = Record<Standing, Hill[]>;
 export interface RankingBasis {
   forecasts: Forecasts;
   dates: ChosenDates;
-  /** Newer forecasts nearby contradict this hill's own. */
+  /** Newer forecasts of other hills contradict this hill's own. */
   isOutOfDate(hillId: HillId): boolean;
 }
 

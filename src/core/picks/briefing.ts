@@ -26,7 +26,7 @@ export interface Briefing {
 }
 
 /** It stands in for summaries that would praise weather that has gone. */
-const OUT_OF_DATE = 'Out of date. Newer forecasts nearby are worse, so don’t rely on this one.';
+const OUT_OF_DATE = 'Out of date. Other hills’ forecasts have worsened, so don’t rely on this one.';
 
 interface NamedDay {
   name: string;

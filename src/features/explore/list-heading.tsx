@@ -15,7 +15,7 @@ const WORDS = {
   },
   outOfDate: {
     title: 'Not picks: out of date',
-    reason: 'Newer forecasts nearby are worse.',
+    reason: 'Newer forecasts suggest worse.',
     tone: 'caution',
     wash: 'cautionWash',
   },

@@ -7,6 +7,7 @@ import type { Clock } from '@/core/ports';
 import type { HeldForecasts } from '../cache/held-forecasts';
 import type { BatchResult, FetchFailure, ForecastSource } from '../forecast-source';
 import { buildForecast, keepBetterDays } from '../hill-forecast';
+import { withHistory } from '../history';
 import type { Quota } from './quota';
 
 /** A request that has taken this long may be given up for a more pressing one. */
@@ -100,7 +101,8 @@ export async function fetchBatch(
   const built = await mapInTurns(clock, answers, HILLS_SCORED_A_TURN, ({ hill, location }) => {
     const fetched =
       location && 'hours' in location && buildForecast(hill, location.hours, askedAtMs);
-    return fetched ? keepBetterDays(fetched, held.forecasts.get(hill.id)) : undefined;
+    const before = held.forecasts.get(hill.id);
+    return fetched ? withHistory(keepBetterDays(fetched, before), before) : undefined;
   });
   await nextTurn(clock);
 

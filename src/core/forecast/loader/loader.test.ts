@@ -10,7 +10,14 @@ import { isStale } from '../freshness';
 import { fromRow, scoreOn } from '../hill-forecast';
 import { outOfDateOn } from '../out-of-date';
 import { rankHills } from '../ranking';
-import { createWorld, launch, mostCallsWithin, SOME_HILLS, trueForecast } from '../testing/phone';
+import {
+  answerIn,
+  createWorld,
+  launch,
+  mostCallsWithin,
+  SOME_HILLS,
+  trueForecast,
+} from '../testing/phone';
 
 const HILLS = SOME_HILLS.slice(0, 90);
 
@@ -70,8 +77,8 @@ function createScenario(seed) {
     const { fetchedAtMs } = fromRow(hill.id, forecast.row);
     const request = world.asked().findLastIndex((hills) => hills.includes(hill));
     const { run } = runs.findLast(({ from }) => from <= request);
-    expect(forecast.row).toBe(
-      trueForecast(hill, run, fetchedAtMs, standIn.requests[request].atMs).row,
+    expect(answerIn(forecast)).toBe(
+      answerIn(trueForecast(hill, run, fetchedAtMs, standIn.requests[request].atMs)),
     );
   }
 

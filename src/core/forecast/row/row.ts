@@ -1,6 +1,7 @@
 /**
  * A hill's stored row: `checksum version fetchedAtMs firstDate day day ...`, split by spaces. The
  * version is that of the rules. A day kept from an earlier row starts `version,olderByMs!`.
+ * The hill's history, if it has one, follows the first date with no space.
  */
 
 import { weakMapMemoize } from 'reselect';
@@ -9,7 +10,7 @@ import type { HillId } from '@/core/hills/hill';
 import { RULES_VERSION } from '@/core/score/rules/limits';
 
 const CHECKSUM_LENGTH = 8;
-const HEADER = new RegExp(`^\\w{${CHECKSUM_LENGTH}} v(\\d+) (\\d+) ([\\d-]{10}) `);
+const HEADER = new RegExp(`^\\w{${CHECKSUM_LENGTH}} v(\\d+) (\\d+) ([\\d-]{10})(\\S*) `);
 /** No packed day holds this character. */
 const ORIGIN_END = '!';
 
@@ -44,6 +45,8 @@ export interface RowIndex {
   fetchedAtMs: number;
   rulesVersion: number;
   dates: readonly UkDate[];
+  /** Still packed, since it is read only while other hills are old. */
+  history: string;
   /** Where each packed day starts in the row. */
   dayStarts: readonly number[];
   /** By date, for the days kept from earlier rows. Most rows have none. */
@@ -55,6 +58,8 @@ export const withOrigin = (packedDay: string, { rulesVersion, olderByMs }: DayOr
 
 export const packedDayAt = (row: string, at: number): string => row.slice(at).split(' ', 1).join();
 
+const sealed = (hillId: HillId, body: string): string => `${checksum(hillId, body)} ${body}`;
+
 export function writeRow(
   hillId: HillId,
   fetchedAtMs: number,
@@ -62,7 +67,13 @@ export function writeRow(
   packedDays: readonly string[],
 ): string {
   const body = [`v${RULES_VERSION}`, Math.floor(fetchedAtMs), firstDate, ...packedDays].join(' ');
-  return `${checksum(hillId, body)} ${body}`;
+  return sealed(hillId, body);
+}
+
+/** For a row that has no history yet. */
+export function addHistory(hillId: HillId, row: string, history: string): string {
+  const at = (HEADER.exec(row)?.[0].length ?? 0) - 1;
+  return sealed(hillId, row.slice(CHECKSUM_LENGTH + 1, at) + history + row.slice(at));
 }
 
 export const isIntact = (hillId: HillId, row: string): boolean =>
@@ -88,12 +99,12 @@ function splitOrigins(row: string, index: RowIndex): RowIndex {
 
 /** Undefined for a row from a later version of the app, whose hazards this one could not name. */
 export function indexRow(row: string): RowIndex | undefined {
-  const [header, version, fetchedAt, firstDate] = HEADER.exec(row) ?? [];
+  const [header, version, fetchedAt, firstDate, history = ''] = HEADER.exec(row) ?? [];
   const rulesVersion = Number(version);
   if (!header || !firstDate || rulesVersion > RULES_VERSION) return undefined;
   const dayStarts: number[] = [];
   for (let at = header.length; at > 0; at = row.indexOf(' ', at) + 1) dayStarts.push(at);
   const dates = datesFrom(firstDate, dayStarts.length);
-  const index = { fetchedAtMs: Number(fetchedAt), rulesVersion, dates, dayStarts };
+  const index = { fetchedAtMs: Number(fetchedAt), rulesVersion, dates, history, dayStarts };
   return row.includes(ORIGIN_END) ? splitOrigins(row, index) : index;
 }

@@ -41,6 +41,10 @@ export const trueForecast = (
 ): HillForecast | undefined =>
   buildForecast(hill, modelHours(weather, hill, servedAtMs), fetchedAtMs);
 
+/** A row less its history, and the checksum that covers it: what one answer alone decides. */
+export const answerIn = ({ row, history }: HillForecast): string =>
+  row.slice(row.indexOf(' ')).replace(history, '');
+
 /** The heaviest stretch of this length, wherever it starts. */
 export function mostCallsWithin(requests: StandIn['requests'], windowMs: number): number {
   const callsFrom = (startMs: number) =>
