@@ -104,8 +104,6 @@ test.each([
   [{ units: { temperature_2m: '°F' } }, 'temperature_2m is in °F, not °C'],
   [{ hourly: { visibility: [1, 2, 3] } }, 'visibility is in no unit, not m'],
   [{ hourly: { wind_speed_10m: [1, 2, 3, 4] } }, 'wind_speed_10m has 4 values for 3 hours'],
-  [{ hourly: { wind_gusts_10m: undefined } }, 'wind_gusts_10m has no usable values'],
-  [{ hourly: { wind_speed_10m: [-1, -1, -1] } }, 'wind_speed_10m has no usable values'],
   [{ hourly: { wind_speed_10m: 20 } }, 'wind_speed_10m is not an array'],
   [{ hourly_units: undefined }, 'hourly_units is missing or of the wrong type'],
   [{ elevation: 1221 }, 'the answer is for another place'],

@@ -2,16 +2,12 @@ import { z } from 'zod';
 import type { BatchResult, LocationResult } from '../forecast-source';
 import { hourlySchema, readHours } from './hours';
 import type { Summit } from './request';
-import { type SeriesName, VARIABLES } from './variables';
 
 /** About four times a full batch. Parsing much more would freeze the screen. */
 const MAX_BODY_CHARS = 4_000_000;
 
 /** The answer names a model's grid cell, which in the coarsest model can be 0.375° away. */
 const MAX_CELL_OFFSET_DEG = 0.5;
-
-/** No day can be scored without these, so an answer that lacks one must not replace an older one. */
-const ESSENTIAL: readonly SeriesName[] = ['tempC', 'wind10mKmh', 'gust10mKmh'];
 
 const locationSchema = hourlySchema.extend({
   latitude: z.number().nullable(),
@@ -63,11 +59,7 @@ function readLocation(json: unknown, summit: Summit, index: number): LocationRes
   const { data: location, error } = locationSchema.safeParse(json);
   if (error) return shapeProblem(error);
   if (!isAnswerFor(location, summit, index)) return { problem: 'the answer is for another place' };
-
-  const result = readHours(location);
-  if ('problem' in result) return result;
-  const empty = ESSENTIAL.find((series) => result.hours[series].every((value) => value === null));
-  return empty ? { problem: `${VARIABLES[empty].name} has no usable values` } : result;
+  return readHours(location);
 }
 
 const malformed = (reason: string): BatchResult => ({ failure: { kind: 'malformed', reason } });
