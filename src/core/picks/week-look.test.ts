@@ -22,7 +22,10 @@ test('only a safe, whole and recent day has the colour of its band', () => {
     [THURSDAY]: { gust10mKmh: 120 },
     [SATURDAY]: { precipMm: null },
   });
-  const [old, gale, fine, partial] = weekLook(forecast, WEEK, [WEDNESDAY, THURSDAY]);
+  const [old, gale, fine, partial] = weekLook(forecast, WEEK, {
+    stale: [],
+    outOfDate: [WEDNESDAY, THURSDAY],
+  });
   expect(old).toMatchObject({ style: 'outOfDate', spoken: expect.stringMatching(/out of date/) });
   expect(gale).toMatchObject({ style: 'danger', flag: 'serious' });
   expect(partial).toMatchObject({ style: 'none', text: expect.stringMatching(/^\d+\?$/) });
@@ -30,8 +33,19 @@ test('only a safe, whole and recent day has the colour of its band', () => {
   expect(fine.spoken).toMatch(/^Friday \d+, Great$/);
 });
 
+test('a stale day that nothing contradicts is hollow, not struck out, and a gale stays solid', () => {
+  const forecast = forecastWith({ [THURSDAY]: { gust10mKmh: 120 } });
+  const [fine, gale] = weekLook(forecast, WEEK, { stale: WEEK, outOfDate: [] });
+  expect(fine).toMatchObject({
+    style: 'great',
+    isHollow: true,
+    spoken: 'Wednesday 100, Great, stale',
+  });
+  expect(gale).toMatchObject({ style: 'danger', isHollow: false });
+});
+
 test('a day that the forecast does not reach has no score', () => {
-  const nextDay = weekLook(forecastWith({}), weekFrom(THURSDAY), []);
+  const nextDay = weekLook(forecastWith({}), weekFrom(THURSDAY), { stale: [], outOfDate: [] });
   expect(nextDay.at(-1)).toMatchObject({ text: '—', style: 'none', spoken: 'Wednesday No score' });
 });
 

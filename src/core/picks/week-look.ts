@@ -7,6 +7,8 @@ import { NO_SCORE, type ScoreLook, scoreLook } from './score-look';
 export interface DayLook extends Pick<ScoreLook, 'style' | 'flag' | 'spoken'> {
   date: UkDate;
   text: string;
+  /** Drawn hollow, as a stale pin is. */
+  isHollow: boolean;
 }
 
 export const staleDays = (
@@ -16,22 +18,28 @@ export const staleDays = (
 ): UkDate[] =>
   forecast ? dates.filter((date) => isStale(fetchedAtMsOn(forecast, date), nowMs)) : [];
 
-/** Seven small scores have no room for caveats, so an old or partial day loses its band's colour. */
+/** Seven small scores have no room for caveats, so only a whole, recent day is solid in its band's colour. */
 export function weekLook(
   forecast: HillForecast | undefined,
   week: readonly UkDate[],
-  oldDays: readonly UkDate[],
+  old: { stale: readonly UkDate[]; outOfDate: readonly UkDate[] },
 ): DayLook[] {
   return week.map((date) => {
-    const { score, style, flag, spoken } = scoreLook(forecast, [date], oldDays.includes(date));
+    const { score, style, flag, spoken } = scoreLook(
+      forecast,
+      [date],
+      old.outOfDate.includes(date),
+    );
     const isPartial = !!forecast && score !== null && isPartialOn(forecast, date);
-    const notes = [flag === 'caution' && 'caution', isPartial && 'partial'].filter(Boolean);
+    const isStaleDay = score !== null && old.stale.includes(date);
+    const notes = [flag === 'caution' && 'caution', isPartial && 'partial', isStaleDay && 'stale'];
     return {
       date,
       text: `${score ?? NO_SCORE}${isPartial ? '?' : ''}`,
       style: isPartial && style !== 'danger' && style !== 'outOfDate' ? 'none' : style,
       flag,
-      spoken: [`${weekdayName(date)} ${spoken}`, ...notes].join(', '),
+      isHollow: isStaleDay && style !== 'danger' && style !== 'outOfDate',
+      spoken: [`${weekdayName(date)} ${spoken}`, ...notes.filter(Boolean)].join(', '),
     };
   });
 }

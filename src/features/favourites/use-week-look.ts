@@ -12,11 +12,8 @@ export function useWeekLook(hillId: HillId): DayLook[] {
   const forecast = useHillForecast(hillId);
   const week = weekFrom(useToday());
   const stale = useClock((nowMs) => staleDays(forecast, week, nowMs).join());
-  // A stale day is old already, and asking about it would cost a pass over every hill.
-  const inDoubt = week.filter((date) => !stale.includes(date));
-  const contradicted = useAppSelector(({ forecasts }) =>
-    inDoubt.filter((date) => outOfDateOn(HILLS, forecasts.byHillId, [date])(hillId)).join(),
+  const outOfDate = useAppSelector(({ forecasts }) =>
+    week.filter((date) => outOfDateOn(HILLS, forecasts.byHillId, [date])(hillId)).join(),
   );
-  const oldDays = week.filter((date) => stale.includes(date) || contradicted.includes(date));
-  return weekLook(forecast, week, oldDays);
+  return weekLook(forecast, week, { stale: stale.split(','), outOfDate: outOfDate.split(',') });
 }

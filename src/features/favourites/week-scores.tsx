@@ -52,7 +52,8 @@ export function WeekScores({
               maxScale={SCORE_MAX_SCALE}
               style={[
                 styles.score,
-                { color, backgroundColor: fill },
+                { borderColor: fill },
+                !day.isHollow && { color, backgroundColor: fill },
                 day.style === 'outOfDate' && styles.struck,
               ]}
             >
@@ -73,7 +74,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: ROW_SPACING.side,
   },
   day: { flex: 1 },
-  score: { paddingVertical: space.xxs, textAlign: 'center' },
+  score: { borderWidth: 2, textAlign: 'center' },
   struck: { textDecorationLine: 'line-through' },
   centred: { textAlign: 'center' },
 });
