@@ -49,6 +49,20 @@ test('a snowy weekend can be chosen and regained, with its avalanche forecast', 
   await expect(shown(page, 'Sunday: Hazards')).toBeVisible();
 });
 
+test('a day kept from an earlier answer says so on the strip', async ({ page, world }) => {
+  world.standIn.setWeather(fixedWeather());
+  await launch(page, `/hill/${BEN_NEVIS.id}`);
+  await expect(page.getByTestId('detail-band')).toHaveText('Great');
+
+  world.standIn.setWeather(
+    fixedWeather((_, timeMs) => (timeMs > todayAt(23) ? { gust10mKmh: null } : undefined)),
+  );
+  await world.setTime(START_MS + 3 * HOUR_MS);
+  await expect(page.getByTestId('day-2')).toHaveAccessibleName(/Great; From an older forecast$/);
+  await expect(page.getByTestId('day-2')).toContainText('Older');
+  await expect(page.getByTestId('day-1')).not.toContainText('Older');
+});
+
 test('an old score that newer forecasts nearby contradict is not praised', async ({
   page,
   world,

@@ -36,6 +36,12 @@ export function Headline({ hillId, dates }: { hillId: HillId; dates: ChosenDates
 }
 
 const styles = StyleSheet.create({
-  headline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.lg },
-  words: { flexGrow: 1, flexShrink: 1, alignItems: 'flex-start', gap: space.xs },
+  headline: { flexDirection: 'row', flexWrap: 'wrap', gap: space.lg },
+  words: {
+    flexGrow: 1,
+    flexShrink: 1,
+    alignItems: 'flex-start',
+    justifyContent: 'center',
+    gap: space.xs,
+  },
 });

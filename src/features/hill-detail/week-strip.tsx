@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { dayAndMonth, dayOfMonth, shortWeekdayName, weekdayName } from '@/core/calendar/date-names';
 import { weekFrom } from '@/core/calendar/day-choice';
 import type { UkDate } from '@/core/calendar/uk-clock';
-import { dayOn, type HillForecast } from '@/core/forecast/hill-forecast';
+import { dayOn, fetchedAtMsOn, type HillForecast } from '@/core/forecast/hill-forecast';
 import { isOutlookOn } from '@/core/forecast/lead-time';
 import type { HillId } from '@/core/hills/hill';
 import { scoreLook } from '@/core/picks/score-look';
@@ -73,11 +73,15 @@ function StripDay(props: DayProps): ReactElement {
   const theme = useTheme();
   const look = scoreLook(forecast, [date], useIsOutOfDate(hillId, [date]));
   const day = forecast && dayOn(forecast, date);
+  // The footer gives the age of the chosen day, which a day kept from an earlier answer does not share.
+  const isKept = !!forecast && fetchedAtMsOn(forecast, date) < forecast.fetchedAtMs;
+  const tag = isKept ? 'Older' : day?.partial && 'Part';
   const spoken = [
     `${weekdayName(date)} ${dayAndMonth(date)}`,
     look.spoken,
     ...(day?.hazards.map(hazardLabel) ?? []),
     ...(day?.partial ? ['Partial'] : []),
+    ...(isKept ? ['From an older forecast'] : []),
     ...(isOutlook ? ['Outlook'] : []),
   ];
   // A pill that bears the warning sign needs no second one.
@@ -100,9 +104,9 @@ function StripDay(props: DayProps): ReactElement {
       <ScorePill compact look={look} />
       <View style={[styles.flags, { backgroundColor: flag?.fill }]}>
         {flag && <Icon name="hazard" color={flag.text} size={12} />}
-        {day?.partial && (
+        {!!tag && (
           <Text variant="tag" maxScale={1} style={{ color: flag?.text ?? theme.danger }}>
-            Part
+            {tag}
           </Text>
         )}
       </View>
