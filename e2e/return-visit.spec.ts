@@ -73,3 +73,16 @@ test('a flicker of signal the evening before takes nothing from the morning', as
   await expect(rows(page).first()).toContainText('100');
   await expect(shown(page, /^Not picks/)).toHaveCount(0);
 });
+
+test('on Sunday, the weekend says that Saturday still counts, and offers today', async ({
+  page,
+  world,
+}) => {
+  await launch(page);
+  await choice(page, 'Weekend').click();
+  await comeBack(page, world, 4 * 24, BREEZY);
+
+  await expect(shown(page, /^Saturday is over/)).toBeVisible();
+  await button(page, 'See today').click();
+  await expect(choice(page, 'Today')).toBeChecked();
+});

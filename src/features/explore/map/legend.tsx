@@ -58,7 +58,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     justifyContent: 'space-evenly',
     columnGap: space.xs,
-    paddingVertical: space.xs,
+    padding: space.xs,
     borderBottomWidth: 1,
   },
   key: { flexDirection: 'row', alignItems: 'center', gap: 3 },
