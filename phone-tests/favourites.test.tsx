@@ -42,6 +42,24 @@ test('a hill is dragged by its handle', async () => {
   expect(await savedHills()).toEqual([TRYFAN, BEN_NEVIS, SNOWDON, '9999999']);
 });
 
+test('a long swipe removes a hill, and a short one springs back', async () => {
+  for (const [hillId, translationX] of [
+    [SNOWDON, -60],
+    [TRYFAN, -120],
+  ]) {
+    act(() =>
+      fireGestureHandler(getByGestureTestId(`swipe-${hillId}`), [
+        { translationX: 0 },
+        { translationX: -20 },
+        { translationX, velocityX: 0 },
+      ]),
+    );
+    await pass(500);
+  }
+  expect(await savedHills()).toEqual([BEN_NEVIS, SNOWDON, '9999999']);
+  expect(screen.getByTestId(`hill-row-${SNOWDON}`)).toBeEnabled();
+});
+
 test('Undo is offered for ten seconds, and not after leaving', async () => {
   await remove('Tryfan');
   await pass(9000);

@@ -1,7 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector, type PanGesture } from 'react-native-gesture-handler';
-import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import type { Hill } from '@/core/hills/hill';
 import { useBriefing } from '@/hooks/use-briefing';
 import { useChosenDates } from '@/hooks/use-chosen-day';
@@ -10,8 +9,8 @@ import { IconButton } from '@/shared/ui/button';
 import { HillRow } from '@/shared/ui/hill-row';
 import { type HillRowLayout, useHillRowLayout } from '@/shared/ui/hill-row-layout';
 import { Icon } from '@/shared/ui/icon';
-import { Text } from '@/shared/ui/text';
 import { space, TOUCH_TARGET } from '@/shared/ui/theme';
+import { SwipeToRemove } from './swipe-to-remove';
 import { WEEK_HEIGHT, WeekScores } from './week-scores';
 
 export interface FavouriteActions {
@@ -34,24 +33,17 @@ const TRIM = space.xxs;
 export const useFavouriteRowHeight = (): number => useHeadLayout().height - TRIM + WEEK_HEIGHT + 1;
 
 export function FavouriteRow({ hill, drag, onRemove, onOptions }: Props): ReactElement {
-  const { danger, hairline, paper } = useTheme();
+  const { hairline, paper } = useTheme();
   const briefing = useBriefing(hill.id, useChosenDates());
   const layout = useHeadLayout();
   // On the web, the mouse button coming up after a swipe would also click the row.
   const [swiping, setSwiping] = useState(false);
   return (
-    <Swipeable
-      rightThreshold={80}
-      onSwipeableOpenStartDrag={() => setSwiping(true)}
-      onSwipeableClose={() => setSwiping(false)}
-      onSwipeableOpen={() => onRemove(hill)}
-      renderRightActions={() => (
-        <View aria-hidden style={[styles.remove, { backgroundColor: danger }]}>
-          <Text variant="strong" tone="onFill">
-            Remove
-          </Text>
-        </View>
-      )}
+    <SwipeToRemove
+      testID={`swipe-${hill.id}`}
+      isSwiping={swiping}
+      onSwiping={setSwiping}
+      onRemove={() => onRemove(hill)}
     >
       <View style={[styles.row, { backgroundColor: paper, borderColor: hairline }]}>
         <View style={[styles.head, { height: layout.height - TRIM }]}>
@@ -73,7 +65,7 @@ export function FavouriteRow({ hill, drag, onRemove, onOptions }: Props): ReactE
         </View>
         <WeekScores hillId={hill.id} disabled={swiping} />
       </View>
-    </Swipeable>
+    </SwipeToRemove>
   );
 }
 
@@ -88,5 +80,4 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  remove: { flex: 1, alignItems: 'flex-end', justifyContent: 'center', padding: space.xl },
 });
