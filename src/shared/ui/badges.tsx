@@ -41,9 +41,10 @@ export function TechnicalBadge({ maxScale }: Scaled): ReactElement {
 
 export function ClassificationBadges({ hill, maxScale }: { hill: Hill } & Scaled): ReactElement[] {
   const borderColor = useTheme().hairline;
-  return hill.classifications.map((name) => (
+  // Keyed by place, so that a row given another hill keeps its badges' views.
+  return hill.classifications.map((name, place) => (
     <Text
-      key={name}
+      key={place}
       variant="tag"
       tone="muted"
       maxScale={maxScale}

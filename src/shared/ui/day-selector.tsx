@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { dayOfMonth, shortWeekdayName } from '@/core/calendar/date-names';
 import { type DayChoice, weekFrom } from '@/core/calendar/day-choice';
@@ -32,12 +32,40 @@ const choicesFrom = (today: UkDate): DayChoice[] => [
     .map((date): DayChoice => ({ day: 'date', date })),
 ];
 
+interface DayProps extends Pick<DaySelectorProps, 'onChoose'> {
+  option: DayChoice;
+  isChosen: boolean;
+  onPlace: (label: string, x: number) => void;
+}
+
+function Day({ option, isChosen, onChoose, onPlace }: DayProps): ReactElement {
+  const { action } = useTheme();
+  const label = labelOf(option);
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isChosen}
+      onPress={() => onChoose(option)}
+      onLayout={({ nativeEvent }) => onPlace(label, nativeEvent.layout.x)}
+      style={[styles.day, { borderColor: isChosen ? action : 'transparent' }]}
+    >
+      <Text variant="strong" tone={isChosen ? 'action' : 'muted'} maxScale={1.5}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
 export function DaySelector({ today, choice, onChoose }: DaySelectorProps): ReactElement {
   const theme = useTheme();
   const scroller = useRef<ScrollView>(null);
   const [offsets, setOffsets] = useState<Record<string, number>>({});
-  const chosenOffset = offsets[labelOf(choice)] ?? 0;
+  const options = useMemo(() => choicesFrom(today), [today]);
+  const place = (label: string, x: number): void =>
+    setOffsets((known) => ({ ...known, [label]: x }));
+  const chosenOffset = offsets[labelOf(choice)];
   useEffect(() => {
+    if (chosenOffset === undefined) return;
     scroller.current?.scrollTo({ x: Math.max(0, chosenOffset - LEAD_IN) });
   }, [chosenOffset]);
   return (
@@ -50,26 +78,15 @@ export function DaySelector({ today, choice, onChoose }: DaySelectorProps): Reac
       style={[styles.bar, { borderColor: theme.hairline }]}
       contentContainerStyle={styles.days}
     >
-      {choicesFrom(today).map((option) => {
-        const label = labelOf(option);
-        const chosen = label === labelOf(choice);
-        return (
-          <Touchable
-            key={label}
-            role="radio"
-            aria-checked={chosen}
-            onPress={() => onChoose(option)}
-            onLayout={({ nativeEvent: { layout } }) =>
-              setOffsets((known) => ({ ...known, [label]: layout.x }))
-            }
-            style={[styles.day, { borderColor: chosen ? theme.action : 'transparent' }]}
-          >
-            <Text variant="strong" tone={chosen ? 'action' : 'muted'} maxScale={1.5}>
-              {label}
-            </Text>
-          </Touchable>
-        );
-      })}
+      {options.map((option) => (
+        <Day
+          key={labelOf(option)}
+          option={option}
+          isChosen={labelOf(option) === labelOf(choice)}
+          onChoose={onChoose}
+          onPlace={place}
+        />
+      ))}
     </ScrollView>
   );
 }
