@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { weekFrom } from '@/core/calendar/day-choice';
-import { ukHourMs } from '@/core/calendar/uk-clock';
+import { HOUR_MS, ukHourMs } from '@/core/calendar/uk-clock';
 import { HILLS } from '@/core/hills/catalogue';
 import { scoreDay } from '@/core/score/rules/day-score';
 import { LEVEL_OF } from '@/core/score/rules/hazard-levels';
@@ -24,6 +24,7 @@ import {
   isPartialOn,
   scoreOn,
 } from './hill-forecast';
+import { withHistory } from './history';
 import { trueForecast } from './testing/phone';
 
 const HILL = { id: '278', heightM: 1000, technical: false };
@@ -153,7 +154,7 @@ describe('a stored row', () => {
     (hour) => ({ wind925hPaFromDeg: hour % 3 ? (hour + 72) * 2 : null }),
   ])('holds the extremes that the adapter lets through, case %#', (pattern) => survives([pattern]));
 
-  test('fits 2,177 hills and their keys in 4 MB, even with 14 hazards on every day', () => {
+  test('fits 2,177 hills and their keys in 4 MB, even with 14 hazards a day and seven visits', () => {
     const everything = (hour: number) => {
       const clock = (hour + 72) % 24;
       if (clock < 9 || clock > 17) return { gust: 90, weatherCode: 95, precipMm: 5 };
@@ -163,7 +164,12 @@ describe('a stored row', () => {
     };
     const forecast = fetchedOn(SUNDAY, everything);
     expect(dayOn(forecast, SATURDAY).hazards).toHaveLength(14);
-    expect(2177 * (Buffer.byteLength(forecast.row) + 20)).toBeLessThanOrEqual(4_000_000);
+    const { row } = [2, 4, 6, 8, 10, 12].reduce(
+      (held, hours) =>
+        withHistory({ ...forecast, fetchedAtMs: forecast.fetchedAtMs + hours * HOUR_MS }, held),
+      forecast,
+    );
+    expect(2177 * (Buffer.byteLength(row) + 20)).toBeLessThanOrEqual(4_000_000);
   });
 
   const { row } = fetchedOn(SATURDAY, at(12, { gust: 85 }));

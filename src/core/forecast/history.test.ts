@@ -65,6 +65,14 @@ describe('with every Munro saved', () => {
     expect(marked(FINE, [3, HIGHEST, GALE], [13, HIGHEST, GALE])).toEqual(MUNROS.slice(10));
   });
 
+  test('hills with no history of that visit still speak, by their gap', () => {
+    const visits = [5, 7, 9, 11, 13, 15].map((hours) => [hours, [BEN_NEVIS], GALE]);
+    const names = marked(FINE, [3, [BEN_NEVIS, MUNROS.at(-1)], GALE], ...visits).map(
+      ({ name }) => name,
+    );
+    expect(names).toContain('Carn Mor Dearg');
+  });
+
   test('a gale on one marks its neighbours, and not the far north', () => {
     const names = marked(FINE, [3, [BEN_NEVIS], GALE]).map(({ name }) => name);
     expect(names).toContain('Carn Mor Dearg');

@@ -11,29 +11,31 @@ import { cell, CELL_LENGTH, cellAt, digit, digitAt } from './row/cells';
 import { addHistory } from './row/row';
 
 const MOST_ENTRIES = 6;
-/** No cell or digit holds this character. */
+/** A row's share of the cache's 4 MB. Only the very stormiest weeks leave too little for them all. */
+const MOST_ROW_CHARS = 1815;
 const ENTRY_MARK = '#';
 const AGE_STEP_MS = 5 * MINUTE_MS;
 const POINTS_A_STEP = 2;
 const NO_MERIT = 89;
 
-interface Earlier {
-  atMs: number;
-  meritOn(date: UkDate): number | null;
+const entryLength = ({ dates }: HillForecast): number =>
+  ENTRY_MARK.length + CELL_LENGTH + dates.length;
+
+/** Where each entry's age starts, newest first. */
+function entriesOf(forecast: HillForecast): number[] {
+  const starts: number[] = [];
+  for (let at = 1; at < forecast.history.length; at += entryLength(forecast)) starts.push(at);
+  return starts;
 }
 
-const entriesOf = ({ history, dates, fetchedAtMs }: HillForecast): Earlier[] =>
-  history
-    .split(ENTRY_MARK)
-    .slice(1)
-    .map((entry) => ({
-      atMs: fetchedAtMs - (cellAt(entry, 0) ?? Infinity) * AGE_STEP_MS,
-      meritOn(date) {
-        const day = dates.indexOf(date);
-        const steps = day < 0 ? NO_MERIT : digitAt(entry, CELL_LENGTH + day);
-        return steps === NO_MERIT ? null : steps * POINTS_A_STEP;
-      },
-    }));
+const timeOf = ({ history, fetchedAtMs }: HillForecast, entry: number): number =>
+  fetchedAtMs - (cellAt(history, entry) ?? Infinity) * AGE_STEP_MS;
+
+function meritIn({ history, dates }: HillForecast, entry: number, date: UkDate): number | null {
+  const day = dates.indexOf(date);
+  const steps = day < 0 ? NO_MERIT : digitAt(history, entry + CELL_LENGTH + day);
+  return steps === NO_MERIT ? null : steps * POINTS_A_STEP;
+}
 
 const packMerit = (merit: number | null): string =>
   digit(merit === null ? NO_MERIT : Math.round(merit / POINTS_A_STEP));
@@ -42,14 +44,19 @@ const packMerit = (merit: number | null): string =>
 export function withHistory(fetched: HillForecast, held: HillForecast | undefined): HillForecast {
   if (!held) return fetched;
   const { hillId, row, dates, fetchedAtMs } = fetched;
-  const replaced: Earlier = {
+  const replaced = {
     atMs: held.fetchedAtMs,
     // A kept day is in an older entry already.
-    meritOn: (date) => (held.origins?.[date] ? null : meritOf(held, [date])),
+    meritOn: (date: UkDate) => (held.origins?.[date] ? null : meritOf(held, [date])),
   };
-  const history = [replaced, ...entriesOf(held)]
+  const earlier = entriesOf(held).map((entry) => ({
+    atMs: timeOf(held, entry),
+    meritOn: (date: UkDate) => meritIn(held, entry, date),
+  }));
+  const room = Math.floor((MOST_ROW_CHARS - row.length) / entryLength(fetched));
+  const history = [replaced, ...earlier]
     .filter(({ atMs }) => fetchedAtMs - atMs > MAX_AGE_MS.current)
-    .slice(0, MOST_ENTRIES)
+    .filter((_, index) => index < Math.min(MOST_ENTRIES, room))
     .map(({ atMs, meritOn }) => {
       const age = cell(Math.round((fetchedAtMs - atMs) / AGE_STEP_MS));
       return ENTRY_MARK + age + dates.map((date) => packMerit(meritOn(date))).join('');
@@ -57,12 +64,18 @@ export function withHistory(fetched: HillForecast, held: HillForecast | undefine
   return forecastOf(hillId, addHistory(hillId, row, history.join(''))) ?? fetched;
 }
 
-/** Newest first. */
-export const historyOn = (
+/** Newest first, and back as far as `sinceMs`. */
+export function historyOn(
   forecast: HillForecast,
   date: UkDate,
-): { atMs: number; merit: number }[] =>
-  entriesOf(forecast).flatMap(({ atMs, meritOn }) => {
-    const merit = meritOn(date);
-    return merit === null ? [] : { atMs, merit };
-  });
+  sinceMs = 0,
+): { atMs: number; merit: number }[] {
+  const found = [];
+  for (const entry of entriesOf(forecast)) {
+    const atMs = timeOf(forecast, entry);
+    if (atMs < sinceMs) break;
+    const merit = meritIn(forecast, entry, date);
+    if (merit !== null) found.push({ atMs, merit });
+  }
+  return found;
+}

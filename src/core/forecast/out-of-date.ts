@@ -40,8 +40,7 @@ interface Visit {
   witnesses: Map<Scored, number>;
 }
 
-/** The hills scored on `date`, by the visit that fetched them, newest first. */
-function visitsOf(catalogue: readonly Hill[], forecasts: Forecasts, date: UkDate): Visit[] {
+function newestFirst(catalogue: readonly Hill[], forecasts: Forecasts, date: UkDate): Scored[] {
   const dates = [date] as const;
   const scored: Scored[] = [];
   catalogue.forEach((hill, hillIndex) => {
@@ -50,18 +49,40 @@ function visitsOf(catalogue: readonly Hill[], forecasts: Forecasts, date: UkDate
     if (!forecast || merit === null) return;
     scored.push({ hill, hillIndex, forecast, merit, atMs: fetchedAtMsOn(forecast, date) });
   });
+  return scored.sort((a, b) => b.atMs - a.atMs);
+}
 
+/** Newest first, each with its witnesses. */
+function visitsOf(scored: readonly Scored[], date: UkDate): Visit[] {
   const visits: Visit[] = [];
   let visit: Visit | undefined;
-  for (const each of scored.sort((a, b) => b.atMs - a.atMs)) {
+  for (const each of scored) {
     if (visit && visit.atMs - each.atMs <= ONE_VISIT_MS) visit.hills.push(each);
     else visits.push((visit = { atMs: each.atMs, hills: [each], witnesses: new Map() }));
+  }
+
+  const { current: hourMs } = MAX_AGE_MS;
+  const oldestMs = visit?.atMs ?? 0;
+  for (const newer of scored) {
+    if (newer.atMs <= oldestMs + hourMs) break;
+    for (const then of historyOn(newer.forecast, date, oldestMs - hourMs)) {
+      for (const { atMs, witnesses } of visits) {
+        if (atMs < then.atMs - hourMs) break;
+        if (atMs <= then.atMs + hourMs && newer.atMs > atMs + hourMs)
+          witnesses.set(newer, then.merit);
+      }
+    }
   }
   return visits;
 }
 
-/** The points that a hill has probably lost, by how far the witnesses near it have fallen. */
-function lossFromFalls(catalogue: readonly Hill[], witnesses: Visit['witnesses']) {
+/** The points that an old score has probably lost. */
+type Loss = (old: Scored) => number;
+const NO_LOSS: Loss = () => 0;
+
+/** By how far the witnesses near it have fallen. */
+function lossFromFalls(catalogue: readonly Hill[], { witnesses }: Visit): Loss {
+  if (witnesses.size === 0) return NO_LOSS;
   const neighbourhood = createNeighbourhood(catalogue);
   const country = { fall: 0, meritThen: HILLS_PRESUMED_STEADY * BEST_SCORE };
   witnesses.forEach((meritThen, { hillIndex, merit }) => {
@@ -73,66 +94,64 @@ function lossFromFalls(catalogue: readonly Hill[], witnesses: Visit['witnesses']
     country.meritThen += meritThen;
   });
   const otherwise = { first: country.fall / country.meritThen, second: 0 };
-  return ({ hillIndex, merit }: Scored): number =>
-    merit * neighbourhood.around(hillIndex, otherwise).first;
+  return ({ hillIndex, merit }) => merit * neighbourhood.around(hillIndex, otherwise).first;
 }
 
-/** The same, by how far the newer forecasts added are below its own. */
-function createGaps(catalogue: readonly Hill[]) {
+/**
+ * By how far below it the hills fetched since are. Witnesses are left out, since they speak
+ * by their own falls. Visits are taken newest first, so that each adds to the last one's work.
+ */
+function createGaps(catalogue: readonly Hill[], scored: readonly Scored[]) {
   const neighbourhood = createNeighbourhood(catalogue);
   const levelOf = ({ merit, hill }: Scored) => ({ first: merit, second: hill.heightM });
-  return {
-    add: (newer: Scored) => neighbourhood.add(newer.hillIndex, levelOf(newer)),
-    remove: (newer: Scored) => neighbourhood.add(newer.hillIndex, levelOf(newer), -1),
-    lossOf(old: Scored): number {
+  const weigh = (newer: Scored, weight: 1 | -1): void =>
+    neighbourhood.add(newer.hillIndex, levelOf(newer), weight);
+  let leftOut: Visit['witnesses'] = new Map();
+  let newerCount = 0;
+
+  return ({ atMs, witnesses }: Visit): Loss => {
+    const wasAdded = ({ atMs }: Scored): boolean => atMs > (scored[newerCount]?.atMs ?? 0);
+    for (const newer of leftOut.keys()) if (!witnesses.has(newer)) weigh(newer, 1);
+    for (const newer of witnesses.keys())
+      if (wasAdded(newer) && !leftOut.has(newer)) weigh(newer, -1);
+    leftOut = witnesses;
+    for (
+      let next = scored[newerCount];
+      next && next.atMs > atMs + MAX_AGE_MS.current;
+      next = scored[++newerCount]
+    ) {
+      if (!witnesses.has(next)) weigh(next, 1);
+    }
+    if (newerCount === witnesses.size) return NO_LOSS;
+
+    return (old) => {
       const { first: merit, second: heightM } = neighbourhood.around(old.hillIndex, levelOf(old));
       const allowed = ALLOWED_POINTS_PER_M * Math.max(0, heightM - old.hill.heightM);
       return SHARE_OF_GAP * (old.merit - merit - allowed);
-    },
+    };
   };
-}
-
-/** Enters a newer forecast as a witness to each of the `visits` in which it was fetched too. */
-function enterWitness(newer: Scored, date: UkDate, visits: readonly Visit[]): void {
-  for (const { atMs, merit } of historyOn(newer.forecast, date)) {
-    for (const visit of visits) {
-      if (Math.abs(visit.atMs - atMs) <= MAX_AGE_MS.current) visit.witnesses.set(newer, merit);
-    }
-  }
 }
 
 /** Remembered, since every row on a screen asks about the same forecasts. */
 const contradictedOn = weakMapMemoize(
   (catalogue: readonly Hill[], forecasts: Forecasts, date: UkDate): ReadonlySet<HillId> => {
-    const visits = visitsOf(catalogue, forecasts, date);
-    const waiting = visits.flatMap(({ hills }) => hills).reverse();
-    const gaps = createGaps(catalogue);
+    const scored = newestFirst(catalogue, forecasts, date);
+    const lossFromGaps = createGaps(catalogue, scored);
     const contradicted = new Set<HillId>();
     const dates = [date] as const;
 
-    visits.forEach(({ atMs, hills, witnesses }, index) => {
-      const remaining = visits.slice(index);
-      while ((waiting.at(-1)?.atMs ?? 0) > atMs + MAX_AGE_MS.current) {
-        const newer = waiting.pop() as Scored;
-        gaps.add(newer);
-        enterWitness(newer, date, remaining);
-      }
-      if (index === 0) return;
-
-      // A witness speaks by its own fall alone.
-      witnesses.forEach((_, newer) => gaps.remove(newer));
-      const lossOf = lossFromFalls(catalogue, witnesses);
-      for (const old of hills) {
+    for (const visit of visitsOf(scored, date).slice(1)) {
+      const [byFalls, byGaps] = [lossFromFalls(catalogue, visit), lossFromGaps(visit)];
+      for (const old of visit.hills) {
+        const loss = Math.max(byFalls(old), byGaps(old));
         // A dangerous day's merit is a fraction of its score, and so is the loss that counts.
-        const share = hasSeriousHazard(old.forecast, dates) ? DANGEROUS_SHARE : 1;
-        const loss = Math.max(lossOf(old), gaps.lossOf(old));
+        const share = loss > 0 && hasSeriousHazard(old.forecast, dates) ? DANGEROUS_SHARE : 1;
         if (loss < CONTRADICTED_BY_POINTS * share) continue;
         contradicted.add(old.hill.id);
         // At its own merit, it would vouch for older hills against the forecasts that contradict it.
         old.merit -= loss;
       }
-      witnesses.forEach((_, newer) => gaps.add(newer));
-    });
+    }
     return contradicted;
   },
 );

@@ -8,8 +8,8 @@ import { hasRoomFor, HEADROOM_CHARS, removeProbe } from './probe';
 
 const ROW_KEY_PREFIX = 'forecast:';
 
-/** A row is replaced without a check for room, and is a day longer on Sundays. */
-const ROW_GROWTH_CHARS = 200;
+/** A row is replaced without a check for room. It gains a history, and a day on Sundays. */
+const ROW_GROWTH_CHARS = 270;
 
 /** AsyncStorage's multiGet is quadratic in its keys, and merges the calls of one turn. */
 const ROWS_A_READ = 250;
