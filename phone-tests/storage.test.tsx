@@ -79,7 +79,7 @@ test('damaged favourites and settings are recovered as far as they can be, and t
   damage(SETTINGS, (text) => text.slice(0, -1));
   await relaunch('/favourites');
   expect(shownHills()).toEqual(HILLS.slice(1));
-  expect(screen.getByText(/1 couldn't be read, and 2 could/)).toBeOnTheScreen();
+  expect(screen.getByText(/1 hill couldn't be read, and 2 could/)).toBeOnTheScreen();
   await press('OK');
   expect(screen.getByText(/Usage data is now off.*new identifier/)).toBeOnTheScreen();
   expect(JSON.stringify([...disk.items])).not.toContain(installId);

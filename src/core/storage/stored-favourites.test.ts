@@ -25,10 +25,10 @@ test.each([
 });
 
 test.each([
-  [TEXT.replace('hillId', 'hillIe'), "1 couldn't be read, and 4 could."],
-  [TEXT.replaceAll('hillId', 'hillIe'), "5 couldn't be read, and none could."],
-  [TEXT.replace('hillId', 'hillIe').slice(0, -1), "1 couldn't be read, and 4 could."],
-  [TEXT.slice(0, TEXT.indexOf('1963') + 2), "At least 1 couldn't be read, and 1 could."],
+  [TEXT.replace('hillId', 'hillIe'), "1 hill couldn't be read, and 4 could."],
+  [TEXT.replaceAll('hillId', 'hillIe'), "5 hills couldn't be read."],
+  [TEXT.replace('hillId', 'hillIe').slice(0, -1), "1 hill couldn't be read, and 4 could."],
+  [TEXT.slice(0, TEXT.indexOf('1963') + 2), "At least 1 hill couldn't be read, and 1 could."],
   [TEXT.slice(0, TEXT.indexOf('},') + 1), '1 hill could be read, but others may be missing.'],
   ['', 'None could be read.'],
 ])('the notice counts what was lost (%#)', (text, notice) => {

@@ -11,8 +11,8 @@ export function favouritesLoss(reading: FavouritesReading): string | undefined {
   const { items, lostCount, isCutShort } = reading;
   const damaged = 'Your saved favourites were damaged.';
   if (lostCount > 0) {
-    const count = isCutShort ? `At least ${lostCount}` : lostCount;
-    return `${damaged} ${count} couldn't be read, and ${items.length || 'none'} could.`;
+    const lost = `${isCutShort ? 'At least ' : ''}${counted(lostCount, 'hill')} couldn't be read`;
+    return `${damaged} ${lost}${items.length > 0 ? `, and ${items.length} could` : ''}.`;
   }
   if (!isCutShort) return undefined;
   return items.length === 0

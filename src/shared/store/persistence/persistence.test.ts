@@ -170,7 +170,7 @@ describe('damaged values', () => {
   test('a lost favourite is reported, and the value is copied before it is replaced', async () => {
     const storage = sampleStorage({ [FAVOURITES]: ONE_LOST });
     const app = await launch(storage);
-    expect(app.losses()).toEqual([expect.stringMatching(/1 couldn't be read, and 2 could/)]);
+    expect(app.losses()).toEqual([expect.stringMatching(/1 hill couldn't be read, and 2 could/)]);
     expect(contentsOf(storage)).toEqual({ ...SAMPLE, [FAVOURITES]: ONE_LOST });
 
     await app.act(favouriteAdded('1'), favouriteAdded('2'));
