@@ -36,14 +36,15 @@ export function PickList({ picks, onInView }: Props): ReactElement {
   const latest = nearTo ? hills : rankedList(hills, basis);
   const { items, outdated, listKey, listeners } = useSteadyOrder(latest, question);
   const layout = useHillRowLayout(dates.length);
-  const layoutAt = itemLayoutOf(items, { row: layout.height, heading: useHeadingHeight() });
+  const headingHeight = useHeadingHeight();
+  const viewHeight = useWindowDimensions().height - SURROUND_HEIGHT;
+  const isNewQuestion = useDeferredValue(question) !== question;
   const refresh = useRefreshForecasts();
 
+  const layoutAt = itemLayoutOf(items, { row: layout.height, heading: headingHeight });
   // A new question's first frame draws only the rows that can be seen.
-  const viewHeight = useWindowDimensions().height - SURROUND_HEIGHT;
-  const screenful =
-    items.findIndex((_, index) => layoutAt(index + 1).offset >= viewHeight) + 1 || items.length;
-  const isNewQuestion = useDeferredValue(question) !== question;
+  const firstUnseen = items.findIndex((_, index) => layoutAt(index).offset >= viewHeight);
+  const screenful = firstUnseen < 0 ? items.length : Math.max(firstUnseen, 1);
 
   const [viewable, setViewable] = useState<{ viewableItems: ViewToken[] }>();
   // Before the frame is shown, so that the footer gives the age of the rows that are in it.
