@@ -64,10 +64,9 @@ function HillDetail({ hill }: { hill: Hill }): ReactElement {
           {days.map((day, index) => (
             <DayHazards key={index} {...day} />
           ))}
-          {days.map((day, index) => (
-            <DayReport key={index} {...day} />
-          ))}
+          {days[0] && <DayReport {...days[0]} />}
           <BelowTheFold>
+            {days[1] && <DayReport {...days[1]} />}
             <HillLinks hill={hill} />
           </BelowTheFold>
         </View>
