@@ -11,6 +11,9 @@ const HEAD = { places: 10, points: 1, rows: 15 };
 /** A little over the merit of a gale. The order of hills that are no better is not worth a search. */
 const HOPELESS_MERIT = 14;
 
+/** These lead, since a flicker of signal may carry only the first request. */
+const SCREENFUL = 6;
+
 const NEAREST_COUNT = 50;
 
 /** Until this many hills are checked, guesses are too rough to be worth following. */
@@ -41,7 +44,8 @@ export function contendersByScore(result: readonly Hill[], survey: Survey): Hill
   );
   const scouts = chooseScouts(result, due, survey.isChecked);
   const firstScouts = scouts.splice(0, SCOUTS_FIRST - merits.length);
-  return [...new Set(firstScouts.concat(interleave(scouts, couldFall.concat(couldRise))))];
+  const topRows = merits.length === 0 ? couldFall.slice(0, SCREENFUL) : [];
+  return [...new Set(topRows.concat(firstScouts, interleave(scouts, couldFall.concat(couldRise))))];
 }
 
 /** The nearest hills, and then outwards as far as it takes to fill the head with ones good enough. */

@@ -33,6 +33,16 @@ function comeBack(hoursLater, weather, wants) {
   return { world, isCurrent, app: openList(world, { day: tomorrow, ...wants }) };
 }
 
+test('the first request has the old top rows, before any screen has asked for them', async () => {
+  const world = createWorld({ weather: breezy, startMs: MORNING_MS + 2 * HOUR_MS });
+  const saved = MUNROS.slice(0, 6);
+  for (const { id } of saved)
+    world.storage.items.set(`forecast:${id}`, fullCache.get(`forecast:${id}`));
+  launch(world, { day: tomorrow, filtered: HILLS });
+  await world.clock.advance(SECOND_MS);
+  expect(world.asked()[0]).toEqual(expect.arrayContaining(saved));
+});
+
 test('a gale everywhere leaves no old pick at the top five seconds in', async () => {
   const { world, app } = comeBack(2, withMoreWind(breezy, 60), { filtered: HILLS });
   await world.clock.advance(100);
