@@ -149,6 +149,17 @@ test('a tap beside a pin opens its card, which leads to Detail and back to the s
   await expect(card(page)).toBeHidden();
 });
 
+test('an open card blanks no other part of the map', async ({ page }) => {
+  await openArran(page);
+  await expectPainted(page, ...BAND_FILLS);
+  const [pin] = await stillPixels(page, ...BAND_FILLS);
+  const [topOfLand] = await pixels(page, LIGHT.map.land);
+
+  await map(page).click({ position: pin });
+  await expect(card(page)).toBeVisible();
+  expect((await stillPixels(page, LIGHT.map.land))[0]).toEqual(topOfLand);
+});
+
 test('a change of day leaves the map where it was put, and a change of hills fits them', async ({
   page,
 }) => {

@@ -47,6 +47,15 @@ export function PickMap({ picks, onInView }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   area: { flex: 1 },
-  // In large text a row is taller than a small phone's map, which must stay there to be tapped.
-  card: { position: 'absolute', maxHeight: '55%', left: 0, right: 0, bottom: 0, borderTopWidth: 1 },
+  card: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    borderTopWidth: 1,
+    // In large text a row is taller than a small phone's map, which must stay there to be tapped.
+    maxHeight: '55%',
+    // With no GPU, Chromium blanks the map's top edge to match an opaque card at its foot.
+    opacity: 0.999,
+  },
 });
