@@ -1,5 +1,5 @@
 import type { UkDate } from '@/core/calendar/uk-clock';
-import { outOfDateOn } from '@/core/forecast/out-of-date';
+import { outOfDateOn } from '@/core/forecast/out-of-date/out-of-date';
 import { HILLS } from '@/core/hills/catalogue';
 import type { HillId } from '@/core/hills/hill';
 import { useAppSelector } from './use-store';

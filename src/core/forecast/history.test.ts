@@ -5,7 +5,7 @@ import { seededWeather } from '@/core/stand-in/seeded-weather';
 import { fixedWeather } from '@/core/stand-in/weather';
 import { dayOn, fromRow } from './hill-forecast';
 import { historyOn, withHistory } from './history';
-import { outOfDateOn } from './out-of-date';
+import { outOfDateOn } from './out-of-date/out-of-date';
 import { createWorld, launch, trueForecast } from './testing/phone';
 
 const START_MS = Date.parse('2027-01-06T08:00Z');

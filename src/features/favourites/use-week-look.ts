@@ -1,5 +1,5 @@
 import { weekFrom } from '@/core/calendar/day-choice';
-import { outOfDateOn } from '@/core/forecast/out-of-date';
+import { outOfDateOn } from '@/core/forecast/out-of-date/out-of-date';
 import { HILLS } from '@/core/hills/catalogue';
 import type { HillId } from '@/core/hills/hill';
 import { type DayLook, staleDays, weekLook } from '@/core/picks/week-look';

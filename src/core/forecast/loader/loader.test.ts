@@ -8,7 +8,7 @@ import { FAULTS } from '@/core/stand-in/faults';
 import { fixedWeather } from '@/core/stand-in/weather';
 import { isStale } from '../freshness';
 import { fromRow, scoreOn } from '../hill-forecast';
-import { outOfDateOn } from '../out-of-date';
+import { outOfDateOn } from '../out-of-date/out-of-date';
 import { rankHills } from '../ranking';
 import {
   answerIn,

@@ -6,7 +6,7 @@ import { MINUTE_MS, type UkDate, ukDateAt } from '@/core/calendar/uk-clock';
 import type { Hill, HillId } from '@/core/hills/hill';
 import { ageMs, coveringSinceMs, isCurrent, MAX_AGE_MS } from '../freshness';
 import { fetchedAtMsOn, type HillForecast, isOfCurrentRules } from '../hill-forecast';
-import { outOfDateOn } from '../out-of-date';
+import { outOfDateOn } from '../out-of-date/out-of-date';
 import { meritOf, rankHills, type Ranking } from '../ranking';
 import { type BestCase, guessBestCases } from './guesser';
 

@@ -2,7 +2,7 @@
 
 import { nearestFirst } from '@/core/hills/distance';
 import type { Hill } from '@/core/hills/hill';
-import { outOfDateOn } from '../out-of-date';
+import { outOfDateOn } from '../out-of-date/out-of-date';
 import { rankHills, scoreFor, type Standing, standingOf, STANDINGS } from '../ranking';
 import { type App, launch, type World } from './phone';
 

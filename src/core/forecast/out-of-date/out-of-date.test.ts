@@ -3,8 +3,8 @@ import { HOUR_MS } from '@/core/calendar/uk-clock';
 import { HILLS } from '@/core/hills/catalogue';
 import { distanceKm } from '@/core/hills/distance';
 import { fixedWeather } from '@/core/stand-in/weather';
+import { trueForecast } from '../testing/phone';
 import { outOfDateOn } from './out-of-date';
-import { trueForecast } from './testing/phone';
 
 const NOW_MS = Date.parse('2027-01-09T08:00Z');
 const [SATURDAY, SUNDAY] = ['2027-01-09', '2027-01-10'];
