@@ -16,7 +16,7 @@ export interface DaySelectorProps {
 
 const NAMED_DAYS = { today: 'Today', tomorrow: 'Tomorrow', weekend: 'Weekend' };
 /** How much of the days before the chosen one stays in view. */
-const LEAD_IN = 180;
+const LEAD_IN = 190;
 
 const labelOf = (choice: DayChoice): string =>
   choice.day === 'date'
@@ -63,11 +63,13 @@ export function DaySelector({ today, choice, onChoose }: DaySelectorProps): Reac
   const options = useMemo(() => choicesFrom(today), [today]);
   const place = (label: string, x: number): void =>
     setOffsets((known) => ({ ...known, [label]: x }));
-  const chosenOffset = offsets[labelOf(choice)];
+  const scrollX = Math.max(0, (offsets[labelOf(choice)] ?? 0) - LEAD_IN);
+  const scrolledToX = useRef(0);
   useEffect(() => {
-    if (chosenOffset === undefined) return;
-    scroller.current?.scrollTo({ x: Math.max(0, chosenOffset - LEAD_IN) });
-  }, [chosenOffset]);
+    // On the web, even a scroll to the same place lays out the whole page.
+    if (scrollX !== scrolledToX.current) scroller.current?.scrollTo({ x: scrollX });
+    scrolledToX.current = scrollX;
+  }, [scrollX]);
   return (
     <ScrollView
       ref={scroller}
