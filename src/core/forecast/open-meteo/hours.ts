@@ -18,7 +18,10 @@ export const hourlySchema = z.object({ hourly_units: anyObject, hourly: anyObjec
 function startOfRegularHours(times: readonly unknown[]): number | undefined {
   const [startS] = times;
   if (typeof startS !== 'number' || startS % HOUR_S !== 0) return undefined;
-  return times.every((time, hour) => time === startS + hour * HOUR_S) ? startS : undefined;
+  for (let hour = 1, count = times.length; hour < count; hour++) {
+    if (times[hour] !== startS + hour * HOUR_S) return undefined;
+  }
+  return startS;
 }
 
 /** With no JIT, the built-ins prove this in half a loop's time. */

@@ -64,9 +64,11 @@ export function scoreFactors(day: SummitDay, window: readonly SummitHour[]): Fac
   let cloud = 0;
   let temp = 0;
   let wintry = false;
-  const isComplete = window.every((hour) => {
+  const hours = window.length;
+  for (let index = 0; index < hours; index++) {
+    const hour = window[index] as SummitHour;
     const { windKmh, gustKmh, tempC } = hour;
-    if (hour.gustMissing || windKmh === null || gustKmh === null || tempC === null) return false;
+    if (hour.gustMissing || windKmh === null || gustKmh === null || tempC === null) return null;
     totalWindKmh += windKmh;
     if (gustKmh > highestGustKmh) highestGustKmh = gustKmh;
     // The model's visibility is for its own ground, so it means nothing without the cloud above.
@@ -76,11 +78,8 @@ export function scoreFactors(day: SummitDay, window: readonly SummitHour[]): Fac
     }
     temp += feelsLikePoints(feelsLikeC(tempC, windKmh));
     wintry ||= isWintry(hour, day.heightM);
-    return true;
-  });
-  if (!isComplete) return null;
+  }
   const dryness = day.precip48hMm.reduce(addDryness, 0);
-  const hours = window.length;
   return {
     wind: roundHalfUp(ramp(totalWindKmh / hours, MEAN_WIND_KMH)),
     gust: roundHalfUp(ramp(highestGustKmh, HIGHEST_GUST_KMH)),

@@ -123,22 +123,22 @@ export function readDay(day: SummitDay, window: readonly SummitHour[]): DayReadi
   let deepestSnowM = -1;
   let totalCoverPct = 0;
   let coverHours = 0;
-  window.forEach(
-    ({ visibilityM, cloudBaseM, freezingLevelM, tempC, snowDepthM, cloudCoverPct }) => {
-      if (visibilityM !== null && visibilityM < lowestVisibilityM) lowestVisibilityM = visibilityM;
-      if (cloudBaseM !== null && cloudBaseM < lowestBaseM) lowestBaseM = cloudBaseM;
-      if (freezingLevelM !== null && freezingLevelM < lowestFreezingM)
-        lowestFreezingM = freezingLevelM;
-      if (tempC !== null && tempC < coldestC) {
-        // The model's level is for its own ground, and can be above a summit that it says is frozen.
-        if (freezingLevelM === null || (tempC < 0 && freezingLevelM >= heightM)) coldestC = tempC;
-      }
-      if (snowDepthM !== null && snowDepthM > deepestSnowM) deepestSnowM = snowDepthM;
-      if (cloudCoverPct === null) return;
-      totalCoverPct += cloudCoverPct;
-      coverHours++;
-    },
-  );
+  for (let index = 0; index < window.length; index++) {
+    const hour = window[index] as SummitHour;
+    const { visibilityM, cloudBaseM, freezingLevelM, tempC, snowDepthM, cloudCoverPct } = hour;
+    if (visibilityM !== null && visibilityM < lowestVisibilityM) lowestVisibilityM = visibilityM;
+    if (cloudBaseM !== null && cloudBaseM < lowestBaseM) lowestBaseM = cloudBaseM;
+    if (freezingLevelM !== null && freezingLevelM < lowestFreezingM)
+      lowestFreezingM = freezingLevelM;
+    if (tempC !== null && tempC < coldestC) {
+      // The model's level is for its own ground, and can be above a summit that it says is frozen.
+      if (freezingLevelM === null || (tempC < 0 && freezingLevelM >= heightM)) coldestC = tempC;
+    }
+    if (snowDepthM !== null && snowDepthM > deepestSnowM) deepestSnowM = snowDepthM;
+    if (cloudCoverPct === null) continue;
+    totalCoverPct += cloudCoverPct;
+    coverHours++;
+  }
   const givenFreezingM = lowestFreezingM - heightM;
   const estimatedFreezingM = coldestC / LAPSE_C_PER_M;
   const totalsMm = day.precip48hMm;

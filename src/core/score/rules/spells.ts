@@ -51,7 +51,8 @@ export function findSpells(day: SummitDay): Spells {
   let watchedMm = 0;
   const strongWindKmh = day.technical ? STRONG_WIND_KMH.windIfTechnical : STRONG_WIND_KMH.wind;
 
-  day.hours.forEach((summit) => {
+  for (let index = 0; index < day.hours.length; index++) {
+    const summit = day.hours[index] as SummitHour;
     const hour = 1 << summit.hour;
     const { fallsAs, thunder: chance } = summit;
     const gustKmh = summit.gustKmh ?? UNKNOWN;
@@ -72,7 +73,7 @@ export function findSpells(day: SummitDay): Spells {
       const isBlind = summit.inCloud || (summit.visibilityM ?? UNKNOWN) < WHITEOUT.visibilityUnderM;
       if (isBlind) whiteout |= hour;
     }
-    if (!(hour & SCORED)) return;
+    if (!(hour & SCORED)) continue;
 
     const windKmh = summit.windKmh ?? UNKNOWN;
     const tempC = summit.tempC ?? UNKNOWN;
@@ -88,7 +89,7 @@ export function findSpells(day: SummitDay): Spells {
     // Only freezing air can chill so much, and the index is slow to work out.
     if (tempC < freezesBelowC && feelsLikeC(tempC, windKmh || 0) <= SEVERE_CHILL_C) chill |= hour;
     if (tempC >= HEAT_C) heat |= hour;
-  });
+  }
   // prettier-ignore
   return {
     gale, thunder, whiteout, freezingRain, snow, rain, steadyFall, downpour,

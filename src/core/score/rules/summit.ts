@@ -107,7 +107,8 @@ function summitHours(model: ModelHours, shift: number, heightM: number): SummitH
   const windOn = summitWindAt(heightM);
   let hasWindGaps = false;
 
-  const hours = WATCHED_HOURS.map((hour): SummitHour => {
+  const hours: SummitHour[] = [];
+  for (let hour: number = WATCH.firstHour; hour <= WATCH.lastHour; hour++) {
     const index = shift + hour;
     const at10m = winds10m[index] ?? null;
     const at925 = winds925[index] ?? null;
@@ -134,7 +135,7 @@ function summitHours(model: ModelHours, shift: number, heightM: number): SummitH
     if (code === null) thunder = thunder === 'possible' ? thunder : null;
     else if (code >= firstThunderCode && code <= lastThunderCode) thunder = 'likely';
 
-    return {
+    hours.push({
       hour,
       windKmh,
       windMissing: at10m === null,
@@ -156,8 +157,8 @@ function summitHours(model: ModelHours, shift: number, heightM: number): SummitH
       snowDepthM: snowDepths[index] ?? null,
       freezingLevelM: freezingLevels[index] ?? null,
       thunder,
-    };
-  });
+    });
+  }
   return hasWindGaps ? bridgeGales(hours) : hours;
 }
 
