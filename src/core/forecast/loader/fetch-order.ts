@@ -77,7 +77,7 @@ export function createFetchOrder(catalogue: readonly Hill[]): (situation: Situat
     }
 
     const contenders = lruMemoize((): Hill[] => {
-      const question = [survey.stamp, result, demand.minScore, nearTo];
+      const question = [survey.stamp, result, result.filter(isDue).length, demand.minScore, nearTo];
       if (question.every((part, index) => part === settled[index])) return [];
       const found = nearTo
         ? contendersByDistance(inListOrder(result), demand.minScore, survey)
