@@ -314,3 +314,23 @@ test('the space bar works a chip', async ({ page }) => {
   await chip(page, 'Munro').press('Space');
   await expect(chip(page, 'Munro')).toBeChecked();
 });
+
+test('the keyboard’s focus stays with its hill as forecasts reorder the list', async ({
+  page,
+  world,
+}) => {
+  // Arran's second-highest hill becomes its best, and so changes places with Goatfell.
+  world.standIn.setWeather(fixedWeather());
+  await launch(page);
+  await chooseArea(page, 'Arran');
+  await expect.poll(async () => (await rowScores(page)).slice(0, 2)).toEqual([100, 100]);
+  const [goatfell, second] = await rowIds(page);
+  await rows(page).first().focus();
+
+  world.standIn.setWeather(
+    fixedWeather(({ heightM }) => ({ wind10mKmh: heightM > 870 ? 17 : heightM > 855 ? 10 : 25 })),
+  );
+  await world.setTime(world.nowMs() + 2 * HOUR_MS);
+  await expect.poll(async () => (await rowIds(page)).slice(0, 2)).toEqual([second, goatfell]);
+  await expect(page.getByTestId(`hill-row-${goatfell}`)).toBeFocused();
+});

@@ -20,9 +20,6 @@ import { PickRow } from './pick-row';
 import type { Picks } from './use-picks';
 import { useSteadyOrder } from './use-steady-order';
 
-/** By place, so that another ranking changes the words in the rows and builds no new ones. */
-const keyOf = (_: ListItem, index: number): string => String(index);
-
 /** The title, days, filters, footer and tabs take at least this much of the window. */
 const SURROUND_HEIGHT = 250;
 
@@ -34,7 +31,7 @@ interface Props {
 export function PickList({ picks, onInView }: Props): ReactElement {
   const { hills, basis, dates, nearTo, question } = picks;
   const latest = nearTo ? hills : rankedList(hills, basis);
-  const { items, outdated, listKey, listeners } = useSteadyOrder(latest, question);
+  const { items, outdated, listKey, keyOf, listeners } = useSteadyOrder(latest, question);
   const layout = useHillRowLayout(dates.length);
   const headingHeight = useHeadingHeight();
   const viewHeight = useWindowDimensions().height - SURROUND_HEIGHT;

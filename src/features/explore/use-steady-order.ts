@@ -1,12 +1,14 @@
 import { useEffect, useRef, useState } from 'react';
 import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
-import type { ListItem } from '@/core/picks/picks';
+import { isHeading, type ListItem } from '@/core/picks/picks';
 
 /** Long enough for a lifted finger to come down again on the row that it was going for. */
 const AFTER_TOUCH_MS = 1500;
 /** A mouse released outside the list tells us nothing, and must not freeze it for good. */
 const LONGEST_PRESS_MS = 10_000;
 const AT_TOP_PX = 4;
+/** More than fit on a phone's screen. */
+const REUSED_ROWS = 12;
 
 interface SteadyOrder {
   items: readonly ListItem[];
@@ -14,6 +16,11 @@ interface SteadyOrder {
   outdated: boolean;
   /** Changes when a new question finds the list scrolled, so that it starts again at the top. */
   listKey: number;
+  /**
+   * A new question reuses the first rows' views. After that a view follows its hill, so that neither
+   * a press nor the keyboard's focus can pass to another as forecasts arrive.
+   */
+  keyOf: (item: ListItem) => string;
   listeners: {
     onScroll: (event: NativeSyntheticEvent<NativeScrollEvent>) => void;
     onPointerDown: () => void;
@@ -38,11 +45,17 @@ export function useSteadyOrder(latest: readonly ListItem[], question: string): S
   const release = useRef<ReturnType<typeof setTimeout>>(undefined);
   useEffect(() => () => clearTimeout(release.current), []);
 
-  const [answered, setAnswered] = useState({ question, listKey: 0 });
+  const [answered, setAnswered] = useState({ question, listKey: 0, first: latest });
   if (answered.question !== question) {
-    setAnswered({ question, listKey: answered.listKey + Number(scrolled) });
+    setAnswered({ question, listKey: answered.listKey + Number(scrolled), first: latest });
     setTouched(false);
     setScrolled(false);
+  }
+
+  const reused = answered.first.slice(0, REUSED_ROWS);
+  function keyOf(item: ListItem): string {
+    if (reused.includes(item)) return `place-${reused.indexOf(item)}`;
+    return isHeading(item) ? item : item.id;
   }
 
   const held = touched || scrolled;
@@ -60,6 +73,7 @@ export function useSteadyOrder(latest: readonly ListItem[], question: string): S
     items: shown,
     outdated: scrolled && !isLatest,
     listKey: answered.listKey,
+    keyOf,
     listeners: {
       onScroll: ({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > AT_TOP_PX),
       onPointerDown: press,
