@@ -319,16 +319,17 @@ test('the keyboard’s focus stays with its hill as forecasts reorder the list',
   page,
   world,
 }) => {
-  // Arran's second-highest hill becomes its best, and so changes places with Goatfell.
-  world.standIn.setWeather(fixedWeather());
+  // Arran's second-highest hill becomes its best, and so changes places with Goatfell. No score falls,
+  // since a row that is marked out of date leaves the screen.
+  world.standIn.setWeather(fixedWeather({ wind10mKmh: 17 }));
   await launch(page);
   await chooseArea(page, 'Arran');
-  await expect.poll(async () => (await rowScores(page)).slice(0, 2)).toEqual([100, 100]);
+  await expect.poll(async () => (await rowScores(page)).slice(0, 2)).toEqual([99, 99]);
   const [goatfell, second] = await rowIds(page);
   await rows(page).first().focus();
 
   world.standIn.setWeather(
-    fixedWeather(({ heightM }) => ({ wind10mKmh: heightM > 870 ? 17 : heightM > 855 ? 10 : 25 })),
+    fixedWeather(({ heightM }) => ({ wind10mKmh: heightM > 855 && heightM < 870 ? 10 : 17 })),
   );
   await world.setTime(world.nowMs() + 2 * HOUR_MS);
   await expect.poll(async () => (await rowIds(page)).slice(0, 2)).toEqual([second, goatfell]);
