@@ -1,18 +1,22 @@
 /** Runs the built server as a user would, in a process of its own. */
 
 import { spawn } from 'node:child_process';
+import { randomInt } from 'node:crypto';
 import { once } from 'node:events';
-import { type AddressInfo, createServer } from 'node:net';
+import { createServer } from 'node:net';
+
+/** Below the range that the system hands out, where any connection could take a port before we do. */
+const PORTS = { from: 20_000, below: 32_000 };
 
 /** The first of two ports in a row that are free on loopback. */
 export async function freePortPair(): Promise<number> {
-  const first = createServer().listen(0, '127.0.0.1');
-  await once(first, 'listening');
-  const { port } = first.address() as AddressInfo;
-  const second = createServer().listen(port + 1, '127.0.0.1');
-  const isFree = await once(second, 'listening').then(Boolean, () => false);
-  await Promise.all([first, second].map((server) => new Promise((done) => server.close(done))));
-  return isFree ? port : freePortPair();
+  const port = randomInt(PORTS.from, PORTS.below);
+  const servers = [port, port + 1].map((each) => createServer().listen(each, '127.0.0.1'));
+  const areFree = await Promise.all(
+    servers.map((server) => once(server, 'listening').then(Boolean, () => false)),
+  );
+  await Promise.all(servers.map((server) => new Promise((done) => server.close(done))));
+  return areFree.every(Boolean) ? port : freePortPair();
 }
 
 export interface Program {
