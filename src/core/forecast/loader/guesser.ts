@@ -2,6 +2,7 @@
 
 import { weakMapMemoize } from 'reselect';
 import type { Hill } from '@/core/hills/hill';
+import { sum } from '@/core/score/arithmetic';
 import { createNeighbourhood } from '../neighbours';
 import { BEST_SCORE } from '../ranking';
 
@@ -32,8 +33,6 @@ interface Checked {
   now: number;
   before: number | null;
 }
-
-const sum = (values: number[]): number => values.reduce((total, value) => total + value, 0);
 
 /** From current forecasts alone, each brought down to sea level so that they can be compared. */
 function bestCaseFromNeighbours(catalogue: readonly Hill[], checked: Checked[]) {

@@ -36,7 +36,7 @@ export function nextBatch(
     const shortfall = quota.shortfall(priority, fewest * callsPerHill);
     if (shortfall) {
       const { window, untilMs } = shortfall;
-      choice.roomAtMs = Math.min(choice.roomAtMs, untilMs);
+      choice.roomAtMs = untilMs;
       // Waiting out the minute is the normal pace of things.
       if (window !== 'minute' && priority !== 'spare') {
         choice.heldBack = { kind: 'limit', window, retryAtMs: untilMs };

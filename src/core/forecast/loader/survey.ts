@@ -50,10 +50,9 @@ export function createSurveyor(
       isOfCurrentRules(forecast);
 
     const checked = new Set<HillId>();
-    let totalAgeMs = 0;
-    const minute = Math.floor(nowMs / MINUTE_MS);
+    let totalFetchedAtMs = 0;
     forecasts.forEach((forecast, hillId) => {
-      totalAgeMs += minute * MINUTE_MS - forecast.fetchedAtMs;
+      totalFetchedAtMs += forecast.fetchedAtMs;
       if (serves(forecast, MAX_AGE_MS.current)) checked.add(hillId);
       else oldForecasts.set(hillId, forecast);
     });
@@ -76,7 +75,7 @@ export function createSurveyor(
     );
 
     return {
-      stamp: [dates, minute, forecasts.size, totalAgeMs].join(),
+      stamp: [dates, Math.floor(nowMs / MINUTE_MS), forecasts.size, totalFetchedAtMs].join(),
       isChecked: ({ id }) => checked.has(id),
       isDue,
       isDueForWeek: (hill) =>
