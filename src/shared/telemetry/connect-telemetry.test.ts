@@ -188,4 +188,11 @@ describe('whether fetching works', () => {
       'left first',
     ]);
   });
+
+  test('going on to a hill before the ranking is current ends the wait, as leaving the app does', async () => {
+    const { eventsOf } = await launch();
+    eventsOf(safetyAcknowledged(), EXPLORE);
+    expect(timings(eventsOf(routeShown('hill/[id]')))).toEqual(['left first']);
+    expect(timings(eventsOf(CURRENT, EXPLORE, LEFT))).toEqual([]);
+  });
 });

@@ -40,13 +40,12 @@ export function timeVisits(
 
   /** A ranking that was current from the first has no change of status to show for it. */
   function onLeavingExplore(state: RootState): void {
-    if (state.forecasts.isRankingCurrent) endWait(longWaitBucket(0), state);
+    endWait(state.forecasts.isRankingCurrent ? longWaitBucket(0) : 'left first', state);
   }
 
   function onLeaving(state: RootState): void {
     leftAtMs = clock.nowMs();
     onLeavingExplore(state);
-    endWait('left first', state);
   }
 
   function onReturn(state: RootState): void {
