@@ -49,7 +49,7 @@ export function connectLoader(
     ...options,
     demand: () => demandIn(store.getState(), options.hills, ukDateAt(options.clock.nowMs())),
     events: {
-      forecastsChanged: (changed) => store.dispatch(forecastsReceived(changed)),
+      forecastsChanged: (forecasts) => store.dispatch(forecastsReceived(forecasts)),
       cacheLoaded: () => store.dispatch(cacheLoaded()),
       rankingStatusChanged: (isCurrent) => store.dispatch(rankingStatusChanged(isCurrent)),
       problemChanged: (problem) => store.dispatch(problemChanged(problem)),

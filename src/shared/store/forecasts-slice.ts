@@ -1,5 +1,5 @@
 import { createAction, createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
-import type { HillForecast } from '@/core/forecast/hill-forecast';
+import type { Forecasts } from '@/core/forecast/hill-forecast';
 import type { Tier } from '@/core/forecast/loader/demand';
 import type { BatchOutcome, ForecastProblem } from '@/core/forecast/loader/problem';
 import type { HillId } from '@/core/hills/hill';
@@ -10,7 +10,7 @@ interface Want {
 }
 
 interface ForecastsState {
-  byHillId: Record<HillId, HillForecast>;
+  byHillId: Forecasts;
   cacheLoaded: boolean;
   /** Nothing that is still to be fetched could change the head of Explore's ranking. */
   isRankingCurrent: boolean;
@@ -36,12 +36,9 @@ export const forecastsSlice = createSlice({
   name: 'forecasts',
   initialState,
   reducers: {
-    forecastsReceived(draft, { payload }: PayloadAction<readonly HillForecast[]>) {
-      // Copied outside Immer and frozen, which spares it a walk through every hill for each batch.
-      const state = original(draft) as ForecastsState;
-      const byHillId = { ...state.byHillId };
-      for (const forecast of payload) byHillId[forecast.hillId] = forecast;
-      return { ...state, byHillId: Object.freeze(byHillId) };
+    forecastsReceived(draft, { payload }: PayloadAction<Forecasts>) {
+      // Frozen and set outside Immer, which spares it a walk through every hill for each batch.
+      return { ...(original(draft) as ForecastsState), byHillId: Object.freeze(payload) };
     },
     cacheLoaded(state) {
       state.cacheLoaded = true;

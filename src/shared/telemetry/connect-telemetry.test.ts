@@ -147,7 +147,7 @@ describe('whether fetching works', () => {
   const CURRENT = rankingStatusChanged(true);
   const [LEFT, BACK] = [appSwitched(false), appSwitched(true)];
   const savedAt = (...timesMs) =>
-    forecastsReceived(timesMs.map((fetchedAtMs, at) => ({ hillId: `${at}`, fetchedAtMs })));
+    forecastsReceived({ ...timesMs.map((fetchedAtMs) => ({ fetchedAtMs })) });
   const timings = (events) => events.flatMap(({ cache_age, wait }) => cache_age ?? wait ?? []);
 
   test("each visit notes its newest forecast's age, and its first wait for a current ranking", async () => {

@@ -1,14 +1,15 @@
 /** The best forecast known for each hill, in memory and on disk. */
 
-import type { Hill, HillId } from '@/core/hills/hill';
+import type { Hill } from '@/core/hills/hill';
 import type { Clock, KeyValueStorage } from '@/core/ports';
 import { ageMs } from '../freshness';
-import type { HillForecast } from '../hill-forecast';
+import type { Forecasts, HillForecast } from '../hill-forecast';
 import { createForecastCache, olderBy } from './cache';
 import { createClockWatch } from './clock-watch';
 
 export interface HeldForecasts {
-  forecasts: ReadonlyMap<HillId, HillForecast>;
+  /** A new value after each change, so that the loader and the screens share what is worked out. */
+  all(): Forecasts;
   load(hills: readonly Hill[]): Promise<void>;
   /** Takes up any newer forecasts that another tab has stored, and says whether there were any. */
   adoptStored(hills: readonly Hill[]): Promise<boolean>;
@@ -20,20 +21,23 @@ export interface HeldForecasts {
 export function createHeldForecasts(
   storage: KeyValueStorage,
   clock: Clock,
-  onChange: (changed: readonly HillForecast[]) => void,
+  onChange: (forecasts: Forecasts) => void,
 ): HeldForecasts {
-  const forecasts = new Map<HillId, HillForecast>();
+  let forecasts: Forecasts = {};
   const clockWatch = createClockWatch(storage, clock);
   const cache = createForecastCache(storage, clock, clockWatch.totalAgeingMs);
 
   function hold(changed: readonly HillForecast[]): void {
-    for (const forecast of changed) forecasts.set(forecast.hillId, forecast);
-    if (changed.length > 0) onChange(changed);
+    if (changed.length === 0) return;
+    const next = { ...forecasts };
+    for (const forecast of changed) next[forecast.hillId] = forecast;
+    forecasts = next;
+    onChange(forecasts);
   }
 
   function checkClock(): boolean {
     const ageingMs = clockWatch.check();
-    if (ageingMs > 0) hold([...forecasts.values()].map((held) => olderBy(held, ageingMs)));
+    if (ageingMs > 0) hold(Object.values(forecasts).map((held) => olderBy(held, ageingMs)));
     return ageingMs > 0;
   }
 
@@ -41,7 +45,7 @@ export function createHeldForecasts(
     const stored = await cache.read(hills);
     const nowMs = clock.nowMs();
     const newer = stored.filter(({ hillId, fetchedAtMs }) => {
-      const held = forecasts.get(hillId);
+      const held = forecasts[hillId];
       return !held || ageMs(fetchedAtMs, nowMs) < ageMs(held.fetchedAtMs, nowMs);
     });
     hold(newer);
@@ -49,7 +53,7 @@ export function createHeldForecasts(
   }
 
   return {
-    forecasts,
+    all: () => forecasts,
     adoptStored,
     checkClock,
 

@@ -101,7 +101,7 @@ export async function fetchBatch(
   const built = await mapInTurns(clock, answers, HILLS_SCORED_A_TURN, ({ hill, location }) => {
     const fetched =
       location && 'hours' in location && buildForecast(hill, location.hours, askedAtMs);
-    const before = held.forecasts.get(hill.id);
+    const before = held.all()[hill.id];
     return fetched ? withHistory(keepBetterDays(fetched, before), before) : undefined;
   });
   await nextTurn(clock);

@@ -6,7 +6,7 @@ import { nextTurn, within } from '@/core/pacing';
 import type { Clock, KeyValueStorage, Random } from '@/core/ports';
 import { createHeldForecasts } from '../cache/held-forecasts';
 import type { ForecastSource, QuotaLimits } from '../forecast-source';
-import type { HillForecast } from '../hill-forecast';
+import type { Forecasts } from '../hill-forecast';
 import { AIM_MS } from './batch-size';
 import type { Demand } from './demand';
 import { createFaultPolicy } from './fault-policy';
@@ -38,7 +38,7 @@ export interface LoaderOptions {
   isOnline(): boolean;
   isInForeground(): boolean;
   events: StatusEvents & {
-    forecastsChanged(changed: readonly HillForecast[]): void;
+    forecastsChanged(forecasts: Forecasts): void;
     cacheLoaded(): void;
     batchFinished(batch: { outcome: BatchOutcome }): void;
   };
@@ -69,7 +69,7 @@ export function startLoader(options: LoaderOptions): Loader {
   const plan = (): Plan =>
     fetchOrder({
       demand: demand(),
-      forecasts: held.forecasts,
+      forecasts: held.all(),
       nowMs: clock.nowMs(),
       refreshAskedAtMs,
       isSetAside: badLocations.isSetAside,

@@ -5,13 +5,18 @@ import { type ChosenDates, weekFrom } from '@/core/calendar/day-choice';
 import { MINUTE_MS, type UkDate, ukDateAt } from '@/core/calendar/uk-clock';
 import type { Hill, HillId } from '@/core/hills/hill';
 import { ageMs, coveringSinceMs, isCurrent, MAX_AGE_MS } from '../freshness';
-import { fetchedAtMsOn, type HillForecast, isOfCurrentRules } from '../hill-forecast';
+import {
+  fetchedAtMsOn,
+  type Forecasts,
+  type HillForecast,
+  isOfCurrentRules,
+} from '../hill-forecast';
 import { outOfDateOn } from '../out-of-date/out-of-date';
 import { meritOf, rankHills, type Ranking } from '../ranking';
 import { type BestCase, guessBestCases } from './guesser';
 
 export interface Held {
-  forecasts: ReadonlyMap<HillId, HillForecast>;
+  forecasts: Forecasts;
   nowMs: number;
   isSetAside(hillId: HillId): boolean;
 }
@@ -51,21 +56,21 @@ export function createSurveyor(
 
     const checked = new Set<HillId>();
     let totalFetchedAtMs = 0;
-    forecasts.forEach((forecast, hillId) => {
+    for (const forecast of Object.values(forecasts)) {
       totalFetchedAtMs += forecast.fetchedAtMs;
-      if (serves(forecast, MAX_AGE_MS.current)) checked.add(hillId);
-      else oldForecasts.set(hillId, forecast);
-    });
+      if (serves(forecast, MAX_AGE_MS.current)) checked.add(forecast.hillId);
+      else oldForecasts.set(forecast.hillId, forecast);
+    }
 
     function currentMerit({ id }: Hill): number | null {
-      const forecast = checked.has(id) ? forecasts.get(id) : undefined;
+      const forecast = checked.has(id) ? forecasts[id] : undefined;
       // A day kept from an earlier answer is not current, though asking again would not help.
       const isKept = (date: UkDate): boolean =>
         !!forecast && !isCurrent(fetchedAtMsOn(forecast, date), nowMs);
       return !forecast || dates.some(isKept) ? null : meritOf(forecast, dates);
     }
 
-    const fetchedAtMs = ({ id }: Hill): number => forecasts.get(id)?.fetchedAtMs ?? 0;
+    const fetchedAtMs = ({ id }: Hill): number => forecasts[id]?.fetchedAtMs ?? 0;
     const isDue = ({ id }: Hill): boolean => !checked.has(id) && !isSetAside(id);
     const bestCases = lruMemoize(() =>
       guessBestCases(catalogue, (hill) => ({
@@ -75,13 +80,13 @@ export function createSurveyor(
     );
 
     return {
-      stamp: [dates, Math.floor(nowMs / MINUTE_MS), forecasts.size, totalFetchedAtMs].join(),
+      stamp: [dates, Math.floor(nowMs / MINUTE_MS), totalFetchedAtMs].join(),
       isChecked: ({ id }) => checked.has(id),
       isDue,
       isDueForWeek: (hill) =>
         isDue(hill) || (!isSetAside(hill.id) && fetchedAtMs(hill) < weekSinceMs),
       olderThan: (maxAgeMs, among) =>
-        among.filter((hill) => isDue(hill) && !serves(forecasts.get(hill.id), maxAgeMs)),
+        among.filter((hill) => isDue(hill) && !serves(forecasts[hill.id], maxAgeMs)),
       currentMerit,
       bestCase: (hill) => bestCases()(hill),
 
@@ -96,11 +101,12 @@ export function createSurveyor(
 
       oldestFirst: (hills) => [...hills].sort((a, b) => fetchedAtMs(a) - fetchedAtMs(b)),
 
-      rank(hills) {
-        const byHillId = Object.fromEntries(forecasts);
-        const isOutOfDate = outOfDateOn(catalogue, byHillId, dates);
-        return rankHills(hills, { forecasts: byHillId, dates, isOutOfDate });
-      },
+      rank: (hills) =>
+        rankHills(hills, {
+          forecasts,
+          dates,
+          isOutOfDate: outOfDateOn(catalogue, forecasts, dates),
+        }),
     };
   };
 }

@@ -200,7 +200,8 @@ export function launch(world: World, options: LaunchOptions = {}): App {
     isOnline: options.isOnline ?? (() => world.isOnline),
     isInForeground: () => isInForeground,
     events: {
-      forecastsChanged(changed) {
+      forecastsChanged(all) {
+        const changed = Object.values(all).filter((it) => it !== app.forecasts.get(it.hillId));
         for (const forecast of changed) app.forecasts.set(forecast.hillId, forecast);
         options.onForecasts?.(changed);
       },
