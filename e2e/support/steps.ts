@@ -76,8 +76,13 @@ export async function drag(
   by: { x?: number; y?: number },
 ): Promise<void> {
   const STEPS = 15;
-  // This waits until the element has stopped moving.
-  await from.hover();
+  // A row that is about to slide into a gap would pass Playwright's own test of two still frames.
+  await expect(async () => {
+    const before = await from.boundingBox();
+    await page.waitForTimeout(200);
+    await from.hover();
+    expect(await from.boundingBox()).toEqual(before);
+  }).toPass();
   const box = await from.boundingBox();
   const [x, y] = [box.x + box.width / 2, box.y + box.height / 2];
   await page.mouse.move(x, y);
