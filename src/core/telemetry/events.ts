@@ -100,7 +100,8 @@ export const EVENTS = {
     fields: { wait: namesOf(WAITS) },
   },
   ranking_current: {
-    purpose: 'Roughly how long a visit waited for an up-to-date ranking, or that it moved on first.',
+    purpose:
+      'Roughly how long a visit waited for an up-to-date ranking, or that it moved on first.',
     fields: { wait: [...namesOf(LONG_WAITS), 'left first'] },
   },
   sync_finished: {
