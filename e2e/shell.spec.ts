@@ -62,6 +62,17 @@ test('focus returns to the row after Detail', async ({ page }) => {
   await expect(row).toBeFocused();
 });
 
+test('the keyboard passes over a tab that is out of sight', async ({ page }) => {
+  await launch(page, '/search');
+  await star(page, BEN_NEVIS.name);
+  await openTab(page, 'Settings');
+  await page.getByTestId(`week-${BEN_NEVIS.id}`).waitFor({ state: 'attached' });
+  for (let press = 0; press < 15; press++) {
+    await page.keyboard.press('Tab');
+    expect(await page.locator('[aria-hidden=true] :focus').count()).toBe(0);
+  }
+});
+
 test.describe(() => {
   test.use({ hasTouch: true });
 

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { memo, type ReactElement, useDeferredValue, useRef, useState } from 'react';
 import {
   type NativeScrollEvent,
@@ -38,7 +39,7 @@ export function FavouriteList({ hills, onMove, onRemove, onOptions }: Props): Re
   const { carried, carrier } = useCarry({ hills, rowHeight, scroller, view, onMove });
 
   const [roughScrollY, setRoughScrollY] = useState(0);
-  const spareRows = useDeferredValue(SPARE_ROWS, 0);
+  const spareRows = useDeferredValue(useIsFocused() ? SPARE_ROWS : 0, 0);
   const rowsInView = Math.ceil((useWindowDimensions().height - SURROUND_HEIGHT) / rowHeight);
   const topRow = Math.min(Math.floor(roughScrollY / rowHeight), hills.length - rowsInView);
   const order = carried ? movedTo(hills, carried.hill, carried.index) : hills;

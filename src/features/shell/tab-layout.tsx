@@ -4,7 +4,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '@/shared/ui/appearance';
 import { Icon } from '@/shared/ui/icon';
 import { Text } from '@/shared/ui/text';
+import { RestingTab } from './resting-tab';
 import { TabButton } from './tab-button';
+import { useFavouritesAhead } from './use-favourites-ahead';
 
 const TABS = [
   { route: 'index', title: 'Explore', icon: 'mountain' },
@@ -18,8 +20,12 @@ const BAR_HEIGHT = 56;
 export function TabLayout(): ReactElement {
   const theme = useTheme();
   const height = BAR_HEIGHT + useSafeAreaInsets().bottom;
+  const isFavouritesAhead = useFavouritesAhead();
   return (
     <Tabs
+      screenLayout={({ route, children }) => (
+        <RestingTab routeKey={route.key}>{children}</RestingTab>
+      )}
       screenOptions={{
         headerShown: false,
         tabBarButton: (props) => <TabButton {...props} />,
@@ -40,6 +46,7 @@ export function TabLayout(): ReactElement {
           name={route}
           options={{
             title,
+            lazy: !(route === 'favourites' && isFavouritesAhead),
             tabBarIcon: ({ focused }) => (
               <Icon name={icon} size={22} tone={focused ? 'action' : 'muted'} />
             ),

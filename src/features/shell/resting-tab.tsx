@@ -1,0 +1,28 @@
+import { useNavigationState } from 'expo-router/react-navigation';
+import { type ReactElement, type ReactNode, useLayoutEffect, useState } from 'react';
+import { Provider, useStore } from 'react-redux';
+import { pausable } from '@/shared/store/pausable-store';
+import type { AppStore } from '@/shared/store/store';
+import { Curtain } from './curtain';
+
+interface Props {
+  routeKey: string;
+  children: ReactNode;
+}
+
+/**
+ * A tab that is not chosen is not redrawn for each batch or change of day. The chosen one stays
+ * live beneath Detail, since a swipe back uncovers it.
+ */
+export function RestingTab({ routeKey, children }: Props): ReactElement {
+  const isResting = useNavigationState(({ routes, index }) => routes[index]?.key !== routeKey);
+  const appStore = useStore() as AppStore;
+  const [store] = useState(() => pausable(appStore, isResting));
+  // Before the frame is shown, so that an old forecast is never seen.
+  useLayoutEffect(() => store.setPaused(isResting), [store, isResting]);
+  return (
+    <Provider store={store}>
+      <Curtain isClosed={isResting}>{children}</Curtain>
+    </Provider>
+  );
+}

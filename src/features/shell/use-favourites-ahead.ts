@@ -1,0 +1,20 @@
+import { startTransition, useEffect, useState } from 'react';
+import { useAppSelector } from '@/hooks/use-store';
+import { systemClock } from '@/shared/platform/clock';
+
+/** By then the first screen has had the processor to itself. */
+const DRAW_AFTER_MS = 1000;
+
+/** Whether to draw Favourites before it is asked for, since its rows are the slowest to open. */
+export function useFavouritesAhead(): boolean {
+  const [isAhead, setAhead] = useState(false);
+  const isWorthIt = useAppSelector(
+    ({ forecasts, favourites }) => forecasts.cacheLoaded && favourites.items.length > 0,
+  );
+  useEffect(() => {
+    if (!isWorthIt) return undefined;
+    // A transition is drawn in slices, and gives way to a tap.
+    return systemClock.after(DRAW_AFTER_MS, () => startTransition(() => setAhead(true)));
+  }, [isWorthIt]);
+  return isAhead;
+}
