@@ -65,7 +65,7 @@ test('focus returns to the row after Detail', async ({ page }) => {
 test('the keyboard passes over a tab that is out of sight', async ({ page }) => {
   await launch(page, '/search');
   await star(page, BEN_NEVIS.name);
-  await openTab(page, 'Settings');
+  await page.goto('/settings');
   await page.getByTestId(`week-${BEN_NEVIS.id}`).waitFor({ state: 'attached' });
   for (let press = 0; press < 15; press++) {
     await page.keyboard.press('Tab');

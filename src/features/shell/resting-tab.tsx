@@ -1,8 +1,8 @@
 import { useNavigationState } from 'expo-router/react-navigation';
 import { type ReactElement, type ReactNode, useLayoutEffect, useState } from 'react';
-import { Provider, useStore } from 'react-redux';
+import { Provider } from 'react-redux';
+import { useAppStore } from '@/hooks/use-store';
 import { pausable } from '@/shared/store/pausable-store';
-import type { AppStore } from '@/shared/store/store';
 import { Curtain } from './curtain';
 
 interface Props {
@@ -16,7 +16,7 @@ interface Props {
  */
 export function RestingTab({ routeKey, children }: Props): ReactElement {
   const isResting = useNavigationState(({ routes, index }) => routes[index]?.key !== routeKey);
-  const appStore = useStore() as AppStore;
+  const appStore = useAppStore();
   const [store] = useState(() => pausable(appStore, isResting));
   // Before the frame is shown, so that an old forecast is never seen.
   useLayoutEffect(() => store.setPaused(isResting), [store, isResting]);
