@@ -14,11 +14,11 @@ export function useWantForecasts(tier: Tier, hillIds: readonly HillId[]): void {
   const joinedIds = hillIds.join();
   useFocusEffect(
     useCallback(() => {
-      if (joinedIds === '') return undefined;
-      dispatch(hillsWanted({ by, tier, hillIds: joinedIds.split(',') }));
-      return () => void dispatch(hillsReleased(by));
+      dispatch(hillsWanted({ by, tier, hillIds: joinedIds === '' ? [] : joinedIds.split(',') }));
     }, [dispatch, by, tier, joinedIds]),
   );
+  // Apart, so that a scroll costs one action for each row and not two.
+  useFocusEffect(useCallback(() => () => void dispatch(hillsReleased(by)), [dispatch, by]));
 }
 
 export const useHillForecast = (hillId: HillId): HillForecast | undefined =>
