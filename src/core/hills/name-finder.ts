@@ -1,4 +1,7 @@
-/** Finds names from what was typed. It knows nothing of hills. */
+/**
+ * Finds names from what was typed. It knows nothing of hills. uFuzzy needs no index: with no JIT,
+ * MiniSearch and FlexSearch take several frames to build theirs, and Fuse.js several for each key.
+ */
 
 import uFuzzy from '@leeoniya/ufuzzy';
 import { distance } from 'fastest-levenshtein';
