@@ -77,7 +77,15 @@ export function createFetchOrder(catalogue: readonly Hill[]): (situation: Situat
     }
 
     const contenders = lruMemoize((): Hill[] => {
-      const question = [survey.stamp, result, result.filter(isDue).length, demand.minScore, nearTo];
+      const question = [
+        situation.forecasts,
+        demand.dates.join(),
+        Math.floor(nowMs / MINUTE_MS),
+        result,
+        result.filter(isDue).length,
+        demand.minScore,
+        nearTo,
+      ];
       if (question.every((part, index) => part === settled[index])) return [];
       const found = nearTo
         ? contendersByDistance(inListOrder(result), demand.minScore, survey)

@@ -2,7 +2,7 @@
 
 import { lruMemoize } from 'reselect';
 import { type ChosenDates, weekFrom } from '@/core/calendar/day-choice';
-import { MINUTE_MS, type UkDate, ukDateAt } from '@/core/calendar/uk-clock';
+import { type UkDate, ukDateAt } from '@/core/calendar/uk-clock';
 import type { Hill, HillId } from '@/core/hills/hill';
 import { ageMs, coveringSinceMs, isCurrent, MAX_AGE_MS } from '../freshness';
 import {
@@ -22,8 +22,6 @@ export interface Held {
 }
 
 export interface Survey {
-  /** Changes with the dates, the minute, and any forecast. */
-  stamp: string;
   /** The service has answered for it within the hour. */
   isChecked(hill: Hill): boolean;
   isDue(hill: Hill): boolean;
@@ -55,9 +53,7 @@ export function createSurveyor(
       isOfCurrentRules(forecast);
 
     const checked = new Set<HillId>();
-    let totalFetchedAtMs = 0;
     for (const forecast of Object.values(forecasts)) {
-      totalFetchedAtMs += forecast.fetchedAtMs;
       if (serves(forecast, MAX_AGE_MS.current)) checked.add(forecast.hillId);
       else oldForecasts.set(forecast.hillId, forecast);
     }
@@ -80,7 +76,6 @@ export function createSurveyor(
     );
 
     return {
-      stamp: [dates, Math.floor(nowMs / MINUTE_MS), totalFetchedAtMs].join(),
       isChecked: ({ id }) => checked.has(id),
       isDue,
       isDueForWeek: (hill) =>
