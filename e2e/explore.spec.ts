@@ -113,6 +113,23 @@ test('on a narrow phone, no row loses its hazard, Technical or a word of its sum
   }
 });
 
+test('the better day of a weekend gives way to a long summary of the worse', async ({
+  page,
+  world,
+}) => {
+  world.standIn.setWeather(
+    fixedWeather({ wind10mKmh: 70, gust10mKmh: 120, tempC: -4, precipMm: 3, humidityPct: 100 }),
+  );
+  await launch(page);
+  await choice(page, 'Weekend').click();
+  await waitForScores(page);
+  const summary = page.getByTestId('row-summary').first();
+  // Wide letters, so that the summary needs every line that the row has.
+  await summary.evaluate((text) => (text.style.letterSpacing = '0.5em'));
+  const heightOf = async (part) => (await part.boundingBox()).height;
+  expect(await heightOf(summary)).toBe(await heightOf(summary.locator('..')));
+});
+
 test('a minimum score that no hill meets says so, and can be cleared', async ({ page, world }) => {
   world.standIn.setWeather(fixedWeather({ gust10mKmh: 85 }));
   await launch(page);

@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useTheme } from '@/shared/ui/appearance';
 import { Icon, type IconName } from '@/shared/ui/icon';
+import { Box } from '@/shared/ui/plain/plain';
 import { Text } from '@/shared/ui/text';
 import { space } from '@/shared/ui/theme';
 import { Touchable } from '@/shared/ui/touchable';
 
-export interface ChipProps {
+interface ChipProps {
   label: string;
   on: boolean;
   onPress: () => void;
@@ -25,13 +26,13 @@ export function Chip({ label, on, onPress, icon, opensSheet = false }: ChipProps
       aria-checked={opensSheet ? undefined : on}
       onPress={onPress}
     >
-      <View style={[styles.chip, colours]}>
+      <Box style={[styles.chip, colours]}>
         {icon && <Icon name={icon} tone={tone} size={16} />}
         <Text variant="control" tone={tone} maxScale={1.5}>
           {label}
         </Text>
         {opensSheet && <Icon name="down" tone={tone} size={16} />}
-      </View>
+      </Box>
     </Touchable>
   );
 }

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { Heading } from '@/core/picks/picks';
 import { useFontScale, useTheme } from '@/shared/ui/appearance';
+import { Box } from '@/shared/ui/plain/plain';
 import { PINNED_MAX_SCALE, Text } from '@/shared/ui/text';
 import { space, TYPE } from '@/shared/ui/theme';
 
@@ -38,14 +39,14 @@ export function ListHeading({ heading }: { heading: Heading }): ReactElement {
   const { title, reason, tone, wash } = WORDS[heading];
   const oneLine = { maxScale: PINNED_MAX_SCALE, numberOfLines: 1 };
   return (
-    <View style={[styles.band, { height, backgroundColor: theme[wash], borderColor: theme[tone] }]}>
+    <Box style={[styles.band, { height, backgroundColor: theme[wash], borderColor: theme[tone] }]}>
       <Text role="heading" aria-level={2} variant="control" tone={tone} {...oneLine}>
         {title}
       </Text>
       <Text variant="small" {...oneLine}>
         {reason}
       </Text>
-    </View>
+    </Box>
   );
 }
 

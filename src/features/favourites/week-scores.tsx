@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { shortWeekdayName } from '@/core/calendar/date-names';
 import type { HillId } from '@/core/hills/hill';
 import { openHill } from '@/shared/navigation';
 import { useTheme } from '@/shared/ui/appearance';
 import { ROW_SPACING } from '@/shared/ui/hill-row-layout';
+import { Box } from '@/shared/ui/plain/plain';
 import { Text } from '@/shared/ui/text';
 import { space } from '@/shared/ui/theme';
 import { Touchable } from '@/shared/ui/touchable';
@@ -38,7 +39,7 @@ export function WeekScores({
         const mark = day.flag ? hazard[day.flag] : undefined;
         const { fill, text: color } = band[day.style];
         return (
-          <View key={day.date} style={styles.day}>
+          <Box key={day.date} style={styles.day}>
             <Text
               variant="tag"
               tone="muted"
@@ -59,7 +60,7 @@ export function WeekScores({
             >
               {day.text}
             </Text>
-          </View>
+          </Box>
         );
       })}
     </Touchable>

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { dayOn } from '@/core/forecast/hill-forecast';
 import { avalancheForecastFor } from '@/core/hills/avalanche-areas';
 import { hazardCards } from '@/core/score/words/hazard-cards';
@@ -9,6 +8,7 @@ import { useAppSelector } from '@/hooks/use-store';
 import { LINK_NAMES } from '@/shared/link-names';
 import { Button } from '@/shared/ui/button';
 import { Notice } from '@/shared/ui/notice';
+import { Box } from '@/shared/ui/plain/plain';
 import { Section } from '@/shared/ui/section';
 import { type ShownDay, titled } from './shown-day';
 import { useHourNow } from './use-hour-now';
@@ -32,13 +32,13 @@ export function DayHazards(shown: ShownDay): ReactElement | null {
       {cards.map(({ family, level, lines, advice, overByHour }) => {
         const isOver = overByHour < Infinity && hourNow >= overByHour;
         return (
-          <View key={family} testID={`hazard-${family}`}>
+          <Box key={family} testID={`hazard-${family}`}>
             <Notice
               kind={NOTICE_KINDS[level]}
               title={unitsUnbroken((isOver ? [...lines, OVER] : lines).join('\n'))}
               text={advice}
             />
-          </View>
+          </Box>
         );
       })}
       {avalanche && (

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { dayAndMonth, weekdayName } from '@/core/calendar/date-names';
 import type { ChosenDates } from '@/core/calendar/day-choice';
 import { useTheme } from '@/shared/ui/appearance';
+import { Box } from '@/shared/ui/plain/plain';
 import { Text } from '@/shared/ui/text';
 import { space } from '@/shared/ui/theme';
 import { Touchable } from '@/shared/ui/touchable';
@@ -17,12 +18,12 @@ export function DayHeading({ dates, onChooseWeekend }: Props): ReactElement {
   const theme = useTheme();
   const isWeekend = dates.length > 1;
   return (
-    <View style={styles.row}>
+    <Box style={styles.row}>
       <Text role="heading" aria-level={2} variant="legend" tone="muted" style={styles.heading}>
         {`${isWeekend ? 'Weekend of' : weekdayName(dates[0])} ${dayAndMonth(dates[0])}`}
       </Text>
       <Touchable role="radio" aria-checked={isWeekend} onPress={onChooseWeekend}>
-        <View
+        <Box
           style={[
             styles.choice,
             { borderColor: theme.action, backgroundColor: isWeekend ? theme.action : theme.panel },
@@ -31,9 +32,9 @@ export function DayHeading({ dates, onChooseWeekend }: Props): ReactElement {
           <Text variant="control" tone={isWeekend ? 'onFill' : 'action'} maxScale={1.5}>
             Weekend
           </Text>
-        </View>
+        </Box>
       </Touchable>
-    </View>
+    </Box>
   );
 }
 

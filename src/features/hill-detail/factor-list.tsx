@@ -5,6 +5,7 @@ import type { DayScore } from '@/core/score/rules/day-score';
 import { explainDay, freezingLevel } from '@/core/score/words/explain';
 import type { WindUnit } from '@/core/units';
 import { useTheme } from '@/shared/ui/appearance';
+import { Box } from '@/shared/ui/plain/plain';
 import { Text } from '@/shared/ui/text';
 import { space } from '@/shared/ui/theme';
 
@@ -24,7 +25,7 @@ export function FactorList({ day, heightM, windUnit, isOutOfDate }: Props): Reac
   const fillFor = (score: number): string =>
     isOutOfDate ? theme.keyline : theme.band[bandOf(score)].fill;
   return (
-    <View style={styles.list}>
+    <Box style={styles.list}>
       {notes.map((note) => (
         <Text key={note} variant="control" tone="danger">
           {note}
@@ -32,23 +33,23 @@ export function FactorList({ day, heightM, windUnit, isOutOfDate }: Props): Reac
       ))}
       {factors.map(({ factor, name, score, weightPct, measured }) => (
         <View key={factor} accessible testID={`factor-${factor}`} style={styles.factor}>
-          <View style={styles.line}>
-            <View style={styles.words}>
+          <Box style={styles.line}>
+            <Box style={styles.words}>
               <Text variant="strong">
                 {name}
                 <Text variant="small" tone="muted">{`  ${weightPct}%`}</Text>
               </Text>
               <Text variant="small">{measured}</Text>
               {factor === 'temp' && freezing && <Text variant="small">{freezing}</Text>}
-            </View>
+            </Box>
             <Text variant="lead">{score}</Text>
-          </View>
-          <View style={{ backgroundColor: theme.hairline }}>
-            <View style={[styles.bar, { width: `${score}%`, backgroundColor: fillFor(score) }]} />
-          </View>
+          </Box>
+          <Box style={{ backgroundColor: theme.hairline }}>
+            <Box style={[styles.bar, { width: `${score}%`, backgroundColor: fillFor(score) }]} />
+          </Box>
         </View>
       ))}
-    </View>
+    </Box>
   );
 }
 

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { ChosenDates } from '@/core/calendar/day-choice';
 import type { HillId } from '@/core/hills/hill';
 import { useBriefing } from '@/hooks/use-briefing';
 import { useFontScale } from '@/shared/ui/appearance';
 import { HazardBadge } from '@/shared/ui/badges';
+import { Box } from '@/shared/ui/plain/plain';
 import { Text } from '@/shared/ui/text';
 import { space } from '@/shared/ui/theme';
 import { ScoreRing } from './score-ring';
@@ -16,9 +17,9 @@ export function Headline({ hillId, dates }: { hillId: HillId; dates: ChosenDates
   const [worst] = briefing.hazards;
   const flexBasis = 150 * useFontScale();
   return (
-    <View style={styles.headline}>
+    <Box style={styles.headline}>
       <ScoreRing look={look} />
-      <View style={[styles.words, { flexBasis }]}>
+      <Box style={[styles.words, { flexBasis }]}>
         {worst && <HazardBadge {...worst} />}
         {sentences.map((sentence) => (
           <Text key={sentence} variant={sentences.length > 1 ? 'body' : 'lead'}>
@@ -30,8 +31,8 @@ export function Headline({ hillId, dates }: { hillId: HillId; dates: ChosenDates
             {caveats.join(' · ')}
           </Text>
         )}
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 

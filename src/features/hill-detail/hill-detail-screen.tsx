@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { datesOf, type DayChoice } from '@/core/calendar/day-choice';
 import type { Hill } from '@/core/hills/hill';
@@ -9,6 +9,7 @@ import { useForecastFooter } from '@/hooks/use-forecast-footer';
 import { useHillForecast, useWantForecasts } from '@/hooks/use-forecasts';
 import { useTheme } from '@/shared/ui/appearance';
 import { ForecastFooter } from '@/shared/ui/forecast-footer';
+import { Box } from '@/shared/ui/plain/plain';
 import { Screen } from '@/shared/ui/screen';
 import { PINNED_MAX_SCALE, Text } from '@/shared/ui/text';
 import { space } from '@/shared/ui/theme';
@@ -53,14 +54,14 @@ function HillDetail({ hill }: { hill: Hill }): ReactElement {
           chosen={dates}
           onChoose={(date) => setChoice({ day: 'date', date })}
         />
-        <View style={styles.body}>
-          <View style={styles.summary}>
+        <Box style={styles.body}>
+          <Box style={styles.summary}>
             <DayHeading dates={dates} onChooseWeekend={() => setChoice({ day: 'weekend' })} />
             <Headline hillId={hill.id} dates={dates} />
             {days.map((day, index) => (
               <DayCaveat key={index} {...day} />
             ))}
-          </View>
+          </Box>
           {days.map((day, index) => (
             <DayHazards key={index} {...day} />
           ))}
@@ -69,7 +70,7 @@ function HillDetail({ hill }: { hill: Hill }): ReactElement {
             {days[1] && <DayReport {...days[1]} />}
             <HillLinks hill={hill} />
           </BelowTheFold>
-        </View>
+        </Box>
       </ScrollView>
       <ForecastFooter {...footer} />
       <SafetyFooter />
@@ -81,12 +82,12 @@ function SafetyFooter(): ReactElement {
   const backgroundColor = useTheme().contourWash;
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, space.xs);
   return (
-    <View style={[styles.safety, { backgroundColor, paddingBottom }]}>
+    <Box style={[styles.safety, { backgroundColor, paddingBottom }]}>
       <Text variant="tag" maxScale={PINNED_MAX_SCALE}>
         Mountain weather changes fast. Use your judgement, carry a map and compass, and be ready to
         turn back.
       </Text>
-    </View>
+    </Box>
   );
 }
 

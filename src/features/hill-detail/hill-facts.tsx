@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { Hill } from '@/core/hills/hill';
 import { TERRAIN_KINDS } from '@/core/hills/terrain';
 import { HillBadges } from '@/shared/ui/badges';
 import { HillPlace } from '@/shared/ui/hill-place';
 import { Notice } from '@/shared/ui/notice';
+import { Box } from '@/shared/ui/plain/plain';
 import { Text } from '@/shared/ui/text';
 import { space } from '@/shared/ui/theme';
 
@@ -17,25 +18,25 @@ const gridReference = ({ gridRef }: Hill): string =>
 /** What holds whatever the weather. */
 export function HillFacts({ hill }: { hill: Hill }): ReactElement {
   return (
-    <View style={styles.facts}>
+    <Box style={styles.facts}>
       <HillPlace hill={hill} inRow={false} />
       <Text variant="small" tone="muted">
         {gridReference(hill)}
         {hill.otherNames.length > 0 && ` · Also ${hill.otherNames.join(', ')}`}
       </Text>
-      <View style={styles.badges}>
+      <Box style={styles.badges}>
         <HillBadges hill={hill} />
-      </View>
+      </Box>
       {hill.terrainWarning !== undefined && (
-        <View testID="terrain-warning" style={styles.warning}>
+        <Box testID="terrain-warning" style={styles.warning}>
           <Notice
             kind="terrain"
             title={TERRAIN_KINDS[hill.terrainWarning.kind].title}
             text={hill.terrainWarning.text}
           />
-        </View>
+        </Box>
       )}
-    </View>
+    </Box>
   );
 }
 

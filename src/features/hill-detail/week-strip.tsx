@@ -11,6 +11,7 @@ import { hazardLabel } from '@/core/score/words/hazard-words';
 import { useIsOutOfDate } from '@/hooks/use-out-of-date';
 import { useTheme } from '@/shared/ui/appearance';
 import { Icon } from '@/shared/ui/icon';
+import { Box } from '@/shared/ui/plain/plain';
 import { ScorePill } from '@/shared/ui/score-pill';
 import { Text } from '@/shared/ui/text';
 import { space } from '@/shared/ui/theme';
@@ -29,17 +30,17 @@ export function WeekStrip({ today, hillId, forecast, chosen, onChoose }: Props):
   const week = weekFrom(today);
   const outlook = week.map((date) => forecast !== undefined && isOutlookOn(forecast, date));
   return (
-    <View style={[styles.strip, { backgroundColor: theme.paper, borderColor: theme.hairline }]}>
+    <Box style={[styles.strip, { backgroundColor: theme.paper, borderColor: theme.hairline }]}>
       <View aria-hidden style={styles.caption}>
         {outlook.includes(true) && (
           <>
-            <View style={{ flex: outlook.indexOf(true) }} />
-            <View style={[styles.outlook, { flex: outlook.filter(Boolean).length }]}>
+            <Box style={{ flex: outlook.indexOf(true) }} />
+            <Box style={[styles.outlook, { flex: outlook.filter(Boolean).length }]}>
               <Text variant="tag" tone="muted" maxScale={1} numberOfLines={1}>
                 Outlook
               </Text>
-              <View style={[styles.rule, { backgroundColor: theme.keyline }]} />
-            </View>
+              <Box style={[styles.rule, { backgroundColor: theme.keyline }]} />
+            </Box>
           </>
         )}
       </View>
@@ -57,7 +58,7 @@ export function WeekStrip({ today, hillId, forecast, chosen, onChoose }: Props):
           />
         ))}
       </View>
-    </View>
+    </Box>
   );
 }
 
@@ -102,14 +103,14 @@ function StripDay(props: DayProps): ReactElement {
         {`${shortWeekdayName(date)} ${dayOfMonth(date)}`}
       </Text>
       <ScorePill compact look={look} />
-      <View style={[styles.flags, { backgroundColor: flag?.fill }]}>
+      <Box style={[styles.flags, { backgroundColor: flag?.fill }]}>
         {flag && <Icon name="hazard" color={flag.text} size={12} />}
         {!!tag && (
           <Text variant="tag" maxScale={1} style={{ color: flag?.text ?? theme.danger }}>
             {tag}
           </Text>
         )}
-      </View>
+      </Box>
     </Touchable>
   );
 }

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { Hill } from '@/core/hills/hill';
 import type { NamedHazard } from '@/core/picks/briefing';
 import { useTheme } from './appearance';
 import { Icon } from './icon';
+import { Box } from './plain/plain';
 import { Text } from './text';
 import { space } from './theme';
 
@@ -16,12 +17,12 @@ interface Scaled {
 export function HazardBadge({ label, level, maxScale }: NamedHazard & Scaled): ReactElement {
   const { fill, text: color } = useTheme().hazard[level];
   return (
-    <View style={[styles.box, styles.hazard, { backgroundColor: fill, borderColor: fill }]}>
+    <Box style={[styles.box, styles.hazard, { backgroundColor: fill, borderColor: fill }]}>
       {level !== 'underfoot' && <Icon name="hazard" color={color} size={12} />}
       <Text variant="tag" maxScale={maxScale} numberOfLines={1} style={[styles.label, { color }]}>
         {label}
       </Text>
-    </View>
+    </Box>
   );
 }
 

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { Progress } from '@/core/picks/checking-words';
 import { useTheme } from './appearance';
 import { Icon } from './icon';
 import { Notice } from './notice';
+import { Box } from './plain/plain';
 import { PINNED_MAX_SCALE, Text } from './text';
 import { space } from './theme';
 import { Touchable } from './touchable';
@@ -21,8 +22,8 @@ export interface ForecastFooterProps {
 function ProgressBar({ label, share = 0, advice }: Progress): ReactElement {
   const { action, actionWash } = useTheme();
   return (
-    <View style={[styles.progress, { backgroundColor: actionWash }]}>
-      <View style={styles.progressWords}>
+    <Box style={[styles.progress, { backgroundColor: actionWash }]}>
+      <Box style={styles.progressWords}>
         <Text variant="tag" maxScale={PINNED_MAX_SCALE}>
           {label}
         </Text>
@@ -31,9 +32,9 @@ function ProgressBar({ label, share = 0, advice }: Progress): ReactElement {
             {advice}
           </Text>
         )}
-      </View>
-      <View style={[styles.bar, { width: `${share * 100}%`, backgroundColor: action }]} />
-    </View>
+      </Box>
+      <Box style={[styles.bar, { width: `${share * 100}%`, backgroundColor: action }]} />
+    </Box>
   );
 }
 
@@ -45,12 +46,12 @@ export function ForecastFooter(props: ForecastFooterProps): ReactElement {
   const { updated, stale, progress, problem, onRefresh, onOpenCredit } = props;
   const theme = useTheme();
   return (
-    <View style={[styles.footer, { borderColor: theme.hairline }]}>
+    <Box style={[styles.footer, { borderColor: theme.hairline }]}>
       {problem !== undefined && (
         <Notice pinned announce kind={stale ? 'danger' : 'info'} text={problem} />
       )}
       {progress && <ProgressBar {...progress} />}
-      <View style={styles.line}>
+      <Box style={styles.line}>
         <Touchable
           accessibilityHint="Checks for a newer forecast"
           onPress={onRefresh}
@@ -71,8 +72,8 @@ export function ForecastFooter(props: ForecastFooterProps): ReactElement {
             Weather data by Open-Meteo.com
           </Text>
         </Touchable>
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 

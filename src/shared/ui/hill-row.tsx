@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { placeOf } from '@/core/hills/areas';
 import type { Hill } from '@/core/hills/hill';
 import type { Briefing } from '@/core/picks/briefing';
@@ -10,6 +10,7 @@ import { useTheme } from './appearance';
 import { ClassificationBadges, HazardBadge, TechnicalBadge } from './badges';
 import { HillPlace } from './hill-place';
 import { type HillRowLayout, ROW_SPACING } from './hill-row-layout';
+import { Box } from './plain/plain';
 import { PILL_MAX_SCALE, ScorePill } from './score-pill';
 import { Text } from './text';
 import { space } from './theme';
@@ -54,7 +55,7 @@ export function HillRow(props: HillRowProps): ReactElement {
       onPress={() => openHill(hill.id)}
       style={[styles.row, { height: layout.height, borderColor: hairline, backgroundColor: paper }]}
     >
-      <View style={[styles.score, { width: layout.pillWidth }]}>
+      <Box style={[styles.score, { width: layout.pillWidth }]}>
         <ScorePill look={look} testID={`score-${hill.id}`} />
         {caveats.map((caveat) => (
           <Text
@@ -67,38 +68,38 @@ export function HillRow(props: HillRowProps): ReactElement {
             {caveat}
           </Text>
         ))}
-      </View>
-      <View style={styles.fill}>
-        <View style={styles.line}>
+      </Box>
+      <Box style={styles.fill}>
+        <Box style={styles.line}>
           <Text variant="strong" numberOfLines={1} style={styles.fill}>
             {hill.name}
           </Text>
           {distanceKm !== undefined && <Text variant="control">{formatKm(distanceKm)}</Text>}
-        </View>
+        </Box>
         {hill.technical ? (
-          <View style={styles.line}>
-            <View style={styles.shrink}>
+          <Box style={styles.line}>
+            <Box style={styles.shrink}>
               <HillPlace hill={hill} />
-            </View>
+            </Box>
             <TechnicalBadge maxScale={PILL_MAX_SCALE} />
-          </View>
+          </Box>
         ) : (
           <HillPlace hill={hill} />
         )}
-        <View style={[styles.badges, { height: layout.badgesHeight }]}>
+        <Box style={[styles.badges, { height: layout.badgesHeight }]}>
           {worstHazard && (
-            <View style={styles.hazards}>
+            <Box style={styles.hazards}>
               <HazardBadge {...worstHazard} maxScale={PILL_MAX_SCALE} />
               {otherHazards.length > 0 && (
                 <Text variant="tag" maxScale={PILL_MAX_SCALE}>
                   {`+${otherHazards.length}`}
                 </Text>
               )}
-            </View>
+            </Box>
           )}
           <ClassificationBadges hill={hill} maxScale={PILL_MAX_SCALE} />
-        </View>
-        <View style={[styles.clipped, { height: layout.summaryHeight }]}>
+        </Box>
+        <Box style={[styles.clipped, { height: layout.summaryHeight }]}>
           <Text testID="row-summary" variant="small" numberOfLines={layout.summaryLines}>
             {briefing.summaries[0]}
           </Text>
@@ -107,8 +108,8 @@ export function HillRow(props: HillRowProps): ReactElement {
               {briefing.betterDay}
             </Text>
           )}
-        </View>
-      </View>
+        </Box>
+      </Box>
     </Touchable>
   );
 }

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from './appearance';
 import { Icon } from './icon';
+import { Box } from './plain/plain';
 import { PINNED_MAX_SCALE, Text } from './text';
 import { space } from './theme';
 import { Touchable } from './touchable';
@@ -31,11 +32,11 @@ export function Notice(props: Props): ReactElement {
   const backgroundColor = useTheme()[wash];
   return (
     <View role={announce ? 'alert' : undefined} style={[styles.notice, { backgroundColor }]}>
-      <View style={styles.message}>
-        <View style={styles.icon}>
+      <Box style={styles.message}>
+        <Box style={styles.icon}>
           <Icon name={icon} tone={tone} size={18} />
-        </View>
-        <View style={styles.words}>
+        </Box>
+        <Box style={styles.words}>
           {title !== undefined && (
             <Text maxScale={maxScale} variant="control" tone={tone}>
               {title}
@@ -44,8 +45,8 @@ export function Notice(props: Props): ReactElement {
           <Text maxScale={maxScale} variant="small">
             {text}
           </Text>
-        </View>
-      </View>
+        </Box>
+      </Box>
       {action && (
         <Touchable onPress={action.onPress}>
           <Text maxScale={maxScale} variant="control" tone="action">

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { NO_SCORE, type ScoreLook } from '@/core/picks/score-look';
 import { useFontScale, useTheme } from './appearance';
 import { Icon } from './icon';
+import { Box } from './plain/plain';
 import { Text } from './text';
 import { space, TYPE } from './theme';
 
@@ -21,7 +22,7 @@ export function ScorePill({ look, compact = false, testID }: Props): ReactElemen
   const maxScale = compact ? COMPACT_MAX_SCALE : PILL_MAX_SCALE;
   const wordHeight = TYPE.tag.lineHeight * Math.min(useFontScale(), maxScale);
   return (
-    <View testID={testID} style={[styles.pill, { backgroundColor: fill }]}>
+    <Box testID={testID} style={[styles.pill, { backgroundColor: fill }]}>
       <Text
         variant={compact ? 'strong' : 'title'}
         maxScale={maxScale}
@@ -30,15 +31,15 @@ export function ScorePill({ look, compact = false, testID }: Props): ReactElemen
         {look.score ?? NO_SCORE}
       </Text>
       {look.word === null ? (
-        <View style={styles.word}>
+        <Box style={styles.word}>
           <Icon name="hazard" color={color} size={wordHeight} />
-        </View>
+        </Box>
       ) : (
         <Text variant="tag" maxScale={maxScale} style={[styles.word, { color }]}>
           {look.word || '\u00A0'}
         </Text>
       )}
-    </View>
+    </Box>
   );
 }
 

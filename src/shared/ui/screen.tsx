@@ -1,10 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { goBack } from '@/shared/navigation';
 import { useTheme } from './appearance';
 import { IconButton } from './button';
 import { Contours } from './contours';
+import { Box } from './plain/plain';
 import { PINNED_MAX_SCALE, Text } from './text';
 import { space } from './theme';
 
@@ -21,8 +22,8 @@ interface ScreenProps {
 export function Screen({ title, back = false, actions, children }: ScreenProps): ReactElement {
   const theme = useTheme();
   return (
-    <View style={[styles.screen, { backgroundColor: theme.paper }]}>
-      <View style={[styles.header, back && styles.headerWithBack, { borderColor: theme.ink }]}>
+    <Box style={[styles.screen, { backgroundColor: theme.paper }]}>
+      <Box style={[styles.header, back && styles.headerWithBack, { borderColor: theme.ink }]}>
         <Contours />
         {back && <IconButton icon="back" label="Back" onPress={goBack} />}
         <Text
@@ -35,9 +36,9 @@ export function Screen({ title, back = false, actions, children }: ScreenProps):
           {title}
         </Text>
         {actions}
-      </View>
+      </Box>
       {children}
-    </View>
+    </Box>
   );
 }
 

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useTheme } from './appearance';
+import { Box } from './plain/plain';
 import { Text } from './text';
 import { space } from './theme';
 
@@ -8,14 +9,14 @@ import { space } from './theme';
 export function Section({ title, children }: { title: string; children: ReactNode }): ReactElement {
   const borderColor = useTheme().keyline;
   return (
-    <View style={styles.section}>
-      <View style={[styles.heading, { borderColor }]}>
+    <Box style={styles.section}>
+      <Box style={[styles.heading, { borderColor }]}>
         <Text role="heading" aria-level={2} variant="legend" tone="muted">
           {title}
         </Text>
-      </View>
+      </Box>
       {children}
-    </View>
+    </Box>
   );
 }
 

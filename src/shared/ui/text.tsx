@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { Text as NativeText, StyleSheet, type TextProps, type TextStyle } from 'react-native';
+import { StyleSheet, type TextStyle } from 'react-native';
 import { weakMapMemoize } from 'reselect';
 import { useFontScale, useTheme } from './appearance';
+import { Words, type WordsProps } from './plain/plain';
 import { TYPE, type TypeVariant } from './theme';
 
 export type Tone = 'ink' | 'muted' | 'action' | 'contour' | 'danger' | 'caution' | 'onFill';
@@ -20,7 +21,7 @@ const styleOf = weakMapMemoize(
     StyleSheet.create({ text: { ...scaledType(variant, scale), color } }).text,
 );
 
-interface Props extends TextProps {
+interface Props extends WordsProps {
   variant?: TypeVariant;
   tone?: Tone;
   /** For text that is already large, or lives in a space that cannot grow. */
@@ -35,5 +36,5 @@ export function Text({
   ...props
 }: Props): ReactElement {
   const look = styleOf(variant, Math.min(useFontScale(), maxScale), useTheme()[tone]);
-  return <NativeText allowFontScaling={false} style={[look, style]} {...props} />;
+  return <Words style={[look, style]} {...props} />;
 }
