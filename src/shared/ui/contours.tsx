@@ -12,7 +12,7 @@ const INDEX_CONTOUR_EVERY = 5;
 
 /** Rings round an imaginary top, pushed in and out to make spurs and corries. */
 const RINGS = Array.from({ length: 11 }, (_, ring) =>
-  line().curve(curveCatmullRomClosed)(
+  line().digits(1).curve(curveCatmullRomClosed)(
     Array.from({ length: POINTS_PER_RING }, (_, point): [number, number] => {
       const angle = (point / POINTS_PER_RING) * 2 * Math.PI;
       const relief =

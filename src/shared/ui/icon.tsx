@@ -21,11 +21,11 @@ import Route from 'lucide-react-native/icons/route';
 import Search from 'lucide-react-native/icons/search';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import Star from 'lucide-react-native/icons/star';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useTheme } from './appearance';
 import type { Tone } from './text';
+import { WarningSign } from './warning-sign';
 
 const ICONS = {
   back: ArrowLeft,
@@ -37,7 +37,7 @@ const ICONS = {
   down: ChevronDown,
   drag: Menu,
   forecast: CloudSun,
-  hazard: TriangleAlert,
+  hazard: WarningSign,
   info: Info,
   list: List,
   locate: LocateFixed,
