@@ -11,6 +11,12 @@ jest.mock('@/shared/ui/hill-row', () => {
   return { ...actual, HillRow };
 });
 
+const mockChips = [];
+jest.mock('@/features/explore/chip', () => {
+  const actual = jest.requireActual('@/features/explore/chip');
+  return { Chip: (props) => (mockChips.push(props.label), actual.Chip(props)) };
+});
+
 const mockStackPins = jest.fn();
 jest.mock('@/features/explore/map/pins', () => {
   const actual = jest.requireActual('@/features/explore/map/pins');
@@ -29,6 +35,15 @@ test('arriving batches redraw no row whose own forecast is unchanged', async () 
   await pass(70_000);
   expect(standIn.requests.length).toBeGreaterThan(requestsBefore);
   expect(mockDrawn.filter((id) => settled.includes(id))).toEqual([]);
+});
+
+test('a tap on a chip redraws no other', async () => {
+  await launch('/');
+  mockChips.length = 0;
+  const tap = () => fireEvent.press(screen.getByRole('checkbox', { name: 'Hide technical' }));
+  tap();
+  tap();
+  expect(mockChips).toEqual(['Hide technical', 'Hide technical']);
 });
 
 test('passing minutes rebuild no pin, until they make one stale', async () => {

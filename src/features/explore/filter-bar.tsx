@@ -1,14 +1,11 @@
 import { type ReactElement, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { CLASSIFICATIONS } from '@/core/hills/hill';
-import { useAppDispatch, useAppSelector } from '@/hooks/use-store';
+import { useAppDispatch, useAppSelector, useAppStore } from '@/hooks/use-store';
 import {
   areaChosen,
-  classificationToggled,
   filtersCleared,
   heightChosen,
   heightFilterOf,
-  hideTechnicalToggled,
   minScoreChosen,
 } from '@/shared/store/view-slice';
 import { useTheme } from '@/shared/ui/appearance';
@@ -16,68 +13,44 @@ import { Icon } from '@/shared/ui/icon';
 import { Text } from '@/shared/ui/text';
 import { space } from '@/shared/ui/theme';
 import { Touchable } from '@/shared/ui/touchable';
-import { Chip, type ChipProps } from './chip';
-import { AreaSheet, HEIGHT_NAMES, HeightSheet, MinScoreSheet } from './filter-sheets';
+import { FilterChip, FILTERS, type SheetName } from './filter-chip';
+import { AreaSheet, HeightSheet, MinScoreSheet } from './filter-sheets';
 import { NearMeChip } from './near-me-chip';
 
-type SheetName = 'height' | 'area' | 'minScore';
-type Filter = ChipProps & { id: string };
+/** Saved filters lead, to be in sight at launch. After that no chip moves under a finger. */
+function Chips({ onOpen }: { onOpen: (sheet: SheetName) => void }): ReactElement {
+  const store = useAppStore();
+  const [inOrder] = useState(() => {
+    const { view } = store.getState();
+    return [...FILTERS.filter((it) => it.isOn(view)), ...FILTERS.filter((it) => !it.isOn(view))];
+  });
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      contentContainerStyle={styles.chips}
+    >
+      <NearMeChip />
+      {inOrder.map((filter, place) => (
+        <FilterChip key={place} filter={filter} onOpen={onOpen} />
+      ))}
+    </ScrollView>
+  );
+}
 
 export function FilterBar(): ReactElement {
   const dispatch = useAppDispatch();
   const borderColor = useTheme().hairline;
-  // One by one, so that a change of day redraws no chip.
-  const classifications = useAppSelector(({ view }) => view.classifications);
+  const activeCount = useAppSelector(({ view }) => FILTERS.filter((it) => it.isOn(view)).length);
   const area = useAppSelector(({ view }) => view.area);
   const height = useAppSelector(({ view }) => heightFilterOf(view));
   const minScore = useAppSelector(({ view }) => view.minScore);
-  const hideTechnical = useAppSelector(({ view }) => view.hideTechnical);
   const [sheet, setSheet] = useState<SheetName | null>(null);
   const closeSheet = (): void => setSheet(null);
 
-  const opening = (id: SheetName, label: string, on: boolean): Filter => ({
-    id,
-    label,
-    on,
-    opensSheet: true,
-    onPress: () => setSheet(id),
-  });
-  const filters: Filter[] = [
-    opening('height', HEIGHT_NAMES[height], height !== 'any'),
-    opening('area', area ?? 'Area', area !== null),
-    ...CLASSIFICATIONS.map((name) => ({
-      id: name,
-      label: name,
-      on: classifications.includes(name),
-      onPress: () => dispatch(classificationToggled(name)),
-    })),
-    opening('minScore', minScore > 0 ? `Score ${minScore}+` : 'Minimum score', minScore > 0),
-    {
-      id: 'hideTechnical',
-      label: 'Hide technical',
-      on: hideTechnical,
-      onPress: () => dispatch(hideTechnicalToggled()),
-    },
-  ];
-  const activeIds = filters.filter(({ on }) => on).map(({ id }) => id);
-  const activeCount = activeIds.length;
-  // Saved filters lead, to be in sight at launch. After that no chip moves under a finger.
-  const [leadingIds] = useState(activeIds);
-  const leads = ({ id }: Filter): boolean => leadingIds.includes(id);
-  const inOrder = [...filters.filter(leads), ...filters.filter((filter) => !leads(filter))];
-
   return (
     <View style={[styles.bar, { borderColor }]}>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.chips}
-      >
-        <NearMeChip />
-        {inOrder.map(({ id, ...chip }) => (
-          <Chip key={id} {...chip} />
-        ))}
-      </ScrollView>
+      <Chips onOpen={setSheet} />
       {/* A chip that is on may be scrolled out of sight, so the count stays pinned. */}
       {activeCount > 0 && (
         <Touchable
