@@ -1,5 +1,5 @@
 import { useFocusEffect } from 'expo-router';
-import { useCallback, useId } from 'react';
+import { useCallback, useDeferredValue, useId } from 'react';
 import type { HillForecast } from '@/core/forecast/hill-forecast';
 import type { Tier } from '@/core/forecast/loader/demand';
 import type { HillId } from '@/core/hills/hill';
@@ -10,8 +10,9 @@ import { useAppDispatch, useAppSelector } from './use-store';
 export function useWantForecasts(tier: Tier, hillIds: readonly HillId[]): void {
   const dispatch = useAppDispatch();
   const by = useId();
-  // Compared as text, so that a caller need not memoise its array.
-  const joinedIds = hillIds.join();
+  // Compared as text, so that a caller need not memoise its array. Deferred, so that the rows
+  // themselves are drawn first.
+  const joinedIds = useDeferredValue(hillIds.join());
   useFocusEffect(
     useCallback(() => {
       dispatch(hillsWanted({ by, tier, hillIds: joinedIds === '' ? [] : joinedIds.split(',') }));
