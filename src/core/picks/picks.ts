@@ -13,6 +13,11 @@ export type ListItem = Hill | Heading;
 
 export const isHeading = (item: ListItem): item is Heading => typeof item === 'string';
 
+export const headingIndices = (items: readonly ListItem[]): number[] =>
+  STANDINGS.map((standing) => (standing === 'pick' ? -1 : items.indexOf(standing))).filter(
+    (index) => index >= 0,
+  );
+
 /** A hill with no score meets no minimum but zero. */
 export const scoringAtLeast = (
   minScore: number,

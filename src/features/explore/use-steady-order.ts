@@ -1,12 +1,10 @@
 import { useEffect, useRef, useState } from 'react';
-import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 import { isHeading, type ListItem } from '@/core/picks/picks';
 
 /** Long enough for a lifted finger to come down again on the row that it was going for. */
 const AFTER_TOUCH_MS = 1500;
 /** A mouse released outside the list tells us nothing, and must not freeze it for good. */
 const LONGEST_PRESS_MS = 10_000;
-const AT_TOP_PX = 4;
 /** More than fit on a phone's screen. */
 const REUSED_ROWS = 12;
 
@@ -14,15 +12,12 @@ interface SteadyOrder {
   items: readonly ListItem[];
   /** The list is scrolled down an order that newer forecasts have changed. */
   outdated: boolean;
-  /** Changes when a new question finds the list scrolled, so that it starts again at the top. */
-  listKey: number;
   /**
    * A new question reuses the first rows' views. After that a view follows its hill, so that neither
    * a press nor the keyboard's focus can pass to another as forecasts arrive.
    */
   keyOf: (item: ListItem) => string;
   listeners: {
-    onScroll: (event: NativeSyntheticEvent<NativeScrollEvent>) => void;
     onPointerDown: () => void;
     onTouchStart: () => void;
     onPointerUp: () => void;
@@ -38,18 +33,20 @@ const sameOrder = (a: readonly ListItem[], b: readonly ListItem[]): boolean =>
  * Holds the order still while the list is touched or scrolled down, so that rows do not jump as
  * forecasts arrive. Their scores still change in place. A new `question` is always answered at once.
  */
-export function useSteadyOrder(latest: readonly ListItem[], question: string): SteadyOrder {
+export function useSteadyOrder(
+  latest: readonly ListItem[],
+  question: string,
+  scrolled: boolean,
+): SteadyOrder {
   const [touched, setTouched] = useState(false);
-  const [scrolled, setScrolled] = useState(false);
   const [shown, setShown] = useState(latest);
   const release = useRef<ReturnType<typeof setTimeout>>(undefined);
   useEffect(() => () => clearTimeout(release.current), []);
 
-  const [answered, setAnswered] = useState({ question, listKey: 0, first: latest });
+  const [answered, setAnswered] = useState({ question, first: latest });
   if (answered.question !== question) {
-    setAnswered({ question, listKey: answered.listKey + Number(scrolled), first: latest });
+    setAnswered({ question, first: latest });
     setTouched(false);
-    setScrolled(false);
   }
 
   const reused = answered.first.slice(0, REUSED_ROWS);
@@ -72,10 +69,8 @@ export function useSteadyOrder(latest: readonly ListItem[], question: string): S
   return {
     items: shown,
     outdated: scrolled && !isLatest,
-    listKey: answered.listKey,
     keyOf,
     listeners: {
-      onScroll: ({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > AT_TOP_PX),
       onPointerDown: press,
       onTouchStart: press,
       onPointerUp: lift,

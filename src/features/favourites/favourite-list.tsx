@@ -1,17 +1,14 @@
 import { useIsFocused } from 'expo-router';
-import { memo, type ReactElement, useDeferredValue, useRef, useState } from 'react';
-import {
-  type NativeScrollEvent,
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { memo, type ReactElement, useDeferredValue, useRef } from 'react';
+import { type ScrollView, StyleSheet } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { movedTo } from '@/core/favourites';
 import type { Hill } from '@/core/hills/hill';
 import { useWantForecasts } from '@/hooks/use-forecasts';
+import { LongList } from '@/shared/ui/long-list/long-list';
+import { rowsInView } from '@/shared/ui/long-list/rows';
+import { useListView } from '@/shared/ui/long-list/use-list-view';
 import { type FavouriteActions, FavouriteRow, useFavouriteRowHeight } from './favourite-row';
 import { type Carrier, useCarry } from './use-carry';
 
@@ -20,52 +17,39 @@ interface Props extends FavouriteActions {
   onMove: (hill: Hill, index: number) => void;
 }
 
-/** Drawn beyond each end of the view, once the rows in it are on screen. */
 const SPARE_ROWS = 3;
-/** The list is redrawn once in this many points of scrolling. */
-const SCROLL_STEP = 100;
 /** The title, days, footer and tabs take at least this much of the window. */
 const SURROUND_HEIGHT = 200;
 const SHIFT = { duration: 150 };
 
-/**
- * Every row is the same height, so only those near the view are drawn, each at its own place. A
- * FlatList would drop the row being dragged, and its gesture, once the list had scrolled past it.
- */
+/** Each row is put at its own place, so that it can slide. The carried one stays, however far it goes. */
 export function FavouriteList({ hills, onMove, onRemove, onOptions }: Props): ReactElement {
   const rowHeight = useFavouriteRowHeight();
   const scroller = useRef<ScrollView>(null);
-  const view = useRef({ scrollY: 0, height: 0 });
-  const { carried, carrier } = useCarry({ hills, rowHeight, scroller, view, onMove });
+  const viewport = useRef({ scrollY: 0, viewHeight: 0 });
+  const { carried, carrier } = useCarry({ hills, rowHeight, scroller, viewport, onMove });
 
-  const [roughScrollY, setRoughScrollY] = useState(0);
+  const view = useListView(SURROUND_HEIGHT);
+  const rows = { count: hills.length, height: rowHeight };
   const spareRows = useDeferredValue(useIsFocused() ? SPARE_ROWS : 0, 0);
-  const rowsInView = Math.ceil((useWindowDimensions().height - SURROUND_HEIGHT) / rowHeight);
-  const topRow = Math.min(Math.floor(roughScrollY / rowHeight), hills.length - rowsInView);
   const order = carried ? movedTo(hills, carried.hill, carried.index) : hills;
-  const near = order.slice(Math.max(0, topRow - spareRows), topRow + rowsInView + spareRows);
   useWantForecasts(
     'visible',
-    near.map(({ id }) => id),
+    order.slice(...rowsInView(rows, view)).map(({ id }) => id),
   );
 
-  function onScroll({ contentOffset: { y }, layoutMeasurement }: NativeScrollEvent): void {
-    // The web sends a last event after scrolling ends. From a screen hidden by then, it says 0.
-    if (layoutMeasurement.height === 0) return;
-    view.current.scrollY = y;
-    setRoughScrollY(Math.max(0, y - (y % SCROLL_STEP)));
-  }
-
   return (
-    <ScrollView
+    <LongList
       ref={scroller}
       testID="favourites"
-      scrollEventThrottle={1}
-      onScroll={({ nativeEvent }) => onScroll(nativeEvent)}
-      onLayout={({ nativeEvent }) => (view.current.height = nativeEvent.layout.height)}
+      rows={rows}
+      view={view}
+      spareRows={spareRows}
+      onMove={(moved) => (viewport.current = moved)}
     >
-      <View style={{ height: hills.length * rowHeight }}>
-        {hills
+      {(drawn) => {
+        const near = order.slice(...drawn);
+        return hills
           .filter((hill) => hill === carried?.hill || near.includes(hill))
           .map((hill) => (
             <PlacedRow
@@ -77,9 +61,9 @@ export function FavouriteList({ hills, onMove, onRemove, onOptions }: Props): Re
               onRemove={onRemove}
               onOptions={onOptions}
             />
-          ))}
-      </View>
-    </ScrollView>
+          ));
+      }}
+    </LongList>
   );
 }
 

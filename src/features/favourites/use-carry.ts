@@ -2,13 +2,14 @@ import { type RefObject, useEffect, useRef, useState } from 'react';
 import type { ScrollView } from 'react-native';
 import { type SharedValue, useSharedValue } from 'react-native-reanimated';
 import type { Hill } from '@/core/hills/hill';
+import type { Viewport } from '@/shared/ui/long-list/rows';
 import { type Carry, carriedTo } from './carry';
 
 interface Options {
   hills: readonly Hill[];
   rowHeight: number;
   scroller: RefObject<ScrollView | null>;
-  view: RefObject<{ scrollY: number; height: number }>;
+  viewport: RefObject<Viewport>;
   onMove: (hill: Hill, index: number) => void;
 }
 
@@ -33,7 +34,7 @@ function onEachFrame(task: (elapsedMs: number) => void): () => void {
 }
 
 /** Drag to reorder, for a list that draws only some of its rows. */
-export function useCarry({ hills, rowHeight, scroller, view, onMove }: Options): {
+export function useCarry({ hills, rowHeight, scroller, viewport, onMove }: Options): {
   carried: { hill: Hill; index: number } | undefined;
   carrier: Carrier;
 } {
@@ -49,7 +50,7 @@ export function useCarry({ hills, rowHeight, scroller, view, onMove }: Options):
     return onEachFrame((elapsedMs) => {
       const held = carry.current;
       if (!held) return;
-      const shape = { rowCount, rowHeight, viewHeight: view.current.height };
+      const shape = { rowCount, rowHeight, viewHeight: viewport.current.viewHeight };
       const next = carriedTo(held, shape, elapsedMs);
       if (next.scrollY !== held.scrollY)
         scroller.current?.scrollTo({ y: next.scrollY, animated: false });
@@ -57,13 +58,13 @@ export function useCarry({ hills, rowHeight, scroller, view, onMove }: Options):
       top.set(next.top);
       setCarried((now) => (now && now.index !== next.index ? { hill, index: next.index } : now));
     });
-  }, [hill, rowCount, rowHeight, scroller, view, top]);
+  }, [hill, rowCount, rowHeight, scroller, viewport, top]);
 
   const carrier: Carrier = {
     top,
     pickUp(picked) {
       const index = hills.indexOf(picked);
-      const { scrollY } = view.current;
+      const { scrollY } = viewport.current;
       carry.current = { hill: picked, startY: index * rowHeight - scrollY, travelY: 0, scrollY };
       top.set(index * rowHeight);
       setCarried({ hill: picked, index });
@@ -78,7 +79,7 @@ export function useCarry({ hills, rowHeight, scroller, view, onMove }: Options):
       if (!held || !isCompleted) return;
       const { index } = carriedTo(
         held,
-        { rowCount, rowHeight, viewHeight: view.current.height },
+        { rowCount, rowHeight, viewHeight: viewport.current.viewHeight },
         0,
       );
       if (index !== hills.indexOf(held.hill)) onMove(held.hill, index);

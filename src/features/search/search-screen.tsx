@@ -1,5 +1,5 @@
-import { type ReactElement, useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
-import { FlatList, Platform, StyleSheet, View } from 'react-native';
+import { type ReactElement, useDeferredValue, useEffect, useMemo, useState } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
 import { type Area, AREAS } from '@/core/hills/areas';
 import { HILLS } from '@/core/hills/catalogue';
 import { createSearch } from '@/core/hills/search';
@@ -7,20 +7,24 @@ import { useAppDispatch } from '@/hooks/use-store';
 import { searchMade } from '@/shared/store/activity';
 import { useTheme } from '@/shared/ui/appearance';
 import { EmptyState } from '@/shared/ui/empty-state';
-import { resendScroll } from '@/shared/ui/resend-scroll';
+import { LongList } from '@/shared/ui/long-list/long-list';
+import { useListView } from '@/shared/ui/long-list/use-list-view';
 import { Screen } from '@/shared/ui/screen';
 import { Text } from '@/shared/ui/text';
 import { TextField } from '@/shared/ui/text-field';
 import { space } from '@/shared/ui/theme';
 import { AreaHeading } from './area-heading';
 import { HillLink, useLineHeight } from './hill-link';
-import { headingOf, keyOf, type Line, linesOf } from './lines';
+import { headingOf, keyOf, linesOf } from './lines';
 import { useKeyboardCover } from './use-keyboard-cover';
 
 const MAX_QUERY_LENGTH = 100;
+/** The title, field and tabs take at least this much of the window. */
+const SURROUND_HEIGHT = 220;
+const SPARE_ROWS = 10;
 /** A search counts as made once typing has paused for this long. */
 const TYPING_PAUSE_MS = 1000;
-/** The web takes any scroll for a drag, even ours back to the top, and would leave the field. */
+/** The web takes any scroll for a drag, and would leave the field. */
 const KEYBOARD_DISMISS_MODE = Platform.OS === 'web' ? 'none' : 'on-drag';
 
 export function SearchScreen(): ReactElement {
@@ -35,9 +39,10 @@ export function SearchScreen(): ReactElement {
   const query = useDeferredValue(text.trim());
   const results = useMemo(() => (query ? search(query) : undefined), [query, search]);
 
-  const list = useRef<FlatList<Line>>(null);
+  const lines = linesOf(results, opened);
+  const view = useListView(SURROUND_HEIGHT, query);
+
   useEffect(() => {
-    list.current?.scrollToOffset({ offset: 0, animated: false });
     if (!results) return;
     const resultCount = results.hills.length;
     const timer = setTimeout(dispatch, TYPING_PAUSE_MS, searchMade({ resultCount }));
@@ -69,38 +74,40 @@ export function SearchScreen(): ReactElement {
           {headingOf(results)}
         </Text>
       </View>
-      <FlatList
-        ref={list}
+      <LongList
         testID="search-list"
-        data={linesOf(results, opened)}
-        keyExtractor={keyOf}
-        renderItem={({ item: line }) =>
-          'hill' in line ? (
-            <HillLink hill={line.hill} name={line.matchedName} />
-          ) : (
-            <AreaHeading
-              area={line}
-              expanded={opened.includes(line)}
-              onPress={() => toggle(line)}
-            />
-          )
-        }
-        getItemLayout={(_, index) => ({ length: height, offset: height * index, index })}
-        initialNumToRender={12}
-        windowSize={3}
-        onLayout={resendScroll}
+        rows={{ count: lines.length, height }}
+        view={view}
+        spareRows={SPARE_ROWS}
         automaticallyAdjustKeyboardInsets
         contentContainerStyle={{ paddingBottom }}
         keyboardDismissMode={KEYBOARD_DISMISS_MODE}
         keyboardShouldPersistTaps="handled"
-        ListEmptyComponent={
+        whenEmpty={
           <EmptyState
             icon="search"
             title="No hill has that name"
             text="Try fewer letters, or clear them to browse by area."
           />
         }
-      />
+      >
+        {(drawn) =>
+          lines
+            .slice(...drawn)
+            .map((line) =>
+              'hill' in line ? (
+                <HillLink key={keyOf(line)} hill={line.hill} name={line.matchedName} />
+              ) : (
+                <AreaHeading
+                  key={keyOf(line)}
+                  area={line}
+                  expanded={opened.includes(line)}
+                  onPress={() => toggle(line)}
+                />
+              ),
+            )
+        }
+      </LongList>
     </Screen>
   );
 }

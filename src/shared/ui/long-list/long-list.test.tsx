@@ -1,0 +1,61 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { Text } from 'react-native';
+import { LongList } from './long-list';
+import { useListView } from './use-list-view';
+
+const NUMBERS = Array.from({ length: 1000 }, (_, index) => index);
+const ROWS = { count: NUMBERS.length, height: 100 };
+const onDraw = jest.fn();
+
+function Numbers({ question = 'first' }) {
+  const view = useListView(0, question);
+  return (
+    <LongList testID="list" rows={ROWS} view={view} spareRows={2}>
+      {(drawn) => {
+        onDraw();
+        return NUMBERS.slice(...drawn).map((number) => <Text key={number}>{number}</Text>);
+      }}
+    </LongList>
+  );
+}
+
+const drawn = () => screen.getAllByText(/\d/).map((text) => text.props.children);
+const scroll = (y, height = 250) =>
+  fireEvent.scroll(screen.getByTestId('list'), {
+    nativeEvent: { contentOffset: { y }, layoutMeasurement: { height } },
+  });
+
+beforeEach(() => {
+  render(<Numbers />);
+  scroll(5010);
+});
+
+test('the rows in view and the spares are drawn, at their place in the whole list', () => {
+  expect(drawn()).toEqual([48, 49, 50, 51, 52, 53, 54]);
+  const { parent } = screen.getByText('48').parent;
+  expect(parent).toHaveStyle({ height: 100_000, paddingTop: 4800 });
+});
+
+test('a scroll that brings no row into view, and takes none out, redraws nothing', () => {
+  onDraw.mockClear();
+  scroll(5040);
+  expect(onDraw).not.toHaveBeenCalled();
+  scroll(5060);
+  expect(drawn().at(-1)).toBe(55);
+});
+
+test('a list that grows taller fills its new height from where it has got to', () => {
+  scroll(5040);
+  fireEvent(screen.getByTestId('list'), 'layout', { nativeEvent: { layout: { height: 470 } } });
+  expect(drawn().at(-1)).toBe(57);
+});
+
+test('a covered list, which measures as empty and at its top, keeps its rows', () => {
+  scroll(0, 0);
+  expect(drawn()[0]).toBe(48);
+});
+
+test('a new question starts again at the top', () => {
+  screen.rerender(<Numbers question="second" />);
+  expect(drawn()).toEqual([0, 1, 2, 3, 4]);
+});
