@@ -8,7 +8,7 @@ import { MAX_AGE_MS } from './freshness';
 import { forecastOf, type HillForecast } from './hill-forecast';
 import { meritOf } from './ranking';
 import { cell, CELL_LENGTH, cellAt, digit, digitAt } from './row/cells';
-import { addHistory } from './row/row';
+import { replaceHistory } from './row/row';
 
 const MOST_ENTRIES = 6;
 /** A row's share of the cache's 4 MB. Only the very stormiest weeks leave too little for them all. */
@@ -61,7 +61,7 @@ export function withHistory(fetched: HillForecast, held: HillForecast | undefine
       const age = cell(Math.round((fetchedAtMs - atMs) / AGE_STEP_MS));
       return ENTRY_MARK + age + dates.map((date) => packMerit(meritOn(date))).join('');
     });
-  return forecastOf(hillId, addHistory(hillId, row, history.join(''))) ?? fetched;
+  return forecastOf(hillId, replaceHistory(hillId, row, history.join(''))) ?? fetched;
 }
 
 /** Newest first, and back as far as `sinceMs`. */

@@ -2,8 +2,10 @@ import { describe, expect, test, vi } from 'vitest';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@/core/calendar/uk-clock';
 import { HILLS } from '@/core/hills/catalogue';
 import { seededWeather } from '@/core/stand-in/seeded-weather';
+import { fixedWeather } from '@/core/stand-in/weather';
 import { isStale } from '../freshness';
-import { scoreOn } from '../hill-forecast';
+import { fetchedAtMsOn, hazardLevelOn, scoreOn } from '../hill-forecast';
+import { historyOn } from '../history';
 import { createWorld, launch, SOME_HILLS } from '../testing/phone';
 
 const [FIRST, SECOND] = SOME_HILLS;
@@ -23,11 +25,12 @@ async function afterOneLaunch(options = {}) {
   return { world, before: app.forecasts, askedSince: () => world.asked().slice(length).flat() };
 }
 
-/** Storage whose reads each take this long. */
+/** Storage whose reads each take this long. As on a phone, no later write overtakes one. */
 const slowed = ({ storage, clock }, delayMs) => {
   const slow = (read) => async (keys) => {
+    const found = await read(keys);
     await new Promise((resolve) => clock.after(delayMs, resolve));
-    return read(keys);
+    return found;
   };
   return { ...storage, getItem: slow(storage.getItem), multiGet: slow(storage.multiGet) };
 };
@@ -61,19 +64,36 @@ test('hills wanted while a slow cache is still loading are not fetched', async (
   expect(askedSince()).toEqual([]);
 });
 
-test('a cache that is too slow to wait for never replaces what was fetched meanwhile', async () => {
-  const { world, before } = await afterOneLaunch();
-  const snapshot = new Map(world.storage.items);
-  const old = {
-    ...world.storage,
-    multiGet: async (keys) => keys.map((key) => [key, snapshot.get(key) ?? null]),
-  };
-  const app = launch(world, { storage: slowed({ ...world, storage: old }, MINUTE_MS) });
-  await world.clock.advance(5 * MINUTE_MS);
+describe('a cache that is too slow to wait for', () => {
+  test('never replaces what was fetched meanwhile', async () => {
+    const { world, before } = await afterOneLaunch();
+    const app = launch(world, { storage: slowed(world, MINUTE_MS) });
+    await world.clock.advance(5 * MINUTE_MS);
 
-  for (const { id } of SOME_HILLS) {
-    expect(app.forecasts.get(id).fetchedAtMs).toBeGreaterThan(before.get(id).fetchedAtMs);
-  }
+    for (const { id } of SOME_HILLS) {
+      expect(app.forecasts.get(id).fetchedAtMs).toBeGreaterThan(before.get(id).fetchedAtMs);
+    }
+  });
+
+  test('keeps its storm, on screen and on disk, through an answer with no gusts', async () => {
+    const SATURDAY = '2027-01-09';
+    const { world, before } = await afterOneLaunch({ weather: fixedWeather({ gust10mKmh: 120 }) });
+    const savedAtMs = before.get(FIRST.id).fetchedAtMs;
+    await world.clock.advance(2 * HOUR_MS);
+    world.standIn.setWeather(fixedWeather({ gust10mKmh: null, tempC: -3 }));
+
+    for (const storage of [slowed(world, MINUTE_MS), world.storage]) {
+      const app = launch(world, { storage, favourites: [FIRST] });
+      await world.clock.advance(5 * MINUTE_MS);
+      const forecast = app.forecasts.get(FIRST.id);
+      expect(forecast.fetchedAtMs).toBeGreaterThan(savedAtMs);
+      expect(hazardLevelOn(forecast, SATURDAY)).toBe('serious');
+      expect(fetchedAtMsOn(forecast, SATURDAY)).toBe(savedAtMs);
+      expect(historyOn(forecast, SATURDAY)).toHaveLength(1);
+      app.quit();
+      world.isOnline = false;
+    }
+  });
 });
 
 test.each([

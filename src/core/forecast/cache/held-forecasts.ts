@@ -1,9 +1,10 @@
 /** The best forecast known for each hill, in memory and on disk. */
 
-import type { Hill } from '@/core/hills/hill';
+import type { Hill, HillId } from '@/core/hills/hill';
 import type { Clock, KeyValueStorage } from '@/core/ports';
 import { ageMs } from '../freshness';
-import type { Forecasts, HillForecast } from '../hill-forecast';
+import { type Forecasts, type HillForecast, keepBetterDays } from '../hill-forecast';
+import { withHistory } from '../history';
 import { createForecastCache, olderBy } from './cache';
 import { createClockWatch } from './clock-watch';
 
@@ -18,12 +19,18 @@ export interface HeldForecasts {
   checkClock(): boolean;
 }
 
+/** A new forecast, with all that is worth keeping from the one that it replaces. */
+export const inheriting = (fetched: HillForecast, before: HillForecast | undefined): HillForecast =>
+  withHistory(keepBetterDays(fetched, before), before);
+
 export function createHeldForecasts(
   storage: KeyValueStorage,
   clock: Clock,
   onChange: (forecasts: Forecasts) => void,
 ): HeldForecasts {
   let forecasts: Forecasts = {};
+  /** Hills fetched with nothing to inherit from, though slow storage may yet give up a row. */
+  const awaitingStored = new Set<HillId>();
   const clockWatch = createClockWatch(storage, clock);
   const cache = createForecastCache(storage, clock, clockWatch.totalAgeingMs);
 
@@ -35,6 +42,12 @@ export function createHeldForecasts(
     onChange(forecasts);
   }
 
+  function add(fetched: readonly HillForecast[]): void {
+    for (const { hillId } of fetched) if (!forecasts[hillId]) awaitingStored.add(hillId);
+    void cache.write(fetched);
+    hold(fetched);
+  }
+
   function checkClock(): boolean {
     const ageingMs = clockWatch.check();
     if (ageingMs > 0) hold(Object.values(forecasts).map((held) => olderBy(held, ageingMs)));
@@ -42,18 +55,25 @@ export function createHeldForecasts(
   }
 
   async function adoptStored(hills: readonly Hill[]): Promise<boolean> {
-    const stored = await cache.read(hills);
+    const rows = await cache.read(hills);
     const nowMs = clock.nowMs();
-    const newer = stored.filter(({ hillId, fetchedAtMs }) => {
-      const held = forecasts[hillId];
-      return !held || ageMs(fetchedAtMs, nowMs) < ageMs(held.fetchedAtMs, nowMs);
-    });
+    const newer: HillForecast[] = [];
+    const completed: HillForecast[] = [];
+    for (const stored of rows) {
+      const held = forecasts[stored.hillId];
+      if (!held || ageMs(stored.fetchedAtMs, nowMs) < ageMs(held.fetchedAtMs, nowMs))
+        newer.push(stored);
+      else if (stored.row !== held.row && awaitingStored.delete(stored.hillId))
+        completed.push(inheriting(held, stored));
+    }
     hold(newer);
+    add(completed);
     return newer.length > 0;
   }
 
   return {
     all: () => forecasts,
+    add,
     adoptStored,
     checkClock,
 
@@ -61,11 +81,6 @@ export function createHeldForecasts(
       await clockWatch.load();
       checkClock();
       await adoptStored(hills);
-    },
-
-    add(fetched) {
-      void cache.write(fetched);
-      hold(fetched);
     },
   };
 }

@@ -4,10 +4,9 @@ import { SECOND_MS } from '@/core/calendar/uk-clock';
 import type { Hill } from '@/core/hills/hill';
 import { mapInTurns, nextTurn } from '@/core/pacing';
 import type { Clock } from '@/core/ports';
-import type { HeldForecasts } from '../cache/held-forecasts';
+import { type HeldForecasts, inheriting } from '../cache/held-forecasts';
 import type { BatchResult, FetchFailure, ForecastSource } from '../forecast-source';
-import { buildForecast, keepBetterDays } from '../hill-forecast';
-import { withHistory } from '../history';
+import { buildForecast } from '../hill-forecast';
 import type { Quota } from './quota';
 
 /** A request that has taken this long may be given up for a more pressing one. */
@@ -101,8 +100,7 @@ export async function fetchBatch(
   const built = await mapInTurns(clock, answers, HILLS_SCORED_A_TURN, ({ hill, location }) => {
     const fetched =
       location && 'hours' in location && buildForecast(hill, location.hours, askedAtMs);
-    const before = held.all()[hill.id];
-    return fetched ? withHistory(keepBetterDays(fetched, before), before) : undefined;
+    return fetched ? inheriting(fetched, held.all()[hill.id]) : undefined;
   });
   await nextTurn(clock);
 

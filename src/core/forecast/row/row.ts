@@ -70,10 +70,11 @@ export function writeRow(
   return sealed(hillId, body);
 }
 
-/** For a row that has no history yet. */
-export function addHistory(hillId: HillId, row: string, history: string): string {
-  const at = (HEADER.exec(row)?.[0].length ?? 0) - 1;
-  return sealed(hillId, row.slice(CHECKSUM_LENGTH + 1, at) + history + row.slice(at));
+export function replaceHistory(hillId: HillId, row: string, history: string): string {
+  const [header = '', , , , replaced = ''] = HEADER.exec(row) ?? [];
+  const end = header.length - 1;
+  const start = end - replaced.length;
+  return sealed(hillId, row.slice(CHECKSUM_LENGTH + 1, start) + history + row.slice(end));
 }
 
 export const isIntact = (hillId: HillId, row: string): boolean =>
