@@ -2,6 +2,7 @@
 
 import { nearestFirst } from '@/core/hills/distance';
 import type { Hill } from '@/core/hills/hill';
+import type { Forecasts } from '../hill-forecast';
 import { outOfDateOn } from '../out-of-date/out-of-date';
 import { rankHills, scoreFor, type Standing, standingOf, STANDINGS } from '../ranking';
 import { type App, launch, type World } from './phone';
@@ -23,9 +24,11 @@ export function openList(
   world: World,
   options: Parameters<typeof launch>[1] & { filtered: readonly Hill[] },
 ): ListScreen {
+  // The loader's own record, as in the app, so that old scores are judged once for both.
+  let forecasts: Forecasts = {};
+
   function rows(count: number): Row[] {
     const { dates, minScore, nearTo, filtered } = app.demand();
-    const forecasts = Object.fromEntries(app.forecasts);
     const basis = { forecasts, dates, isOutOfDate: outOfDateOn(world.hills, forecasts, dates) };
     const listed = filtered.filter(({ id }) => (scoreFor(forecasts[id], dates) ?? 0) >= minScore);
     const ranking = rankHills(listed, basis);
@@ -43,8 +46,9 @@ export function openList(
   const wantRows = (): void => app.want({ visible: rows(ROWS_IN_VIEW).map(({ hill }) => hill) });
   const app = launch(world, {
     ...options,
-    onForecasts(changed) {
-      options.onForecasts?.(changed);
+    onForecasts(changed, all) {
+      forecasts = all;
+      options.onForecasts?.(changed, all);
       wantRows();
     },
   });

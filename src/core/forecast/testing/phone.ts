@@ -14,7 +14,7 @@ import { fixedWeather, type Weather } from '@/core/stand-in/weather';
 import { createFakeClock, type FakeClock } from '@/core/testing/fake-clock';
 import { createMemoryStorage } from '@/core/testing/memory-storage';
 import type { ForecastSource, QuotaLimits } from '../forecast-source';
-import { buildForecast, type HillForecast } from '../hill-forecast';
+import { buildForecast, type Forecasts, type HillForecast } from '../hill-forecast';
 import type { Demand, Tier } from '../loader/demand';
 import { startLoader } from '../loader/loader';
 import type { ForecastProblem } from '../loader/problem';
@@ -129,7 +129,7 @@ interface LaunchOptions extends Wants {
   source?: ForecastSource;
   /** In place of the truth. */
   isOnline?(): boolean;
-  onForecasts?(changed: readonly HillForecast[]): void;
+  onForecasts?(changed: readonly HillForecast[], all: Forecasts): void;
 }
 
 export function launch(world: World, options: LaunchOptions = {}): App {
@@ -203,7 +203,7 @@ export function launch(world: World, options: LaunchOptions = {}): App {
       forecastsChanged(all) {
         const changed = Object.values(all).filter((it) => it !== app.forecasts.get(it.hillId));
         for (const forecast of changed) app.forecasts.set(forecast.hillId, forecast);
-        options.onForecasts?.(changed);
+        options.onForecasts?.(changed, all);
       },
       cacheLoaded: () => (app.cacheLoaded = true),
       rankingStatusChanged: (isCurrent) => (app.isRankingCurrent = isCurrent),
