@@ -91,13 +91,19 @@ test("a weekend leads with its worse day, and names the hazard's", async ({ page
   await expect(page.getByTestId('hourly-chart')).toHaveCount(2);
 });
 
+const BLIZZARD = fixedWeather({
+  wind10mKmh: 70,
+  gust10mKmh: 120,
+  tempC: -4,
+  precipMm: 3,
+  humidityPct: 100,
+});
+
 test('on a narrow phone, no row loses its hazard, Technical or a word of its summary', async ({
   page,
   world,
 }) => {
-  world.standIn.setWeather(
-    fixedWeather({ wind10mKmh: 70, gust10mKmh: 120, tempC: -4, precipMm: 3, humidityPct: 100 }),
-  );
+  world.standIn.setWeather(BLIZZARD);
   await launch(page);
   await chooseArea(page, 'Skye');
   await choice(page, 'Weekend').click();
@@ -117,17 +123,17 @@ test('the better day of a weekend gives way to a long summary of the worse', asy
   page,
   world,
 }) => {
-  world.standIn.setWeather(
-    fixedWeather({ wind10mKmh: 70, gust10mKmh: 120, tempC: -4, precipMm: 3, humidityPct: 100 }),
-  );
+  world.standIn.setWeather(BLIZZARD);
   await launch(page);
   await choice(page, 'Weekend').click();
   await waitForScores(page);
   const summary = page.getByTestId('row-summary').first();
-  // Wide letters, so that the summary needs every line that the row has.
-  await summary.evaluate((text) => (text.style.letterSpacing = '0.5em'));
-  const heightOf = async (part) => (await part.boundingBox()).height;
-  expect(await heightOf(summary)).toBe(await heightOf(summary.locator('..')));
+  const shareOfRoom = (text) => {
+    // Wide letters, so that the summary needs every line that the row has.
+    text.style.letterSpacing = '0.5em';
+    return text.offsetHeight / text.parentElement.offsetHeight;
+  };
+  await expect.poll(() => summary.evaluate(shareOfRoom)).toBe(1);
 });
 
 test('a minimum score that no hill meets says so, and can be cleared', async ({ page, world }) => {
