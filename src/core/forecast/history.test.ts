@@ -112,3 +112,10 @@ describe('the loader', () => {
     expect(dayOn(forecast, SATURDAY).score).toBe(100);
   });
 });
+
+test('a row that already has a history has it replaced, not added to', () => {
+  const held = benNevisAfter([0, FINE]);
+  const once = refetched(held, BEN_NEVIS, GALE, 2);
+  expect(once.history).not.toBe('');
+  expect(withHistory(once, held)).toEqual(once);
+});

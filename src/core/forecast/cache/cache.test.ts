@@ -1,6 +1,7 @@
 import { describe, expect, test, vi } from 'vitest';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@/core/calendar/uk-clock';
 import { HILLS } from '@/core/hills/catalogue';
+import { nextTurn } from '@/core/pacing';
 import { seededWeather } from '@/core/stand-in/seeded-weather';
 import { fixedWeather } from '@/core/stand-in/weather';
 import { isStale } from '../freshness';
@@ -65,9 +66,16 @@ test('hills wanted while a slow cache is still loading are not fetched', async (
 });
 
 describe('a cache that is too slow to wait for', () => {
+  const SATURDAY = '2027-01-09';
+
   test('never replaces what was fetched meanwhile', async () => {
     const { world, before } = await afterOneLaunch();
-    const app = launch(world, { storage: slowed(world, MINUTE_MS) });
+    const snapshot = new Map(world.storage.items);
+    const old = {
+      ...world.storage,
+      multiGet: async (keys) => keys.map((key) => [key, snapshot.get(key) ?? null]),
+    };
+    const app = launch(world, { storage: slowed({ ...world, storage: old }, MINUTE_MS) });
     await world.clock.advance(5 * MINUTE_MS);
 
     for (const { id } of SOME_HILLS) {
@@ -76,7 +84,6 @@ describe('a cache that is too slow to wait for', () => {
   });
 
   test('keeps its storm, on screen and on disk, through an answer with no gusts', async () => {
-    const SATURDAY = '2027-01-09';
     const { world, before } = await afterOneLaunch({ weather: fixedWeather({ gust10mKmh: 120 }) });
     const savedAtMs = before.get(FIRST.id).fetchedAtMs;
     await world.clock.advance(2 * HOUR_MS);
@@ -93,6 +100,24 @@ describe('a cache that is too slow to wait for', () => {
       app.quit();
       world.isOnline = false;
     }
+  });
+
+  test('keeps it too when it is read while that answer is being scored', async () => {
+    const { world } = await afterOneLaunch({ weather: fixedWeather({ gust10mKmh: 120 }) });
+    const { clock, standIn, storage } = world;
+    await clock.advance(2 * HOUR_MS);
+    standIn.setWeather(fixedWeather({ gust10mKmh: null, tempC: -3 }));
+    const { fetch } = standIn;
+    const answered = new Promise((resolve) => {
+      standIn.fetch = (...request) => fetch(...request).finally(resolve);
+    });
+    const partlyScored = answered.then(() => nextTurn(clock)).then(() => nextTurn(clock));
+    const multiGet = (keys) => storage.multiGet(keys).finally(() => partlyScored);
+    const app = launch(world, { storage: { ...storage, multiGet }, favourites: SOME_HILLS });
+    await clock.advance(MINUTE_MS);
+
+    const levels = [...app.forecasts.values()].map((it) => hazardLevelOn(it, SATURDAY));
+    expect(levels).toEqual(SOME_HILLS.map(() => 'serious'));
   });
 });
 

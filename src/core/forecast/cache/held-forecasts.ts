@@ -20,7 +20,7 @@ export interface HeldForecasts {
 }
 
 /** A new forecast, with all that is worth keeping from the one that it replaces. */
-export const inheriting = (fetched: HillForecast, before: HillForecast | undefined): HillForecast =>
+const inheriting = (fetched: HillForecast, before: HillForecast | undefined): HillForecast =>
   withHistory(keepBetterDays(fetched, before), before);
 
 export function createHeldForecasts(
@@ -42,10 +42,9 @@ export function createHeldForecasts(
     onChange(forecasts);
   }
 
-  function add(fetched: readonly HillForecast[]): void {
-    for (const { hillId } of fetched) if (!forecasts[hillId]) awaitingStored.add(hillId);
-    void cache.write(fetched);
-    hold(fetched);
+  function save(changed: readonly HillForecast[]): void {
+    void cache.write(changed);
+    hold(changed);
   }
 
   function checkClock(): boolean {
@@ -67,13 +66,12 @@ export function createHeldForecasts(
         completed.push(inheriting(held, stored));
     }
     hold(newer);
-    add(completed);
+    save(completed);
     return newer.length > 0;
   }
 
   return {
     all: () => forecasts,
-    add,
     adoptStored,
     checkClock,
 
@@ -81,6 +79,11 @@ export function createHeldForecasts(
       await clockWatch.load();
       checkClock();
       await adoptStored(hills);
+    },
+
+    add(fetched) {
+      for (const { hillId } of fetched) if (!forecasts[hillId]) awaitingStored.add(hillId);
+      save(fetched.map((forecast) => inheriting(forecast, forecasts[forecast.hillId])));
     },
   };
 }

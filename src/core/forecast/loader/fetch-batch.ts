@@ -4,7 +4,7 @@ import { SECOND_MS } from '@/core/calendar/uk-clock';
 import type { Hill } from '@/core/hills/hill';
 import { mapInTurns, nextTurn } from '@/core/pacing';
 import type { Clock } from '@/core/ports';
-import { type HeldForecasts, inheriting } from '../cache/held-forecasts';
+import type { HeldForecasts } from '../cache/held-forecasts';
 import type { BatchResult, FetchFailure, ForecastSource } from '../forecast-source';
 import { buildForecast } from '../hill-forecast';
 import type { Quota } from './quota';
@@ -97,11 +97,9 @@ export async function fetchBatch(
   // Reading the answer, scoring it and redrawing the screen each get turns of their own.
   await nextTurn(clock);
   const answers = hills.map((hill, index) => ({ hill, location: result.locations[index] }));
-  const built = await mapInTurns(clock, answers, HILLS_SCORED_A_TURN, ({ hill, location }) => {
-    const fetched =
-      location && 'hours' in location && buildForecast(hill, location.hours, askedAtMs);
-    return fetched ? inheriting(fetched, held.all()[hill.id]) : undefined;
-  });
+  const built = await mapInTurns(clock, answers, HILLS_SCORED_A_TURN, ({ hill, location }) =>
+    location && 'hours' in location ? buildForecast(hill, location.hours, askedAtMs) : undefined,
+  );
   await nextTurn(clock);
 
   const forecasts = built.filter((forecast) => forecast !== undefined);
