@@ -1,5 +1,5 @@
 import { type ReactElement, useRef } from 'react';
-import { RefreshControl, type ScrollView, StyleSheet, View } from 'react-native';
+import { RefreshControl, type ScrollView, StyleSheet } from 'react-native';
 import type { Checking } from '@/core/picks/checking-words';
 import { headingIndices, isHeading, rankedList } from '@/core/picks/picks';
 import { useRefreshForecasts } from '@/hooks/use-forecasts';
@@ -8,6 +8,7 @@ import { useHillRowLayout } from '@/shared/ui/hill-row-layout';
 import { LongList } from '@/shared/ui/long-list/long-list';
 import { type Rows, rowsInView } from '@/shared/ui/long-list/rows';
 import { useListView } from '@/shared/ui/long-list/use-list-view';
+import { Box } from '@/shared/ui/plain/plain';
 import { space } from '@/shared/ui/theme';
 import { InViewFooter } from './in-view-footer';
 import { ListHeading, useHeadingHeight } from './list-heading';
@@ -30,7 +31,8 @@ export function PickList({ picks, checking }: Props): ReactElement {
   const latest = nearTo ? hills : rankedList(hills, basis);
   const { items, outdated, keyOf, listeners } = useSteadyOrder(latest, question, view.isScrolled);
   const layout = useHillRowLayout(dates.length);
-  const headings = { indices: headingIndices(items), height: useHeadingHeight() };
+  const headingHeight = useHeadingHeight();
+  const headings = { indices: headingIndices(items), height: headingHeight };
   const rows: Rows = { count: items.length, height: layout.height, headings };
   const inView = items
     .slice(...rowsInView(rows, view))
@@ -42,7 +44,7 @@ export function PickList({ picks, checking }: Props): ReactElement {
 
   return (
     <>
-      <View style={styles.area}>
+      <Box style={styles.area}>
         <LongList
           ref={scroller}
           testID="picks"
@@ -71,11 +73,11 @@ export function PickList({ picks, checking }: Props): ReactElement {
           }
         </LongList>
         {outdated && (
-          <View style={styles.floating}>
+          <Box style={styles.floating}>
             <Button kind="primary" label="Show new ranking" onPress={scrollToTop} />
-          </View>
+          </Box>
         )}
-      </View>
+      </Box>
       <InViewFooter picks={picks} checking={checking} inView={inView} />
     </>
   );

@@ -27,7 +27,7 @@ interface SteadyOrder {
 }
 
 const sameOrder = (a: readonly ListItem[], b: readonly ListItem[]): boolean =>
-  a.length === b.length && a.every((item, index) => item === b[index]);
+  a === b || (a.length === b.length && a.every((item, index) => item === b[index]));
 
 /**
  * Holds the order still while the list is touched or scrolled down, so that rows do not jump as

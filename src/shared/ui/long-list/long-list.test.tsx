@@ -1,4 +1,4 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
 import { LongList } from './long-list';
 import { useListView } from './use-list-view';
@@ -12,7 +12,7 @@ function Numbers({ question = 'first' }) {
   return (
     <LongList testID="list" rows={ROWS} view={view} spareRows={2}>
       {(drawn) => {
-        onDraw();
+        onDraw(drawn);
         return NUMBERS.slice(...drawn).map((number) => <Text key={number}>{number}</Text>);
       }}
     </LongList>
@@ -42,6 +42,23 @@ test('a scroll that brings no row into view, and takes none out, redraws nothing
   expect(onDraw).not.toHaveBeenCalled();
   scroll(5060);
   expect(drawn().at(-1)).toBe(55);
+});
+
+test.each([
+  ['down', 9010, [88, 94], [88, 95]],
+  ['up', 1010, [9, 15], [8, 15]],
+])('a flick %s draws all but the farthest row at once', (_, y, first, last) => {
+  onDraw.mockClear();
+  scroll(y);
+  expect(onDraw.mock.calls).toEqual([[first], [last]]);
+});
+
+test('a scroll away and back before the list has redrawn leaves it where it was', async () => {
+  await act(async () => {
+    scroll(9010);
+    scroll(5010);
+  });
+  expect(drawn()[0]).toBe(48);
 });
 
 test('a list that grows taller fills its new height from where it has got to', () => {

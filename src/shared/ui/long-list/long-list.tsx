@@ -1,5 +1,6 @@
 import { type ReactElement, type ReactNode, type Ref, useDeferredValue, useRef } from 'react';
-import { ScrollView, type ScrollViewProps, View } from 'react-native';
+import { ScrollView, type ScrollViewProps } from 'react-native';
+import { Box } from '../plain/plain';
 import { type Rows, rowsInView, type Span, topOf, type Viewport } from './rows';
 import type { ListView } from './use-list-view';
 
@@ -41,7 +42,11 @@ function Scroller({
   ...props
 }: Props): ReactElement {
   const [start, end] = rowsInView(rows, view);
-  const drawn: Span = [Math.max(0, start - spareRows), end + spareRows];
+  // The farthest new row is drawn between frames. No other waits, so a flick cannot outrun them.
+  const urgentRows = Math.max(0, spareRows - 1);
+  const above = useDeferredValue(start) > start ? urgentRows : spareRows;
+  const below = useDeferredValue(end) < end ? urgentRows : spareRows;
+  const drawn: Span = [Math.max(0, start - above), end + below];
 
   const lastScrollY = useRef(0);
   function move(viewport: Viewport): void {
@@ -63,9 +68,9 @@ function Scroller({
       }
       {...props}
     >
-      <View style={{ height: topOf(rows, rows.count), paddingTop: topOf(rows, drawn[0]) }}>
+      <Box style={{ height: topOf(rows, rows.count), paddingTop: topOf(rows, drawn[0]) }}>
         {children(drawn)}
-      </View>
+      </Box>
       {rows.count === 0 && whenEmpty}
     </ScrollView>
   );

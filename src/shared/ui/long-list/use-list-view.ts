@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { type Rows, rowsInView, type Viewport } from './rows';
 
@@ -27,12 +27,15 @@ export function useListView(surroundHeight: number, question = ''): ListView {
     const scrollerKey = view.scrollerKey + Number(isScrolled(view));
     setView({ ...view, question, scrollerKey, scrollY: 0 });
   }
-  return {
-    ...view,
-    isScrolled: isScrolled(view),
-    moveTo: (next, rows) =>
-      setView((last) =>
-        sightFrom(last, rows) === sightFrom(next, rows) ? last : { ...last, ...next },
-      ),
-  };
+
+  // Even an update that changes nothing runs the caller again, so most moves send none.
+  const lastSent = useRef<Viewport>(view);
+  function moveTo(next: Viewport, rows: Rows): void {
+    const isSameSight = (known: Viewport): boolean =>
+      sightFrom(known, rows) === sightFrom(next, rows);
+    if (isSameSight(view) && isSameSight(lastSent.current)) return;
+    lastSent.current = next;
+    setView((last) => ({ ...last, ...next }));
+  }
+  return { ...view, isScrolled: isScrolled(view), moveTo };
 }
