@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { HILLS } from '@/core/hills/catalogue';
-import { rankByScore, weekendScore } from './ranking';
+import { rankHills, weekendScore } from './ranking';
 
 test.each([
   [30, 91, 61],
@@ -19,5 +19,10 @@ test('hills rank by score, then height, then number, and those with no score com
     .sort(
       (a, b) => (scoreOf(b) ?? -1) - (scoreOf(a) ?? -1) || b.heightM - a.heightM || a.id - b.id,
     );
-  expect(rankByScore(HILLS, scoreOf)).toEqual(byTheRule);
+  const dates = ['2027-01-06'];
+  const forecasts = Object.fromEntries(
+    HILLS.map((hill) => [hill.id, { dates, scores: [scoreOf(hill)], hazardLevels: [null] }]),
+  );
+  const { pick, unscored } = rankHills(HILLS, { forecasts, dates, isOutOfDate: () => false });
+  expect([...pick, ...unscored]).toEqual(byTheRule);
 });

@@ -14,21 +14,10 @@ export function scoreFor(forecast: HillForecast | undefined, dates: ChosenDates)
 
 export const BEST_SCORE = 100;
 
-/**
- * Best score first, and hills without one last. Ties keep the order given, which for the catalogue
- * is highest first and then by number. With so few scores, dealing into piles beats any sort.
- */
-export function rankByScore(
-  hills: readonly Hill[],
-  scoreOf: (hill: Hill) => number | null,
-): Hill[] {
-  const piles = Array.from({ length: BEST_SCORE + 2 }, (): Hill[] => []);
-  hills.forEach((hill) => piles[BEST_SCORE - (scoreOf(hill) ?? -1)]?.push(hill));
-  return ([] as Hill[]).concat(...piles);
-}
-
 export const hasSeriousHazard = (forecast: HillForecast | undefined, dates: ChosenDates): boolean =>
-  !!forecast && dates.some((date) => hazardLevelOn(forecast, date) === 'serious');
+  !!forecast &&
+  (hazardLevelOn(forecast, dates[0]) === 'serious' ||
+    (dates.length === 2 && hazardLevelOn(forecast, dates[1]) === 'serious'));
 
 /** Puts even a dangerous 100 among the Poor, so that it falls below nearly every pick. */
 export const DANGEROUS_SHARE = 1 / 3;
@@ -54,16 +43,35 @@ export interface RankingBasis {
 export function standingOf(
   { id }: Hill,
   { forecasts, dates, isOutOfDate }: RankingBasis,
+  score = scoreFor(forecasts[id], dates),
 ): Standing {
   if (isOutOfDate(id)) return 'outOfDate';
   if (hasSeriousHazard(forecasts[id], dates)) return 'dangerous';
-  return scoreFor(forecasts[id], dates) === null ? 'unscored' : 'pick';
+  return score === null ? 'unscored' : 'pick';
 }
 
-/** The one ranking, which the list shows and the loader keeps true. */
+/**
+ * The one ranking, which the list shows and the loader keeps true. In each standing the best score
+ * is first, and no score last. Ties keep the order given, which for the catalogue is highest first
+ * and then by number. With so few scores, dealing into piles beats any sort.
+ */
 export function rankHills(hills: readonly Hill[], basis: RankingBasis): Ranking {
-  const ranking: Ranking = { pick: [], dangerous: [], outOfDate: [], unscored: [] };
-  const byScore = rankByScore(hills, ({ id }) => scoreFor(basis.forecasts[id], basis.dates));
-  for (const hill of byScore) ranking[standingOf(hill, basis)].push(hill);
-  return ranking;
+  const piles: Record<Standing, Hill[][]> = {
+    pick: [],
+    dangerous: [],
+    outOfDate: [],
+    unscored: [],
+  };
+  hills.forEach((hill) => {
+    const score = scoreFor(basis.forecasts[hill.id], basis.dates);
+    (piles[standingOf(hill, basis, score)][BEST_SCORE - (score ?? -1)] ??= []).push(hill);
+  });
+  const gathered = (standing: Standing): Hill[] =>
+    ([] as Hill[]).concat(...Object.values(piles[standing]));
+  return {
+    pick: gathered('pick'),
+    dangerous: gathered('dangerous'),
+    outOfDate: gathered('outOfDate'),
+    unscored: gathered('unscored'),
+  };
 }

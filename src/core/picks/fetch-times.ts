@@ -4,7 +4,9 @@ import type { Hill } from '@/core/hills/hill';
 
 /** A weekend is as old as its older day. */
 export const fetchedAtMsFor = (forecast: HillForecast, dates: ChosenDates): number =>
-  Math.min(fetchedAtMsOn(forecast, dates[0]), fetchedAtMsOn(forecast, dates[1] ?? dates[0]));
+  forecast.origins
+    ? Math.min(...dates.map((date) => fetchedAtMsOn(forecast, date)))
+    : forecast.fetchedAtMs;
 
 /** The different times at which these hills were fetched, oldest first. A batch shares one. */
 export function fetchTimesMs(
