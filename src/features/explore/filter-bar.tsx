@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useAppDispatch, useAppSelector, useAppStore } from '@/hooks/use-store';
 import {
   areaChosen,
@@ -10,6 +10,7 @@ import {
 } from '@/shared/store/view-slice';
 import { useTheme } from '@/shared/ui/appearance';
 import { Icon } from '@/shared/ui/icon';
+import { Box } from '@/shared/ui/plain/plain';
 import { Text } from '@/shared/ui/text';
 import { space } from '@/shared/ui/theme';
 import { Touchable } from '@/shared/ui/touchable';
@@ -49,7 +50,7 @@ export function FilterBar(): ReactElement {
   const closeSheet = (): void => setSheet(null);
 
   return (
-    <View style={[styles.bar, { borderColor }]}>
+    <Box style={[styles.bar, { borderColor }]}>
       <Chips onOpen={setSheet} />
       {/* A chip that is on may be scrolled out of sight, so the count stays pinned. */}
       {activeCount > 0 && (
@@ -85,7 +86,7 @@ export function FilterBar(): ReactElement {
           onChoose={(chosen) => dispatch(minScoreChosen(chosen))}
         />
       )}
-    </View>
+    </Box>
   );
 }
 

@@ -1,8 +1,8 @@
 import { curveCatmullRomClosed, line } from 'd3-shape';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
 import { useTheme } from './appearance';
+import { Path, Svg } from './plain/plain-svg';
 
 const WIDTH = 420;
 const HEIGHT = 260;

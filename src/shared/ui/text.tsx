@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, type TextStyle } from 'react-native';
 import { weakMapMemoize } from 'reselect';
 import { useFontScale, useTheme } from './appearance';
-import { Words, type WordsProps } from './plain/plain';
+import { drawWords, type WordsProps } from './plain/plain';
 import { TYPE, type TypeVariant } from './theme';
 
 export type Tone = 'ink' | 'muted' | 'action' | 'contour' | 'danger' | 'caution' | 'onFill';
@@ -32,9 +32,8 @@ export function Text({
   variant = 'body',
   tone = 'ink',
   maxScale = Infinity,
-  style,
   ...props
 }: Props): ReactElement {
   const look = styleOf(variant, Math.min(useFontScale(), maxScale), useTheme()[tone]);
-  return <Words style={[look, style]} {...props} />;
+  return drawWords(look, props);
 }

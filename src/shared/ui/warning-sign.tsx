@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import Svg, { Path } from 'react-native-svg';
+import { Path, Svg } from './plain/plain-svg';
 
 /** In a 24-point square, to match the other icons. */
 const OUTLINE = 'M12 2.5 22.5 21h-21ZM12 9.5v4M12 17v.01';

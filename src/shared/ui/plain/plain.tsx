@@ -1,7 +1,7 @@
 /** A view and a text that only show things. The web draws these for far less than a full one. */
 
 import type { ComponentType, ReactElement } from 'react';
-import { Text, type TextProps, View, type ViewProps } from 'react-native';
+import { Text, type TextProps, type TextStyle, View, type ViewProps } from 'react-native';
 
 type BoxProps = Pick<ViewProps, 'children' | 'style' | 'testID'>;
 
@@ -16,7 +16,7 @@ export interface WordsProps extends Pick<
 
 export const Box: ComponentType<BoxProps> = View;
 
-/** For `Text` alone, which gives it a type and scales it. */
-export const Words = (props: WordsProps): ReactElement => (
-  <Text allowFontScaling={false} {...props} />
+/** For `Text` alone, which scales it. A component here would add a hundred to every screen. */
+export const drawWords = (look: TextStyle, props: WordsProps): ReactElement => (
+  <Text allowFontScaling={false} {...props} style={[look, props.style]} />
 );
