@@ -1,3 +1,4 @@
+import { shallowEqual } from 'react-redux';
 import type { ChosenDates } from '@/core/calendar/day-choice';
 import { missingScoreMessage } from '@/core/forecast/wording';
 import type { HillId } from '@/core/hills/hill';
@@ -6,8 +7,7 @@ import { type Briefing, briefingFor } from '@/core/picks/briefing';
 import { fetchedAtMsFor } from '@/core/picks/fetch-times';
 import { type ScoreLook, scoreLook } from '@/core/picks/score-look';
 import { useClock } from '@/hooks/use-clock';
-import { useHillForecast } from '@/hooks/use-forecasts';
-import { useIsOutOfDate } from '@/hooks/use-out-of-date';
+import { selectIsOutOfDate } from '@/hooks/use-out-of-date';
 import { useAppSelector } from '@/hooks/use-store';
 
 /** Watches one hill alone, so a batch arriving redraws only the rows that it changed. */
@@ -15,12 +15,18 @@ export function useBriefing(
   hillId: HillId,
   dates: ChosenDates,
 ): { briefing: Briefing; look: ScoreLook; caveats: string[] } {
-  const forecast = useHillForecast(hillId);
-  const isOutOfDate = useIsOutOfDate(hillId, dates);
+  // One subscription, since rows come and go by the dozen.
+  const { forecast, isOutOfDate, windUnit } = useAppSelector(
+    (state) => ({
+      forecast: state.forecasts.byHillId[hillId],
+      isOutOfDate: selectIsOutOfDate(state, hillId, dates),
+      windUnit: state.settings.windUnit,
+    }),
+    shallowEqual,
+  );
   const age = useClock((nowMs) =>
     forecast ? ageCaveats(fetchedAtMsFor(forecast, dates), nowMs).join() : '',
   );
-  const windUnit = useAppSelector((state) => state.settings.windUnit);
   const briefing = forecast && briefingFor(forecast, dates, windUnit, isOutOfDate);
   const hasBriefing = briefing !== undefined;
   const whyMissing = useAppSelector(({ forecasts: { problem, unavailable } }) =>

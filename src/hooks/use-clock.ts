@@ -1,4 +1,5 @@
 import { useSyncExternalStore } from 'react';
+import { lruMemoize } from 'reselect';
 import { MINUTE_MS, type UkDate, ukDateAt } from '@/core/calendar/uk-clock';
 import { onForegroundChange } from '@/shared/platform/app-state';
 import { systemClock } from '@/shared/platform/clock';
@@ -42,4 +43,7 @@ export const useClock = <Reading extends string | number>(
 
 export const useNowMs = (): number => useClock((nowMs) => nowMs);
 
-export const useToday = (): UkDate => useClock(ukDateAt);
+/** Remembered, since React takes a reading twice in each render. */
+const todayAt = lruMemoize(ukDateAt);
+
+export const useToday = (): UkDate => useClock(todayAt);

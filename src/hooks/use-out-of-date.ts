@@ -2,6 +2,7 @@ import type { UkDate } from '@/core/calendar/uk-clock';
 import { outOfDateOn } from '@/core/forecast/out-of-date/out-of-date';
 import { HILLS } from '@/core/hills/catalogue';
 import type { HillId } from '@/core/hills/hill';
+import type { RootState } from '@/shared/store/store';
 import { useAppSelector } from './use-store';
 
 /** For a screen that ranks or maps many hills. It changes with every batch. */
@@ -11,5 +12,11 @@ export function useOutOfDate(dates: readonly UkDate[]): (hillId: HillId) => bool
 }
 
 /** Whether newer forecasts contradict this hill's score on any of the dates. */
+export const selectIsOutOfDate = (
+  { forecasts }: RootState,
+  hillId: HillId,
+  dates: readonly UkDate[],
+): boolean => outOfDateOn(HILLS, forecasts.byHillId, dates)(hillId);
+
 export const useIsOutOfDate = (hillId: HillId, dates: readonly UkDate[]): boolean =>
-  useAppSelector(({ forecasts }) => outOfDateOn(HILLS, forecasts.byHillId, dates)(hillId));
+  useAppSelector((state) => selectIsOutOfDate(state, hillId, dates));

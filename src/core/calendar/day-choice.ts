@@ -1,3 +1,4 @@
+import { lruMemoize } from 'reselect';
 import { addDays, type UkDate, weekdayOf } from './uk-clock';
 
 export const FORECAST_DAYS = 7;
@@ -11,8 +12,10 @@ export type DayChoice =
 /** One date, or Saturday and Sunday. */
 export type ChosenDates = readonly [UkDate] | readonly [UkDate, UkDate];
 
-export const weekFrom = (today: UkDate): UkDate[] =>
-  Array.from({ length: FORECAST_DAYS }, (_, days) => addDays(today, days));
+/** Remembered, since every reading of the chosen day asks for it. */
+export const weekFrom = lruMemoize((today: UkDate): readonly UkDate[] =>
+  Array.from({ length: FORECAST_DAYS }, (_, days) => addDays(today, days)),
+);
 
 /** The next weekend, or this one: on a Sunday it began yesterday. */
 export function weekendFrom(today: UkDate): readonly [UkDate, UkDate] {
