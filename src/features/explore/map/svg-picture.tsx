@@ -12,7 +12,7 @@ import type { SurfaceProps } from './types';
 const COAST_CAMERA: Camera = { lat: 55, lon: -4, zoom: 9 };
 let coastPath: string | undefined;
 
-function traceCoast(): string {
+export function traceCoast(): string {
   const project = projector(COAST_CAMERA);
   const traceRing = (ring: number[][]): string[] =>
     ring.map(([lon = 0, lat = 0]) => {

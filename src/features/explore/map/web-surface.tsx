@@ -1,8 +1,12 @@
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTheme } from '@/shared/ui/appearance';
 import { type MapLibre, MapLibreSurface } from './maplibre-surface';
+import { traceCoast } from './svg-picture';
 import { SvgSurface } from './svg-surface';
 import type { SurfaceProps } from './types';
+
+// This script is fetched ahead, so the first tap on Map finds the coast ready.
+traceCoast();
 
 const loadMapLibre = (): Promise<MapLibre> => import('maplibre-gl');
 
