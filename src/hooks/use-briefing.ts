@@ -36,7 +36,7 @@ export function useBriefing(
 
   if (!briefing) {
     return {
-      briefing: { partial: false, hazards: [], summaries: [whyMissing] },
+      briefing: { partial: false, hazards: [], summary: whyMissing },
       look,
       caveats: [],
     };

@@ -19,10 +19,10 @@ export interface Briefing {
   partial: boolean;
   /** The worst first. */
   hazards: NamedHazard[];
-  /** One for each day, the worse first. */
-  summaries: string[];
-  /** The better day of a weekend, in the few words that a row has room for. */
-  betterDay?: string;
+  /** On a weekend, of the worse day. */
+  summary: string;
+  /** A row has room for only a few words of it, so its summary is worded when asked for. */
+  betterDay?: { inBrief: string; summarise(): string };
 }
 
 /** It stands in for summaries that would praise weather that has gone. */
@@ -60,7 +60,8 @@ export function briefingFor(
   const days = dates
     .map((date): NamedDay => ({ name: shortWeekdayName(date), day: dayOn(forecast, date) }))
     .sort(worseDayFirst);
-  if (days.every(({ day }) => !day)) return undefined;
+  const [worse, better] = days;
+  if (!worse || days.every(({ day }) => !day)) return undefined;
   const isWeekend = dates.length > 1;
   const warnings = {
     partial: days.some(({ day }) => day?.partial),
@@ -74,14 +75,16 @@ export function briefingFor(
         level: LEVEL_OF[hazard.kind],
       })),
   };
-  if (isOutOfDate) return { ...warnings, summaries: [OUT_OF_DATE] };
+  if (isOutOfDate) return { ...warnings, summary: OUT_OF_DATE };
+
+  function summaryOf(named: NamedDay): string {
+    const { name, day } = named;
+    const summary = day ? unitsUnbroken(summarise(day, windUnit)) : 'No forecast yet.';
+    return isWeekend ? `${name}${outOf100(named)} · ${summary}` : summary;
+  }
   return {
     ...warnings,
-    summaries: days.map((named) => {
-      const { name, day } = named;
-      const summary = day ? unitsUnbroken(summarise(day, windUnit)) : 'No forecast yet.';
-      return isWeekend ? `${name}${outOf100(named)} · ${summary}` : summary;
-    }),
-    betterDay: days[1] && inBrief(days[1]),
+    summary: summaryOf(worse),
+    betterDay: better && { inBrief: inBrief(better), summarise: () => summaryOf(better) },
   };
 }

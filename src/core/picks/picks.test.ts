@@ -161,21 +161,19 @@ describe('a weekend', () => {
       { label: 'Sun: Gale', level: 'serious' },
       { label: expect.stringMatching(/^Sat: Thunder/), level: 'serious' },
     ]);
-    expect(briefing.summaries).toEqual([
-      expect.stringMatching(/^Sun 30\/100 /),
-      expect.stringMatching(/^Sat 100\/100 /),
-    ]);
-    expect(briefing.betterDay).toMatch(/^Sat: Thunder.*, 100\/100$/);
+    expect(briefing.summary).toMatch(/^Sun 30\/100 /);
+    expect(briefing.betterDay.summarise()).toMatch(/^Sat 100\/100 /);
+    expect(briefing.betterDay.inBrief).toMatch(/^Sat: Thunder.*, 100\/100$/);
   });
 
   test('leads with a dangerous day, though it scores more', () => {
     const briefing = weekend({ '2027-01-09T12': { gust10mKmh: 60 }, '2027-01-10T12': THUNDER });
-    expect(briefing.summaries[0]).toMatch(/^Sun 100\/100 /);
+    expect(briefing.summary).toMatch(/^Sun 100\/100 /);
   });
 
   test('has no score when one day has none, and leads with that day', () => {
     const briefing = weekend({ '2027-01-10T12': { gust10mKmh: null } });
-    expect(briefing).toMatchObject({ score: null, betterDay: 'Sat 100/100' });
+    expect(briefing).toMatchObject({ score: null, betterDay: { inBrief: 'Sat 100/100' } });
   });
 
   test('that is out of date praises neither day, even when the other is dangerous', () => {
@@ -183,7 +181,7 @@ describe('a weekend', () => {
     expect(briefingFor(week, WEEKEND, 'mph', true)).toEqual({
       partial: false,
       hazards: [{ label: 'Sat: Thunder', level: 'serious' }],
-      summaries: [expect.stringMatching(/^Out of date/)],
+      summary: expect.stringMatching(/^Out of date/),
     });
   });
 

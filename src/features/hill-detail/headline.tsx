@@ -13,7 +13,8 @@ import { ScoreRing } from './score-ring';
 /** The score, never without its worst hazard and the sentence that says what it means. */
 export function Headline({ hillId, dates }: { hillId: HillId; dates: ChosenDates }): ReactElement {
   const { briefing, look, caveats } = useBriefing(hillId, dates);
-  const sentences = briefing.summaries;
+  const { summary, betterDay } = briefing;
+  const sentences = betterDay ? [summary, betterDay.summarise()] : [summary];
   const [worst] = briefing.hazards;
   const flexBasis = 150 * useFontScale();
   return (

@@ -33,7 +33,8 @@ const spoken = ({ hill, briefing, look, caveats, distanceKm }: HillRowProps): st
     look.spoken,
     ...briefing.hazards.map(({ label }) => label),
     ...caveats,
-    ...briefing.summaries,
+    briefing.summary,
+    briefing.betterDay?.inBrief,
     hill.technical && 'Technical',
     distanceKm !== undefined && `${formatKm(distanceKm)} away`,
     formatMetres(hill.heightM),
@@ -101,11 +102,11 @@ export function HillRow(props: HillRowProps): ReactElement {
         </Box>
         <Box style={[styles.clipped, { height: layout.summaryHeight }]}>
           <Text testID="row-summary" variant="small" numberOfLines={layout.summaryLines}>
-            {briefing.summaries[0]}
+            {briefing.summary}
           </Text>
-          {briefing.betterDay !== undefined && (
+          {briefing.betterDay && (
             <Text variant="small" tone="muted">
-              {briefing.betterDay}
+              {briefing.betterDay.inBrief}
             </Text>
           )}
         </Box>
