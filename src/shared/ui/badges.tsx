@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import type { Hill } from '@/core/hills/hill';
 import type { NamedHazard } from '@/core/picks/briefing';
 import { useTheme } from './appearance';
+import { filled } from './filled';
 import { Icon } from './icon';
 import { Box } from './plain/plain';
 import { Text } from './text';
@@ -17,9 +18,9 @@ interface Scaled {
 export function HazardBadge({ label, level, maxScale }: NamedHazard & Scaled): ReactElement {
   const { fill, text: color } = useTheme().hazard[level];
   return (
-    <Box style={[styles.box, styles.hazard, { backgroundColor: fill, borderColor: fill }]}>
+    <Box style={[styles.box, styles.hazard, filled(fill)]}>
       {level !== 'underfoot' && <Icon name="hazard" color={color} size={12} />}
-      <Text variant="tag" maxScale={maxScale} numberOfLines={1} style={[styles.label, { color }]}>
+      <Text variant="tag" maxScale={maxScale} numberOfLines={1} color={color} style={styles.label}>
         {label}
       </Text>
     </Box>

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { NO_SCORE, type ScoreLook } from '@/core/picks/score-look';
 import { useFontScale, useTheme } from './appearance';
+import { filled } from './filled';
 import { Icon } from './icon';
 import { Box } from './plain/plain';
 import { Text } from './text';
@@ -22,11 +23,12 @@ export function ScorePill({ look, compact = false, testID }: Props): ReactElemen
   const maxScale = compact ? COMPACT_MAX_SCALE : PILL_MAX_SCALE;
   const wordHeight = TYPE.tag.lineHeight * Math.min(useFontScale(), maxScale);
   return (
-    <Box testID={testID} style={[styles.pill, { backgroundColor: fill }]}>
+    <Box testID={testID} style={[styles.pill, filled(fill)]}>
       <Text
         variant={compact ? 'strong' : 'title'}
         maxScale={maxScale}
-        style={[{ color }, look.style === 'outOfDate' && styles.struck]}
+        color={color}
+        style={look.style === 'outOfDate' && styles.struck}
       >
         {look.score ?? NO_SCORE}
       </Text>
@@ -35,7 +37,7 @@ export function ScorePill({ look, compact = false, testID }: Props): ReactElemen
           <Icon name="hazard" color={color} size={wordHeight} />
         </Box>
       ) : (
-        <Text variant="tag" maxScale={maxScale} style={[styles.word, { color }]}>
+        <Text variant="tag" maxScale={maxScale} color={color} style={styles.word}>
           {look.word || '\u00A0'}
         </Text>
       )}

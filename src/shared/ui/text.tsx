@@ -24,6 +24,8 @@ const styleOf = weakMapMemoize(
 interface Props extends WordsProps {
   variant?: TypeVariant;
   tone?: Tone;
+  /** In place of a tone, on a swatch that has its own ink. */
+  color?: string;
   /** For text that is already large, or lives in a space that cannot grow. */
   maxScale?: number;
 }
@@ -31,9 +33,11 @@ interface Props extends WordsProps {
 export function Text({
   variant = 'body',
   tone = 'ink',
+  color,
   maxScale = Infinity,
   ...props
 }: Props): ReactElement {
-  const look = styleOf(variant, Math.min(useFontScale(), maxScale), useTheme()[tone]);
+  const theme = useTheme();
+  const look = styleOf(variant, Math.min(useFontScale(), maxScale), color ?? theme[tone]);
   return drawWords(look, props);
 }
