@@ -7,10 +7,10 @@ const NUMBERS = Array.from({ length: 1000 }, (_, index) => index);
 const ROWS = { count: NUMBERS.length, height: 100 };
 const onDraw = jest.fn();
 
-function Numbers({ question = 'first' }) {
+function Numbers({ question = 'first', spareRows = 2 }) {
   const view = useListView(0, question);
   return (
-    <LongList testID="list" rows={ROWS} view={view} spareRows={2}>
+    <LongList testID="list" rows={ROWS} view={view} spareRows={spareRows}>
       {(drawn) => {
         onDraw(drawn);
         return NUMBERS.slice(...drawn).map((number) => <Text key={number}>{number}</Text>);
@@ -31,26 +31,36 @@ beforeEach(() => {
 });
 
 test('the rows in view and the spares are drawn, at their place in the whole list', () => {
-  expect(drawn()).toEqual([48, 49, 50, 51, 52, 53, 54]);
+  expect(drawn()).toEqual([48, 49, 50, 51, 52, 53, 54, 55]);
   const { parent } = screen.getByText('48').parent;
   expect(parent).toHaveStyle({ height: 100_000, paddingTop: 4800 });
 });
 
-test('a scroll that brings no row into view, and takes none out, redraws nothing', () => {
+test('a scroll redraws nothing until it has moved on by a row', () => {
   onDraw.mockClear();
-  scroll(5040);
+  scroll(5099);
   expect(onDraw).not.toHaveBeenCalled();
-  scroll(5060);
-  expect(drawn().at(-1)).toBe(55);
+  scroll(5100);
+  expect(drawn().at(-1)).toBe(56);
 });
 
 test.each([
-  ['down', 9010, [88, 94], [88, 95]],
-  ['up', 1010, [9, 15], [8, 15]],
+  ['down', 9010, [88, 95], [88, 96]],
+  ['up', 1010, [9, 16], [8, 16]],
 ])('a flick %s draws all but the farthest row at once', (_, y, first, last) => {
   onDraw.mockClear();
   scroll(y);
   expect(onDraw.mock.calls).toEqual([[first], [last]]);
+});
+
+// The footer gives the age of these rows, so none that shows may be left out.
+test('the view holds every row that shows, wherever the list stops', () => {
+  screen.rerender(<Numbers spareRows={0} />);
+  for (let y = 0; y <= 400; y += 7) {
+    scroll(y);
+    const showing = NUMBERS.filter((row) => row * 100 < y + 250 && (row + 1) * 100 > y);
+    expect(drawn()).toEqual(expect.arrayContaining(showing));
+  }
 });
 
 test('a scroll away and back before the list has redrawn leaves it where it was', async () => {

@@ -1,41 +1,52 @@
 import { useRef, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { type Rows, rowsInView, type Viewport } from './rows';
+import { shallowEqual } from 'react-redux';
+import type { Viewport } from './rows';
 
 const AT_TOP_PX = 4;
 
+/** All that can come into sight before the list has moved on by a row. */
 export interface ListView extends Viewport {
   question: string;
   isScrolled: boolean;
   /** Changes when a new question finds the list scrolled, so that it starts again at the top. */
   scrollerKey: number;
-  moveTo(viewport: Viewport, rows: Rows): void;
+  moveTo(viewport: Viewport, rowHeight: number): void;
 }
 
-const isScrolled = ({ scrollY }: Viewport): boolean => scrollY > AT_TOP_PX;
-const sightFrom = (viewport: Viewport, rows: Rows): string =>
-  [rowsInView(rows, viewport), isScrolled(viewport), viewport.viewHeight].join();
+interface Place extends Viewport {
+  /** How much further the list may have scrolled. None at the top. */
+  slack: number;
+}
+
+const placeOf = ({ scrollY, viewHeight }: Viewport, rowHeight: number): Place =>
+  scrollY > AT_TOP_PX
+    ? { scrollY: Math.floor(scrollY / rowHeight) * rowHeight, viewHeight, slack: rowHeight }
+    : { scrollY: 0, viewHeight, slack: 0 };
 
 /**
- * Where a `LongList` is scrolled to. It redraws its caller only as a row comes or goes. Until the
+ * Where a `LongList` is scrolled to. It redraws its caller once for each row scrolled. Until the
  * list is measured, it is taken to fill the window but for `surroundHeight`.
  */
 export function useListView(surroundHeight: number, question = ''): ListView {
-  const viewHeight = Math.max(useWindowDimensions().height - surroundHeight, 1);
-  const [view, setView] = useState({ question, scrollerKey: 0, scrollY: 0, viewHeight });
-  if (view.question !== question) {
-    const scrollerKey = view.scrollerKey + Number(isScrolled(view));
-    setView({ ...view, question, scrollerKey, scrollY: 0 });
+  const guessedHeight = Math.max(useWindowDimensions().height - surroundHeight, 1);
+  const [place, setPlace] = useState<Place>({ scrollY: 0, viewHeight: guessedHeight, slack: 0 });
+  const { scrollY, viewHeight, slack } = place;
+  const isScrolled = slack > 0;
+
+  const [asked, setAsked] = useState({ question, scrollerKey: 0 });
+  if (asked.question !== question) {
+    setAsked({ question, scrollerKey: asked.scrollerKey + Number(isScrolled) });
+    setPlace({ scrollY: 0, viewHeight, slack: 0 });
   }
 
   // Even an update that changes nothing runs the caller again, so most moves send none.
-  const lastSent = useRef<Viewport>(view);
-  function moveTo(next: Viewport, rows: Rows): void {
-    const isSameSight = (known: Viewport): boolean =>
-      sightFrom(known, rows) === sightFrom(next, rows);
-    if (isSameSight(view) && isSameSight(lastSent.current)) return;
+  const lastSent = useRef(place);
+  function moveTo(viewport: Viewport, rowHeight: number): void {
+    const next = placeOf(viewport, rowHeight);
+    if (shallowEqual(next, place) && shallowEqual(next, lastSent.current)) return;
     lastSent.current = next;
-    setView((last) => ({ ...last, ...next }));
+    setPlace(next);
   }
-  return { ...view, isScrolled: isScrolled(view), moveTo };
+  return { ...asked, scrollY, viewHeight: viewHeight + slack, isScrolled, moveTo };
 }
