@@ -21,6 +21,7 @@ import {
   dayOn,
   fromRow,
   hazardLevelOn,
+  hazardsOn,
   isPartialOn,
   scoreOn,
 } from './hill-forecast';
@@ -56,8 +57,8 @@ describe('the days kept', () => {
     ]);
     for (const date of ['2027-01-08', '2027-01-16']) {
       expect(
-        [scoreOn, isPartialOn, dayOn, hazardLevelOn].map((read) => read(forecast, date)),
-      ).toEqual([null, false, undefined, null]);
+        [scoreOn, isPartialOn, dayOn, hazardLevelOn, hazardsOn].map((read) => read(forecast, date)),
+      ).toEqual([null, false, undefined, null, []]);
     }
   });
 
@@ -111,6 +112,7 @@ describe('a stored row', () => {
     const scored = scoreDay(summitDay(hill, hours, SATURDAY));
     expect(reopened).toEqual(forecast);
     expect(dayOn(reopened, SATURDAY)).toEqual(scored);
+    expect(hazardsOn(reopened, SATURDAY)).toEqual(scored.hazards);
     expect([scoreOn, isPartialOn, hazardLevelOn].map((read) => read(reopened, SATURDAY))).toEqual([
       scored.score,
       scored.partial,

@@ -7,12 +7,14 @@ import type { Hill, HillId } from '@/core/hills/hill';
 import type { ModelHours } from '@/core/score/model-hours';
 import { type DayScore, judgeDay } from '@/core/score/rules/day-score';
 import type { HazardLevel } from '@/core/score/rules/hazard-levels';
+import type { Hazard } from '@/core/score/rules/hazards';
 import { RULES_VERSION } from '@/core/score/rules/limits';
 import { summitDay } from '@/core/score/rules/summit';
 import { isOlderDayBetter } from './row/better-day';
 import {
   packDay,
   packedHazardLevel,
+  packedHazards,
   packedIsPartial,
   packedScore,
   unpackDay,
@@ -79,6 +81,12 @@ export const scoreOn = (forecast: HillForecast, date: UkDate): number | null =>
 /** The level of the day's worst hazard. */
 export const hazardLevelOn = (forecast: HillForecast, date: UkDate): HazardLevel | null =>
   forecast.hazardLevels[forecast.dates.indexOf(date)] ?? null;
+
+/** Those of `dayOn`, without unpacking every hour. */
+export function hazardsOn(forecast: HillForecast, date: UkDate): Hazard[] {
+  const at = startOf(forecast, date);
+  return at === undefined ? [] : packedHazards(forecast.row, at);
+}
 
 export function isPartialOn(forecast: HillForecast, date: UkDate): boolean {
   const at = startOf(forecast, date);

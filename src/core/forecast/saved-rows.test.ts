@@ -5,7 +5,7 @@ import { mersenne } from 'pure-rand/generator/mersenne';
 import { describe, expect, test } from 'vitest';
 import { ukHourMs } from '@/core/calendar/uk-clock';
 import { BANDS } from '@/core/score/rules/bands';
-import { LEVEL_OF, worstLevel } from '@/core/score/rules/hazard-levels';
+import { HAZARD_LEVELS, LEVEL_OF } from '@/core/score/rules/hazard-levels';
 import { HAZARD_KINDS } from '@/core/score/rules/hazards';
 import * as limits from '@/core/score/rules/limits';
 import { DATE, modelHours } from '@/core/score/testing/days';
@@ -15,6 +15,7 @@ import {
   dayOn,
   fromRow,
   hazardLevelOn,
+  hazardsOn,
   isOfCurrentRules,
   isPartialOn,
   scoreOn,
@@ -40,10 +41,12 @@ describe.each(SAVED)('saved row %#, of rules $rules', ({ rules, row, fetchedAt, 
     expect(day).toMatchObject({ ...scored, byOlderRules: rules < RULES_VERSION });
     expect(day.hours[6]).toMatchObject(noon);
     expect(hazardsOf(day)).toEqual(hazards);
+    expect(hazardsOf({ hazards: hazardsOn(forecast, date) })).toEqual(hazards);
+    const levels = Object.keys(hazards).map((kind) => LEVEL_OF[kind]);
     expect([scoreOn, isPartialOn, hazardLevelOn].map((read) => read(forecast, date))).toEqual([
       scored.score,
       scored.gaps.length > 0,
-      worstLevel(Object.keys(hazards).map((kind) => LEVEL_OF[kind])),
+      HAZARD_LEVELS.find((level) => levels.includes(level)) ?? null,
     ]);
   });
 });

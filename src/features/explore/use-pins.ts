@@ -3,7 +3,7 @@ import { isPartialOn } from '@/core/forecast/hill-forecast';
 import type { RankingBasis } from '@/core/forecast/ranking';
 import type { Hill } from '@/core/hills/hill';
 import { fetchedAtMsFor, fetchTimesMs } from '@/core/picks/fetch-times';
-import { scoreLook } from '@/core/picks/score-look';
+import { scoreMark } from '@/core/picks/score-look';
 import { useClock } from '@/hooks/use-clock';
 import type { MapPin } from './map/types';
 
@@ -12,7 +12,7 @@ function pinsOf(hills: readonly Hill[], basis: RankingBasis, staleTimes: string)
   const staleTimesMs = new Set(staleTimes.split(',').map(Number));
   return hills.map((hill) => {
     const forecast = forecasts[hill.id];
-    const { style, flag } = scoreLook(forecast, dates, isOutOfDate(hill.id));
+    const { style, flag } = scoreMark(forecast, dates, isOutOfDate(hill.id));
     const isKnown = !!forecast && (style !== 'none' || flag !== null);
     return {
       hill,

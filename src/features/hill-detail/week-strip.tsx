@@ -3,7 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import { dayAndMonth, dayOfMonth, shortWeekdayName, weekdayName } from '@/core/calendar/date-names';
 import { weekFrom } from '@/core/calendar/day-choice';
 import type { UkDate } from '@/core/calendar/uk-clock';
-import { dayOn, fetchedAtMsOn, type HillForecast } from '@/core/forecast/hill-forecast';
+import {
+  fetchedAtMsOn,
+  hazardsOn,
+  type HillForecast,
+  isPartialOn,
+} from '@/core/forecast/hill-forecast';
 import { isOutlookOn } from '@/core/forecast/lead-time';
 import type { HillId } from '@/core/hills/hill';
 import { scoreLook } from '@/core/picks/score-look';
@@ -73,15 +78,15 @@ function StripDay(props: DayProps): ReactElement {
   const { testID, hillId, forecast, date, isOutlook, isChosen, onChoose } = props;
   const theme = useTheme();
   const look = scoreLook(forecast, [date], useIsOutOfDate(hillId, [date]));
-  const day = forecast && dayOn(forecast, date);
+  const isPartial = !!forecast && isPartialOn(forecast, date);
   // The footer gives the age of the chosen day, which a day kept from an earlier answer does not share.
   const isKept = !!forecast && fetchedAtMsOn(forecast, date) < forecast.fetchedAtMs;
-  const tag = isKept ? 'Older' : day?.partial && 'Part';
+  const tag = isKept ? 'Older' : isPartial && 'Part';
   const spoken = [
     `${weekdayName(date)} ${dayAndMonth(date)}`,
     look.spoken,
-    ...(day?.hazards.map(hazardLabel) ?? []),
-    ...(day?.partial ? ['Partial'] : []),
+    ...(forecast ? hazardsOn(forecast, date).map(hazardLabel) : []),
+    ...(isPartial ? ['Partial'] : []),
     ...(isKept ? ['From an older forecast'] : []),
     ...(isOutlook ? ['Outlook'] : []),
   ];
@@ -106,7 +111,7 @@ function StripDay(props: DayProps): ReactElement {
       <Box style={[styles.flags, { backgroundColor: flag?.fill }]}>
         {flag && <Icon name="hazard" color={flag.text} size={12} />}
         {!!tag && (
-          <Text variant="tag" maxScale={1} style={{ color: flag?.text ?? theme.danger }}>
+          <Text variant="tag" maxScale={1} color={flag?.text ?? theme.danger}>
             {tag}
           </Text>
         )}

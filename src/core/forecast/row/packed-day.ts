@@ -226,6 +226,9 @@ function unpackHazard(read: CellReader): Hazard {
   return { kind, hours: fromBits(read.cell() ?? 0, hoursOpenTo(kind)) };
 }
 
+const unpackHazards = (read: CellReader, count: number): Hazard[] =>
+  Array.from({ length: count }, () => unpackHazard(read)).sort(worseFirst);
+
 export const packDay = (day: JudgedDay, hours: readonly SummitHour[]): string =>
   cell(day.score) +
   digit(day.hazards.length) +
@@ -247,6 +250,15 @@ const headLength = (score: number | null): number =>
 export const packedIsPartial = (row: string, at: number): boolean =>
   cellAt(row, at + headLength(packedScore(row, at))) !== 0;
 
+const hazardsAt = (at: number, score: number | null): number =>
+  at + headLength(score) + GAPS_TO_HAZARDS_LENGTH;
+
+/** The worst first. */
+export function packedHazards(row: string, at: number): Hazard[] {
+  const read = createCellReader(row, hazardsAt(at, packedScore(row, at)));
+  return unpackHazards(read, digitAt(row, at + CELL_LENGTH));
+}
+
 /** Every day of every row is read at start-up, so this is handed the score that is already known. */
 export function packedHazardLevel(
   row: string,
@@ -255,7 +267,7 @@ export function packedHazardLevel(
 ): HazardLevel | null {
   const count = digitAt(row, at + CELL_LENGTH);
   if (count === 0) return null;
-  const first = at + headLength(score) + GAPS_TO_HAZARDS_LENGTH;
+  const first = hazardsAt(at, score);
   let worst: number = HAZARD_LEVELS.length;
   for (let index = 0; index < count && worst > 0; index++) {
     const rank = LEVEL_RANK_BY_ID[digitAt(row, first + index * HAZARD_LENGTH)] ?? 0;
@@ -280,7 +292,7 @@ export function unpackDay(row: string, at: number): Omit<DayScore, 'date' | 'byO
   const gaps = fromBits(read.cell() ?? 0, GAPS);
   const readings = unpackReadings(read);
   const hours = WATCHED_HOURS.map((hour) => unpackHour(read, hour));
-  const hazards = Array.from({ length: hazardCount }, () => unpackHazard(read)).sort(worseFirst);
+  const hazards = unpackHazards(read, hazardCount);
   const directions = unpackDirections(read);
   hours.forEach((reading, index) => (reading.windFrom = directions[index] ?? null));
   markThunder(hours, hazards);

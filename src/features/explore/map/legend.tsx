@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import { BAND_NAMES, BANDS } from '@/core/score/rules/bands';
 import { useTheme } from '@/shared/ui/appearance';
+import { Box } from '@/shared/ui/plain/plain';
 import { PINNED_MAX_SCALE, Text } from '@/shared/ui/text';
 import { space } from '@/shared/ui/theme';
 import { discsOf } from './pins';
@@ -28,7 +29,7 @@ function Key({ name, ...kind }: NamedKind): ReactElement {
   const discs = discsOf({ ...PLAIN, ...kind }, useTheme());
   const half = Math.ceil(DOT_RADIUS + (discs[0]?.grow ?? 0));
   return (
-    <View style={styles.key}>
+    <Box style={styles.key}>
       <Svg width={2 * half} height={2 * half}>
         {discs.map(({ colour, share, grow }, level) => (
           <Circle key={level} cx={half} cy={half} r={DOT_RADIUS * share + grow} fill={colour} />
@@ -37,18 +38,18 @@ function Key({ name, ...kind }: NamedKind): ReactElement {
       <Text variant="tag" maxScale={PINNED_MAX_SCALE}>
         {name}
       </Text>
-    </View>
+    </Box>
   );
 }
 
 export function Legend(): ReactElement {
   const theme = useTheme();
   return (
-    <View style={[styles.legend, { backgroundColor: theme.paper, borderColor: theme.keyline }]}>
+    <Box style={[styles.legend, { backgroundColor: theme.paper, borderColor: theme.keyline }]}>
       {KEYS.map((key) => (
         <Key key={key.name} {...key} />
       ))}
-    </View>
+    </Box>
   );
 }
 
