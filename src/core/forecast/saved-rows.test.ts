@@ -5,7 +5,7 @@ import { mersenne } from 'pure-rand/generator/mersenne';
 import { describe, expect, test } from 'vitest';
 import { ukHourMs } from '@/core/calendar/uk-clock';
 import { BANDS } from '@/core/score/rules/bands';
-import { HAZARD_LEVELS, LEVEL_OF } from '@/core/score/rules/hazard-levels';
+import { LEVEL_OF, worstLevel } from '@/core/score/rules/hazard-levels';
 import { HAZARD_KINDS } from '@/core/score/rules/hazards';
 import * as limits from '@/core/score/rules/limits';
 import { DATE, modelHours } from '@/core/score/testing/days';
@@ -42,11 +42,10 @@ describe.each(SAVED)('saved row %#, of rules $rules', ({ rules, row, fetchedAt, 
     expect(day.hours[6]).toMatchObject(noon);
     expect(hazardsOf(day)).toEqual(hazards);
     expect(hazardsOf({ hazards: hazardsOn(forecast, date) })).toEqual(hazards);
-    const levels = Object.keys(hazards).map((kind) => LEVEL_OF[kind]);
     expect([scoreOn, isPartialOn, hazardLevelOn].map((read) => read(forecast, date))).toEqual([
       scored.score,
       scored.gaps.length > 0,
-      HAZARD_LEVELS.find((level) => levels.includes(level)) ?? null,
+      worstLevel(Object.keys(hazards).map((kind) => LEVEL_OF[kind])),
     ]);
   });
 });

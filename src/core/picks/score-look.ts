@@ -1,8 +1,8 @@
 import type { ChosenDates } from '@/core/calendar/day-choice';
 import { hazardLevelOn, type HillForecast } from '@/core/forecast/hill-forecast';
-import { hasSeriousHazard, scoreFor } from '@/core/forecast/ranking';
+import { scoreFor } from '@/core/forecast/ranking';
 import { type Band, BAND_NAMES, bandOf } from '@/core/score/rules/bands';
-import type { HazardLevel } from '@/core/score/rules/hazard-levels';
+import { type HazardLevel, worstLevel } from '@/core/score/rules/hazard-levels';
 
 export const NO_SCORE = '—';
 
@@ -24,11 +24,6 @@ export interface ScoreLook extends ScoreMark {
   spoken: string;
 }
 
-function flagOf(forecast: HillForecast, dates: ChosenDates): ScoreMark['flag'] {
-  if (hasSeriousHazard(forecast, dates)) return 'serious';
-  return dates.some((date) => hazardLevelOn(forecast, date) === 'caution') ? 'caution' : null;
-}
-
 /** A dangerous day is never praised, and nor is one that newer forecasts contradict. */
 export function scoreMark(
   forecast: HillForecast | undefined,
@@ -36,7 +31,8 @@ export function scoreMark(
   isOutOfDate: boolean,
 ): ScoreMark {
   const score = scoreFor(forecast, dates);
-  const flag = forecast ? flagOf(forecast, dates) : null;
+  const level = forecast ? worstLevel(dates.map((date) => hazardLevelOn(forecast, date))) : null;
+  const flag = level === 'underfoot' ? null : level;
   if (flag === 'serious') return { score, flag, style: 'danger' };
   if (score === null) return { score, flag, style: 'none' };
   return { score, flag, style: isOutOfDate ? 'outOfDate' : bandOf(score) };

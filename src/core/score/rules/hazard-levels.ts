@@ -33,3 +33,6 @@ export const LEVEL_OF: Record<HazardKind, HazardLevel> = {
 };
 
 export const isSerious = ({ kind }: Hazard): boolean => LEVEL_OF[kind] === 'serious';
+
+export const worstLevel = (levels: readonly (HazardLevel | null)[]): HazardLevel | null =>
+  HAZARD_LEVELS.find((level) => levels.includes(level)) ?? null;

@@ -14,7 +14,7 @@ import {
   summitOf,
 } from '../testing/days';
 import { scoreDay } from './day-score';
-import { HAZARD_LEVELS, LEVEL_OF } from './hazard-levels';
+import { HAZARD_LEVELS, LEVEL_OF, worstLevel } from './hazard-levels';
 import { HAZARD_KINDS, isOutsideWindow } from './hazards';
 import { summitDay } from './summit';
 
@@ -384,6 +384,8 @@ test('the levels are serious in the scored hours, then caution, then the ground'
     'stormForceGale', 'gale', 'thunder', 'whiteout', 'freezingRain', 'heavySnow', 'heavyRainOrSnow', 'heavyRain',
   ]);
   expect(atLevel('underfoot')).toEqual(['snowAndIce', 'icyGround', 'thaw']);
+  expect(worstLevel([null, 'underfoot', 'caution'])).toBe('caution');
+  expect(worstLevel([null])).toBeNull();
 });
 
 test('for any weather, hazards are worst first, and each keeps to one side of the window', () => {
